@@ -1,0 +1,5 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testTimeout: 30000,
+};

@@ -1,0 +1,7 @@
+export interface CallerSnapshot {
+  phoneE164: string;
+}
+
+export interface WidgetSnapshot {
+  days: unknown[];
+}
