@@ -1,4 +1,4 @@
-import type { CallerSnapshot, WidgetSnapshot } from '../domain/snapshots';
+import type { CallerSnapshot, OverlayPreferences, WidgetSnapshot } from '../domain/snapshots';
 
 export interface CallLogEntry {
   /** The row's ID in the phone's call log. */
@@ -46,7 +46,9 @@ export interface Recordings {
 export interface CallerOverlay {
   saveSnapshots(snapshots: CallerSnapshot[]): Promise<void>;
   removeSnapshots(phoneNumbers: string[]): Promise<void>;
-  setShowsDetailsWhenLocked(showsDetails: boolean): Promise<void>;
+  /** Turns the overlay on. Until then, an incoming call shows nothing. */
+  savePreferences(preferences: OverlayPreferences): Promise<void>;
+  /** Removes the snapshots and the preferences. */
   clear(): Promise<void>;
 }
 
