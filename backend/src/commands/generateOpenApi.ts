@@ -1,0 +1,8 @@
+import { writeFile } from 'node:fs/promises';
+
+import { createOpenApiDocument } from '../api/openApi.js';
+
+await writeFile(
+  new URL('../../openapi.json', import.meta.url),
+  JSON.stringify(createOpenApiDocument(), null, 2),
+);
