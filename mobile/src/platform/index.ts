@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { KeyValueStore, SqlDatabase, TokenStore } from './storage';
 import type {
@@ -20,6 +21,7 @@ export type * from './telephony';
 /** Everything that the app needs from the phone. The entry point passes it in. */
 export interface Platform {
   apiUrl: string;
+  httpAdapter: AxiosAdapter;
   database: SqlDatabase;
   keyValueStore: KeyValueStore;
   tokenStore: TokenStore;
