@@ -33,12 +33,15 @@ function formatRecordingName({ number, name }: Caller, startedAtMs: number) {
 export function createCalls(dependencies: CallDependencies) {
   const { store, clock, advanceClock, addRecording, runAfterHangUp } = dependencies;
 
+  let isCallInProgress = false;
+
   const callLog: CallLog = {
     async listEntriesSince(startedAtMs) {
       const state = store.getState();
       if (!state.permissions.phone) throw new Error('READ_CALL_LOG is not granted');
       return state.callLog.filter((entry) => entry.startedAtMs >= startedAtMs);
     },
+    isCallActive: async () => store.getState().ringingCaller !== null || isCallInProgress,
     listHangUpTimes: async () => store.getState().hangUpTimes,
   };
 
@@ -58,7 +61,9 @@ export function createCalls(dependencies: CallDependencies) {
     const startedAtMs = clock.now().getTime();
 
     store.setState({ ringingCaller: null });
+    isCallInProgress = true;
     await advanceClock(ringingDurationMs + durationSec * 1000);
+    isCallInProgress = false;
 
     if (audio && type !== 'missed') {
       addRecording({ name: call.recordingName ?? formatRecordingName(call, startedAtMs), audio });

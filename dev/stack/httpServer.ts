@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export const loopbackHost = '127.0.0.1';
+
+/** Listens on the loopback interface. A `port` of 0 selects a free one. */
+export async function startHttpServer(listener: RequestListener, port: number) {
+  const server = createServer(listener).listen(port, loopbackHost);
+  await once(server, 'listening');
+
+  return {
+    url: `http://${loopbackHost}:${(server.address() as AddressInfo).port}`,
+    async stop() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
