@@ -108,3 +108,17 @@ export interface Task extends SyncedRecord {
 }
 
 export type WithContact<Record> = Record & { contact: Contact | null };
+
+export interface RecordTypes {
+  contacts: Contact;
+  calls: Call;
+  events: CalendarEvent;
+  tasks: Task;
+}
+
+export type TableName = keyof RecordTypes;
+
+export const TABLE_NAMES: TableName[] = ['contacts', 'calls', 'events', 'tasks'];
+
+/** New or changed records, in full. */
+export type RecordChanges = { [Name in TableName]?: RecordTypes[Name][] };
