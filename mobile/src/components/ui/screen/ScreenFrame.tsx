@@ -1,0 +1,103 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAction } from '../../../hooks/useAction';
+import { useServices } from '../../../hooks/useServices';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
+import { SyncBanner } from '../SyncBanner';
+import { useToastInsets } from '../Toast';
+import { AppBar } from './AppBar';
+import { ScreenHeading } from './ScreenHeading';
+import type { ScreenProps } from './types';
+import { useTabBarLayout } from './useTabBarLayout';
+
+const COLLAPSE_OFFSET = 24;
+
+interface ScreenFrameProps extends ScreenProps {
+  /** Renders the scrollable view with `scrollProps`, and `header` at the start of its content. */
+  renderContent(scrollProps: ScrollViewProps, header: ReactNode): ReactNode;
+}
+
+export function ScreenFrame({ renderContent, ...screen }: ScreenFrameProps) {
+  const { variant, footer, floatingButton, showsSyncBanner = variant !== 'stack' } = screen;
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const safeArea = useSafeAreaInsets();
+  const tabBar = useTabBarLayout();
+  const refresh = useAction(useServices().sync.syncNow);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const bottomInset = variant === 'tab' ? tabBar.top : safeArea.bottom;
+  const floatingButtonSpace = floatingButton ? sizes.floatingButton + spacing.md : 0;
+  const toastBottom = footer ? footerHeight : bottomInset;
+  useFocusEffect(
+    useCallback(() => {
+      useToastInsets.setState({ bottom: toastBottom, right: floatingButtonSpace });
+      return () => useToastInsets.setState({ bottom: 0, right: 0 });
+    }, [toastBottom, floatingButtonSpace]),
+  );
+
+  const paddingBottom = (footer ? 0 : bottomInset) + floatingButtonSpace + spacing.xl;
+  const scrollProps: ScrollViewProps = {
+    contentContainerStyle: [styles.column, styles.content, { paddingBottom }],
+    keyboardShouldPersistTaps: 'handled',
+    showsVerticalScrollIndicator: false,
+    scrollEventThrottle: 32,
+    onScroll: ({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+    refreshControl: screen.isRefreshable ? (
+      <RefreshControl
+        refreshing={refresh.isPending}
+        onRefresh={() => void refresh.run()}
+        progressViewOffset={safeArea.top}
+        progressBackgroundColor={colors.surface}
+        colors={[colors.primary]}
+        tintColor={colors.primary}
+      />
+    ) : undefined,
+  };
+
+  return (
+    // An edge-to-edge window is not resized for the keyboard, so Android needs padding too.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingLeft: safeArea.left, paddingRight: safeArea.right }]}
+    >
+      <AppBar {...screen} isCollapsed={isCollapsed} />
+      {renderContent(
+        scrollProps,
+        <>
+          <ScreenHeading {...screen} />
+          {showsSyncBanner && <SyncBanner />}
+        </>,
+      )}
+      {footer ? (
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+      {floatingButton ? (
+        <View style={[styles.floatingButton, { bottom: bottomInset + spacing.md }]}>
+          {floatingButton}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xl,
+  },
+  content: { flexGrow: 1 },
+  footer: { gap: spacing.sm, paddingTop: spacing.md },
+  floatingButton: { position: 'absolute', right: spacing.xl },
+}));

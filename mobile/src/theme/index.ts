@@ -1,0 +1,5 @@
+export { toneColorNames, type ColorName, type Tone } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export { ThemeProvider, useTheme, type Theme } from './ThemeProvider';
+export { radii, sizes, spacing } from './tokens';
+export { MAX_TEXT_SCALE, type FontWeight, type TextVariant } from './typography';
