@@ -17,6 +17,8 @@ export interface CallLog {
   listEntriesSince(startedAtMs: number): Promise<CallLogEntry[]>;
   /** The recent instants at which the phone returned to idle. */
   listHangUpTimes(): Promise<number[]>;
+  /** Whether a call is ringing or in progress. The log has no row for it yet. */
+  isCallActive(): Promise<boolean>;
 }
 
 export interface RecordingFile {
