@@ -7,10 +7,10 @@ import {
   formatTime,
   formatWeekday,
 } from './dateFormat';
-import { buildRecordLink, getOverdueAtMs, joinDetails } from './deviceText';
+import { buildRecordLink, joinDetails } from './deviceText';
 import { formatContactName, formatPhoneNumber } from './phoneNumber';
 import type { CalendarEvent, Contact, Instant, Task } from './records';
-import { getEventEnd } from './schedule';
+import { getEventEnd, getTaskOverdueTime } from './schedule';
 import type { CallerEventRow, CallerSnapshot, CallerTaskRow } from './snapshots';
 
 /** The overlay shows 3 events. The others replace them as they expire. */
@@ -51,7 +51,7 @@ function buildTaskRow(task: Task, now: Date, locale: LocaleSettings): CallerTask
       sameDayText: `Due today${timeSuffix}`,
       otherDayText: `Due ${formatShortDate(task.dueAt, now, locale)}${timeSuffix}`,
     },
-    overdueAtMs: getOverdueAtMs(task),
+    overdueAtMs: getTaskOverdueTime(task)?.getTime() ?? null,
   };
 }
 

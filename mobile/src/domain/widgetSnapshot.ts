@@ -7,9 +7,8 @@ import {
   formatTime,
   formatWeekday,
 } from './dateFormat';
-import { getOverdueAtMs } from './deviceText';
 import type { CalendarEvent, Task } from './records';
-import { getEventEnd } from './schedule';
+import { getEventEnd, getTaskOverdueTime } from './schedule';
 import type { WidgetDay, WidgetEventRow, WidgetSnapshot, WidgetTaskRow } from './snapshots';
 
 /** The widget stays correct for this many days without the app running. */
@@ -54,7 +53,7 @@ function buildDay(source: WidgetSource, day: Date, locale: LocaleSettings): Widg
     label: formatTaskLabel(task, day, locale),
     title: task.title,
     isDueThisDay: isDueThisDay(task),
-    overdueAtMs: getOverdueAtMs(task),
+    overdueAtMs: getTaskOverdueTime(task)?.getTime() ?? null,
   });
 
   // The day's own tasks take their rows first, so that old overdue tasks cannot hide them.

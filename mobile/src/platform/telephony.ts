@@ -47,7 +47,6 @@ export interface Recordings {
 
 export interface CallerOverlay {
   saveSnapshots(snapshots: CallerSnapshot[]): Promise<void>;
-  removeSnapshots(phoneNumbers: string[]): Promise<void>;
   /** Turns the overlay on. Until then, an incoming call shows nothing. */
   savePreferences(preferences: OverlayPreferences): Promise<void>;
   /** Removes the snapshots and the preferences. */
