@@ -1,0 +1,33 @@
+import type { CallContext, ExistingEvent, TranscriptSegment } from '../types.js';
+import { toLocalDateTime, type LocalDateTime } from './mentions/calendar.js';
+import { splitClauses, type Clause } from './text/clauses.js';
+import { getMeanConfidence } from './text/tokens.js';
+
+export type ScheduledEvent = ExistingEvent & LocalDateTime;
+
+/** The input that every stage shares, with instants converted to the call's time zone. */
+export interface Call {
+  clauses: Clause[];
+  start: LocalDateTime;
+  timeZone: string;
+  contactName: string | null;
+  scheduledEvents: ScheduledEvent[];
+  /** The mean word confidence; 1 for exact text. */
+  confidence: number;
+}
+
+export function parseCall(segments: TranscriptSegment[], context: CallContext): Call {
+  const { timeZone, contactName } = context;
+  const clauses = splitClauses(segments);
+  const start = toLocalDateTime(context.startedAt, timeZone);
+  return {
+    clauses,
+    start,
+    timeZone,
+    contactName,
+    scheduledEvents: context.existingEvents
+      .map((event) => ({ ...event, ...toLocalDateTime(event.startAt, timeZone) }))
+      .filter(({ date }) => date >= start.date),
+    confidence: getMeanConfidence(clauses.flatMap(({ tokens }) => tokens)),
+  };
+}

@@ -1,0 +1,205 @@
+import type { LocalDate } from '../mentions/calendar.js';
+import { MOVE_VERB, type SlotMention } from '../mentions/slotMentions.js';
+import type { Clause } from '../text/clauses.js';
+import { isPastTenseVerb } from '../text/partsOfSpeech.js';
+import { compilePhrases, compilePrefixes, compileSuffixes } from '../text/phrases.js';
+import { joinTokens } from '../text/tokens.js';
+import { isFunctionWord } from '../text/vocabulary.js';
+
+/**
+ * - `proposed`: offered, requested or restated as the time to meet.
+ * - `neutral`: named without a sign of why.
+ * - `refused`: named as a time that does not suit.
+ * - `superseded`: the old time of a change.
+ * - `incidental`: a past event, a deadline, opening hours or small talk.
+ */
+export type MentionRole = 'proposed' | 'neutral' | 'refused' | 'superseded' | 'incidental';
+
+export interface ClassifiedMention extends SlotMention {
+  role: MentionRole;
+}
+
+interface MentionContext {
+  mention: SlotMention;
+  /** The clause's text before the mention, from the previous mention on. */
+  before: string;
+  /** The text after the mention, up to the next one. */
+  after: string;
+  /** The clause's text, with the next clause when the mention is its fronted topic. */
+  statement: string;
+  today: LocalDate;
+}
+
+const SCHEDULING = compilePhrases(`
+  appointments?, book(?:ed|ing)?, (?:re)?schedul(?:e|ed|ing), reserv(?:e|ed|ation), confirm(?:ed|ing)?,
+  meet(?:ing)?, see (?:you|ya|him|her|them), (?:come|coming|pop|swing|stop|drop|call) (?:in|by|over|round|out|around|past),
+  visit, viewing, showing, table, (?:you|me|us|him|her|them) (?:in|down), (?:are|am|is) (?:all )?(?:in|down|on|set) (?:for|on|at),
+  slots?, openings?, availab(?:le|ility), cancellation, pencil(?:led|ed)?, be (?:there|with you|round|over|out|at yours)
+`);
+
+const SUGGESTION = compilePhrases(`
+  (?:how|what) about, how (?:is|does|would), let's, shall we, say, make (?:it|that), instead, try, prefer,
+  (?:can|could|would|will|should) (?:i|we|you|he|she|they), (?:can|could) (?:\\w+ )?(?:do|come|make|get|fit|see|be|look|take|offer|squeeze|have),
+  (?:would|will) (?:like|love|be|work|suit|do|take|come|have|go), want, hoping, works?, suits?, sounds?, free, any good,
+  (?:is|be) (?:\\w+ )?(?:good|fine|great|perfect|better|best|okay|all right|ideal), it is$, then$, come, earliest, soonest,
+  (?:i|we) (?:have|have got|do have)(?: an?)?$, there is(?: an?)?$, anything, talk, speak, (?:call|ring|phone) (?:you|me), any chance,
+  pick (?:you|me|it|him|her|them) up, drop (?:it |him |her |them )?off, bring (?:it|him|her|them|the \\w+|your \\w+), starts?, starting
+`);
+
+const COURTESY = compilePhrases(`
+  (?:help|assist|do for|helping)(?: you)?(?: with)?(?: \\w+)? (?:today|tonight|this \\w+), how (?:are|is) (?:you|it|things|your|everything),
+  anything else, something else, (?:all|it|everything) (?:i need(?:ed)? )?for today, (?:have|enjoy) (?:a|the|your) (?:\\w+ ){0,2}(?:day|rest|evening),
+  (?:calling|your time|your call|your help) today, weather, forecast, rain(?:ing)?, degrees, temperature, today is (?:the|\\w+day)
+`);
+
+const OPENING_HOURS = compilePhrases(`
+  (?:we|they|it|office|shop|store|branch|kitchen) (?:are |is |will be )?(?:only |usually |also )?(?:opens?|closes?|shuts?),
+  (?:opening|office|business|branch|our|the) hours, open (?:from|till|at|between), \\w+day (?:to|through|thru) \\w+day,
+  every (?:day|morning|night|week), usually, normally
+`);
+
+const RECORD_DATE = compilePhrases(`
+  born, birth, birthday is, expires?, expiry, expiration, valid, renews?, due (?:on|by|date), is due, deadline, turning \\d+,
+  runs out, effective, dated, arrives?, ships?, (?:be|is) (?:ready|delivered|here|in your account|done|back|finished)
+`);
+
+const BOUND_INTRODUCTION = compileSuffixes(`
+  (?<!(?:come|stop|swing|drop|pop|there|in|off|here) )by(?: about| around)?, before, after, till, since, through, (?:later|earlier) than, as of, every
+`);
+
+const SUPERSEDED_INTRODUCTION = compileSuffixes(`
+  instead of(?: on| at| the)?, rather than(?: on| at)?, (?:meant|supposed|due) to .*, originally.*, (?:i|we) (?:had|thought) .*
+`);
+
+const UNAVAILABLE_AFTER = compilePrefixes(`
+  (?:\\w+ ){0,2}(?:is|are|was|would be|will be|looks) (?:\\w+ ){0,2}(?:no good|full|out|gone|taken|booked (?:up|out|solid)|fully booked|busy|bad|tricky|difficult|hard|tight|impossible|unavailable|chockers|packed|a nightmare|a problem|off|mad|crazy|slammed|holiday),
+  (?:\\w+ ){0,2}(?:is|are|does|will|would) not(?! a problem| bad| too), (?:\\w+ )?(?:is|would be|might be) (?:a bit|too|a little) \\w+, no good, clashes
+`);
+
+const UNAVAILABLE = compilePhrases(`
+  (?:can|could|will) not(?! wait), (?:not|never) (?:be )?(?:free|available|around|here|in|home|open|able|going to|possible), unable, unavailable,
+  (?:do|does) not (?:have|work|do|open|think), no (?:\\w+ )?(?:availability|openings?|slots?|appointments?|tables?|space|room), nothing,
+  (?:fully|all|already) booked, booked (?:up|out|solid), (?:am|are|is|be) (?:\\w+ )?(?:away|busy|off|out|closed|shut|full|working|travell?ing|tied up|flat out|on (?:holiday|vacation|leave|call|a \\w+)|at (?:work|a|an|my)|in (?:court|meetings|surgery|a|another)),
+  (?:i|he|she|we) (?:work|works|finish|leave|fly), (?:have|has|got) to (?:work|be|go|pick|take|leave|get), except, apart from, other than, conflict, clash
+`);
+
+/** "I've got a class at one" states a conflict; "I've got a slot at one" makes an offer. */
+const OTHER_COMMITMENT = compilePhrases(`
+  (?:i|we|he|she) (?:\\w+ )?(?:have|has|got|is got)(?: got)? (?:an?|the|my|another|his|her|work|school|\\w+ing)(?! (?:\\S+ ){0,2}(?:slots?|openings?|spots?|cancellation|gap|table|space|window|appointment|booking|reservation|availab\\w+|free|time|room|technician|engineer)(?: |$)) (?:[a-z]\\S+)
+`);
+
+const PAST_AUXILIARY = compilePhrases(`
+  (?:was|were)(?! (?:hoping|thinking|wondering|looking|going|able|after|wanting|just|planning)), did(?! you (?:say|want|mean)), had, ago, been(?! \\w+ed| set| made)
+`);
+
+/** Past-tense verbs that report a plan for the future. */
+const PLANNING_VERB =
+  /^(?:booked|scheduled|rescheduled|confirmed|reserved|agreed|arranged|said|got|set|put|moved|changed|pushed|pencill?ed|wanted|needed|meant|preferred|requested|planned|decided|made|let|thought|fit|shut|cut|read|hit|wondered|mentioned|asked|suggested|interested|supposed|fixed|locked|sorted|switched|shifted|bumped|brought|cancell?ed)$/;
+
+function isPast({ mention, statement, today }: MentionContext): boolean {
+  if (mention.day && mention.day.date < today) return true;
+  if (/tomorrow|next /.test(statement) || SCHEDULING.test(statement)) return false;
+  const words = mention.clause.tokens.map((token) => token.text);
+  const hasPastVerb = words.some(
+    (word, index) =>
+      isPastTenseVerb(word) &&
+      !PLANNING_VERB.test(word) &&
+      /^(?:i|we|you|he|she|they|it|have|has|only|just|who)$/.test(words[index - 1] ?? ''),
+  );
+  return hasPastVerb || PAST_AUXILIARY.test(statement);
+}
+
+function isSuperseded({ mention, before, after }: MentionContext): boolean {
+  if (SUPERSEDED_INTRODUCTION.test(before)) return true;
+  if (!MOVE_VERB.test(mention.clause.text)) return false;
+  return (
+    /(?:^| )from$/.test(before) ||
+    (MOVE_VERB.test(before) &&
+      !/(?:^| )(?:to|till|for)(?: |$)/.test(before.split(MOVE_VERB).at(-1) ?? '') &&
+      !mention.time) ||
+    (/(?:^| )to$/.test(after) &&
+      mention.end + after.split(' ').length < mention.clause.tokens.length)
+  );
+}
+
+function isRefused({ before, after, statement, mention }: MentionContext): boolean {
+  if (/(?:^| )not(?: on| at| this)?$/.test(before) && !/why not/.test(before)) return true;
+  if (UNAVAILABLE_AFTER.test(after)) return true;
+  const scope =
+    mention.end === mention.clause.tokens.length && statement !== mention.clause.text
+      ? after
+      : before;
+  return UNAVAILABLE.test(scope) || UNAVAILABLE.test(after) || OTHER_COMMITMENT.test(scope);
+}
+
+function countContentWords(text: string): number {
+  return text.split(' ').filter((word) => word !== '' && !isFunctionWord(word)).length;
+}
+
+function isProposed({ before, after, mention }: MentionContext): boolean {
+  const isElliptical =
+    countContentWords(`${before} ${after}`) <= (mention.day && mention.time ? 2 : 0);
+  return (
+    isElliptical ||
+    [before, after].some(
+      (text) => SCHEDULING.test(text) || SUGGESTION.test(text) || MOVE_VERB.test(text),
+    )
+  );
+}
+
+/** The first rule that applies gives the role. */
+const ROLE_RULES: [MentionRole, (context: MentionContext) => boolean][] = [
+  ['incidental', ({ statement, mention }) => !mention.time && COURTESY.test(statement)],
+  ['incidental', ({ statement }) => OPENING_HOURS.test(statement)],
+  ['incidental', ({ statement }) => RECORD_DATE.test(statement) && !SCHEDULING.test(statement)],
+  ['superseded', isSuperseded],
+  [
+    'incidental',
+    ({ before, mention }) =>
+      BOUND_INTRODUCTION.test(before) && !MOVE_VERB.test(mention.clause.text),
+  ],
+  ['refused', isRefused],
+  ['incidental', isPast],
+  ['proposed', isProposed],
+];
+
+const SUBJECT = compilePrefixes('i, we, he, she, they');
+
+function createContext(
+  mentions: SlotMention[],
+  index: number,
+  mention: SlotMention,
+  nextClause: Clause | undefined,
+): Omit<MentionContext, 'today'> {
+  const { clause } = mention;
+  const previous = mentions[index - 1];
+  const next = mentions[index + 1];
+  const before = joinTokens(
+    clause.tokens.slice(previous?.clause === clause ? previous.end : 0, mention.start),
+  );
+  const after = joinTokens(
+    clause.tokens.slice(mention.end, next?.clause === clause ? next.start : undefined),
+  );
+  const isFrontedTopic =
+    after === '' &&
+    countContentWords(before) === 0 &&
+    clause.tokens.at(-1)?.punctuation === '' &&
+    nextClause?.sentenceIndex === clause.sentenceIndex &&
+    SUBJECT.test(nextClause.text);
+  return isFrontedTopic
+    ? { mention, before, after: nextClause.text, statement: `${clause.text} ${nextClause.text}` }
+    : { mention, before, after, statement: clause.text };
+}
+
+export function classifyMentions(
+  mentions: SlotMention[],
+  clauses: Clause[],
+  today: LocalDate,
+): ClassifiedMention[] {
+  return mentions.map((mention, index) => {
+    const nextClause = clauses[mention.clause.index + 1];
+    const context = { ...createContext(mentions, index, mention, nextClause), today };
+    const [role] = ROLE_RULES.find(([, applies]) => applies(context)) ?? ['neutral'];
+    return { ...mention, role };
+  });
+}

@@ -1,0 +1,243 @@
+import { addMonths } from 'date-fns/addMonths';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { parseNumber } from '../text/numberWords.js';
+import {
+  compilePhrases,
+  findMatches,
+  hasOverlap,
+  type PhraseMatch,
+  type Span,
+} from '../text/phrases.js';
+import { MONTHS, WEEKDAYS } from '../text/vocabulary.js';
+import {
+  countDaysBetween,
+  findDayOfMonth,
+  findNextWeekday,
+  findWeekdayInWeek,
+  formatLocalDate,
+  getWeekday,
+  shiftDate,
+  type LocalDate,
+} from './calendar.js';
+
+export interface DayValue {
+  date: LocalDate;
+  /** The words have a second reading, as "next Friday" has on a Monday. */
+  isAmbiguous?: boolean;
+}
+
+export type DayMention = DayValue & Span;
+
+export interface DayContext {
+  today: LocalDate;
+  /** Dates that a bare weekday or ordinal can refer back to, the most recent last. */
+  knownDates: LocalDate[];
+  /** A date in the week under discussion, after a phrase such as "next week". */
+  focusDate?: LocalDate;
+}
+
+interface DayRule {
+  pattern: RegExp;
+  resolve: (groups: PhraseMatch['groups'], context: DayContext) => DayValue | undefined;
+}
+
+const WEEKDAY = `(?<weekday>${WEEKDAYS.join('|')})`;
+const MONTH = `(?<month>${MONTHS.join('|')}|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)`;
+const ORDINAL = '(?<day>first|second|\\d\\d?(?:st|nd|rd|th))';
+const DAY_NUMBER = "(?<day>first|second|\\d\\d?(?:st|nd|rd|th)?)(?! (?:[ap]m|o'clock))";
+const COUNT = '(?<count>a|one|\\d\\d?|a couple of)';
+const OPTIONAL_WEEKDAY = `(?:(?:this |next )?${WEEKDAY} )?`;
+
+/** A bare ordinal is a date only before these words; otherwise it counts something. */
+const AFTER_ORDINAL = `(?=$| (?:at|in the|is|then|would|works|will|or|and|for|please|instead|from|around|about|say|to|with|if|though|yes|okay|between|suits|sounds|then|by|morning|afternoon|half|quarter|same|no|that|\\d\\S*)(?: |$))`;
+
+/** A month and day more than this far ahead is taken to be in the past. */
+const MAX_DAYS_AHEAD = 270;
+
+function parseWeekday(name = ''): number {
+  return WEEKDAYS.indexOf(name) + 1;
+}
+
+function countDays(count = 'a', unit = 'week'): number {
+  const unitDays = unit.startsWith('day') ? 1 : unit.startsWith('week') ? 7 : 14;
+  return unitDays * (count === 'a' ? 1 : count === 'a couple of' ? 2 : parseNumber(count));
+}
+
+function createOffsetRule(phraseList: string, dayCount: number): DayRule {
+  return {
+    pattern: compilePhrases(phraseList),
+    resolve: (_, { today }) => ({ date: shiftDate(today, dayCount) }),
+  };
+}
+
+const resolveDayOfMonth: DayRule['resolve'] = ({ day = '', month, weekday }, context) => {
+  const dayOfMonth = parseNumber(day);
+  const monthIndex = month ? MONTHS.findIndex((name) => name.startsWith(month)) : undefined;
+  const hasWeekday = (date: LocalDate) => !weekday || getWeekday(date) === parseWeekday(weekday);
+  const knownDate = month
+    ? undefined
+    : context.knownDates.findLast((date) => Number(date.slice(-2)) === dayOfMonth);
+  const date = knownDate ?? findDayOfMonth(context.today, dayOfMonth, monthIndex);
+  if (!date) return undefined;
+  if (countDaysBetween(context.today, date) > MAX_DAYS_AHEAD) {
+    return { date: shiftDate(date, -365) };
+  }
+  if (hasWeekday(date)) return { date };
+  const laterDate = month ? undefined : findDayOfMonth(shiftDate(date, 1), dayOfMonth);
+  return laterDate && hasWeekday(laterDate) ? { date: laterDate } : { date, isAmbiguous: true };
+};
+
+const resolveWeekday: DayRule['resolve'] = (groups, { today, knownDates, focusDate }) => {
+  const weekday = parseWeekday(groups.weekday);
+  const knownDate = knownDates.findLast((date) => getWeekday(date) === weekday);
+  const focusedDate = focusDate && findWeekdayInWeek(focusDate, weekday, 0);
+  return { date: focusedDate ?? knownDate ?? findNextWeekday(today, weekday) };
+};
+
+/** In priority order: a rule's match hides the overlapping matches of later rules. */
+const DAY_RULES: DayRule[] = [
+  {
+    pattern: compilePhrases(
+      `${OPTIONAL_WEEKDAY}(?:the )?${ORDINAL} (?:day )?(?:of )?${MONTH}(?! (?:i|we|be))`,
+    ),
+    resolve: resolveDayOfMonth,
+  },
+  {
+    pattern: compilePhrases(
+      `${OPTIONAL_WEEKDAY}(?<!(?:i|we|you|it) )${MONTH} (?:the )?${DAY_NUMBER}`,
+    ),
+    resolve: resolveDayOfMonth,
+  },
+  {
+    pattern: compilePhrases(`${OPTIONAL_WEEKDAY}(?:the )?(?<day>\\d\\d?) (?:of )?(?!may)${MONTH}`),
+    resolve: resolveDayOfMonth,
+  },
+  {
+    pattern: compilePhrases(`(?:the )?${ORDINAL} (?:of )?next month`),
+    resolve: ({ day = '' }, { today }) => {
+      const monthStart = formatLocalDate(startOfMonth(addMonths(parseISO(today), 1)));
+      const date = findDayOfMonth(monthStart, parseNumber(day));
+      return date ? { date } : undefined;
+    },
+  },
+  {
+    pattern: compilePhrases(`(?:the )?${ORDINAL} (?:day )?(?:of (?:this|the)|this) month`),
+    resolve: resolveDayOfMonth,
+  },
+  {
+    pattern: compilePhrases(
+      `(?:this |next )?${WEEKDAY} (?:the |(?=\\d))${ORDINAL}(?! (?:one|thing|floor|time))`,
+    ),
+    resolve: resolveDayOfMonth,
+  },
+  {
+    pattern: compilePhrases(
+      `${COUNT} (?<unit>weeks?|fortnight|days?) (?:from |on |after )?(?:this )?(?:${WEEKDAY}|(?<anchor>today|tomorrow|now))`,
+    ),
+    resolve: ({ count, unit, weekday, anchor }, { today }) => {
+      const anchorDate = weekday
+        ? findNextWeekday(today, parseWeekday(weekday))
+        : shiftDate(today, anchor === 'tomorrow' ? 1 : 0);
+      return { date: shiftDate(anchorDate, countDays(count, unit)) };
+    },
+  },
+  {
+    pattern: compilePhrases(`(?:the )?${WEEKDAY} (?:week|fortnight|after next)`),
+    resolve: ({ weekday }, { today }) => ({
+      date: shiftDate(findNextWeekday(today, parseWeekday(weekday)), 7),
+    }),
+  },
+  {
+    pattern: compilePhrases(`the following ${WEEKDAY}`),
+    resolve: ({ weekday }, { today, knownDates }) => ({
+      date: findWeekdayInWeek(knownDates.at(-1) ?? today, parseWeekday(weekday), 1),
+    }),
+  },
+  {
+    pattern: compilePhrases(`(?:last|this past) ${WEEKDAY}`),
+    resolve: ({ weekday }, { today }) => ({
+      date: findNextWeekday(shiftDate(today, -8), parseWeekday(weekday)),
+    }),
+  },
+  ...[
+    `${WEEKDAY} (?:(?:morning|afternoon|evening) )?(?:of )?(?<week>this|next|last) week`,
+    `(?<week>this|next|last) week (?:on |say |maybe )?${WEEKDAY}`,
+  ].map<DayRule>((phrase) => ({
+    pattern: compilePhrases(phrase),
+    resolve: ({ weekday, week }, { today }) => {
+      const weekOffset = week === 'next' ? 1 : week === 'last' ? -1 : 0;
+      const date = findWeekdayInWeek(today, parseWeekday(weekday), weekOffset);
+      return { date: week === 'this' && date < today ? shiftDate(date, 7) : date };
+    },
+  })),
+  {
+    pattern: compilePhrases(`next ${WEEKDAY}`),
+    resolve: (groups, { today, knownDates }) => {
+      const weekday = parseWeekday(groups.weekday);
+      const date = findWeekdayInWeek(today, weekday, 1);
+      const isAmbiguous = date !== findNextWeekday(today, weekday) && !knownDates.includes(date);
+      return { date, isAmbiguous };
+    },
+  },
+  {
+    pattern: compilePhrases(`(?:this|this coming|coming) ${WEEKDAY}`),
+    resolve: ({ weekday }, { today }) => ({
+      date: findNextWeekday(shiftDate(today, -1), parseWeekday(weekday)),
+    }),
+  },
+  { pattern: compilePhrases(WEEKDAY), resolve: resolveWeekday },
+  createOffsetRule('(?:the )?day after tomorrow', 2),
+  createOffsetRule('tomorrow week', 8),
+  createOffsetRule(
+    '(?:the )?(?:end|close) of (?:the )?(?:day|business|play) tomorrow, tomorrow',
+    1,
+  ),
+  createOffsetRule('yesterday, last night', -1),
+  createOffsetRule(
+    `today, tonight, this (?:morning|afternoon|evening|lunchtime),
+    (?:the )?(?:end|close) of (?:the )?(?:day|business|play)(?! (?:on )?\\w+day), eod`,
+    0,
+  ),
+  {
+    pattern: compilePhrases('(?:the )?end of (?:the |this |(?<next>next) )?week'),
+    resolve: ({ next }, { today }) => ({
+      date: next ? findWeekdayInWeek(today, 5, 1) : findNextWeekday(shiftDate(today, -1), 5),
+    }),
+  },
+  {
+    pattern: compilePhrases('(?:the )?end of (?:the |this )?month'),
+    resolve: (_, { today }) => ({ date: formatLocalDate(lastDayOfMonth(parseISO(today))) }),
+  },
+  {
+    pattern: compilePhrases(`in ${COUNT} (?<unit>days?|weeks?|fortnight)'?(?: time)?`),
+    resolve: ({ count, unit }, { today }) => ({
+      date: shiftDate(today, countDays(count, unit)),
+      isAmbiguous: true,
+    }),
+  },
+  {
+    pattern: compilePhrases('the (?:next|following) day, the day after(?! the| that)'),
+    resolve: (_, { today, knownDates }) => ({ date: shiftDate(knownDates.at(-1) ?? today, 1) }),
+  },
+  {
+    pattern: compilePhrases(
+      `(?:the |^(?=\\d))(?!(?:first|second) (?:is|or|and|for|to|that|with)(?: |$))${ORDINAL}${AFTER_ORDINAL}`,
+    ),
+    resolve: resolveDayOfMonth,
+  },
+];
+
+/** Finds the phrases of normalized `text` that name one calendar day, in order. */
+export function findDayMentions(text: string, context: DayContext): DayMention[] {
+  const mentions: DayMention[] = [];
+  for (const { pattern, resolve } of DAY_RULES) {
+    for (const { start, end, groups } of findMatches(text, pattern)) {
+      if (mentions.some((mention) => hasOverlap(mention, { start, end }))) continue;
+      const value = resolve(groups, context);
+      if (value) mentions.push({ ...value, start, end });
+    }
+  }
+  return mentions.sort((left, right) => left.start - right.start);
+}

@@ -1,0 +1,145 @@
+import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
+import { compilePhrases, type Span } from '../text/phrases.js';
+import { getMeanConfidence, joinTokens, sliceTokens } from '../text/tokens.js';
+import { shiftDate, type LocalDate } from './calendar.js';
+import { findDayMentions, type DayContext, type DayMention } from './dayMentions.js';
+import { findTimeMentions, type TimeMention } from './timeMentions.js';
+
+export type Recognized<Mention> = Mention & { confidence: number };
+
+/** A day, a time, or a day with its time, as said in one clause. */
+export interface SlotMention extends Span {
+  clause: Clause;
+  day?: Recognized<DayMention>;
+  time?: Recognized<TimeMention>;
+  endTime?: TimeMention;
+}
+
+const TIME_QUESTION = compilePhrases(`
+  (?:what|which|another|different|other|preferred|a good|what sort of) times?, when, how early, how late,
+  morning, afternoon, evening, earlier, later, after (?:work|school|lunch), slots?, openings?, lunchtime
+`);
+
+const QUANTITY_QUESTION = compilePhrases(`
+  how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, price, cost,
+  address, size, (?:what|which) (?:year|model|floor), date of birth, code
+`);
+
+const NEXT_WEEK = compilePhrases('next week');
+const WEEK_AFTER = compilePhrases('(?:the )?week after(?: next| that)?, the following week');
+const THIS_WEEK = compilePhrases('this week, this \\w+day, tomorrow, sooner, earlier');
+const WEEK_EXCLUSION = compilePhrases(`
+  not, away, off, holiday, vacation, busy, full, booked up, starts?, due, before, by, till, leave, leaving
+`);
+
+/** The number of turns after a mention during which a bare number or weekday refers to it. */
+const TIME_FOCUS_TURNS = 2;
+const WEEK_FOCUS_TURNS = 3;
+
+export const MOVE_VERB = compilePhrases(`
+  mov(?:e|ed|ing), push(?:ed|ing)?, chang(?:e|ed|ing), reschedul(?:e|ed|ing), shift(?:ed|ing)(?: it)?,
+  shift (?:it|that|the|our|my|your|you), switch(?:ed|ing)?, bump(?:ed)?, swap(?:ped)?, slide, postpon(?:e|ed|ing),
+  rearrang(?:e|ed|ing), rebook(?:ed)?, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back)
+`);
+
+function getTextBetween(clause: Clause, left: Span, right: Span): string {
+  return joinTokens(clause.tokens.slice(left.end, right.start));
+}
+
+function isRange(clause: Clause, first: TimeMention, second: TimeMention): boolean {
+  const separator = getTextBetween(clause, first, second);
+  if (separator === 'and') return clause.tokens[first.start - 1]?.text === 'between';
+  if (separator === '') return clause.tokens[first.end - 1]?.punctuation === '-';
+  return /^(?:to|till|through)$/.test(separator) && !MOVE_VERB.test(clause.text);
+}
+
+/** Words between a day and a time that put them in different slots. */
+const SLOT_SEPARATOR = compilePhrases('or, and, instead, not, rather, than');
+
+function canCombine(slot: SlotMention, next: SlotMention): boolean {
+  if ((slot.day && next.day) || (slot.time && next.time)) return false;
+  const separator = getTextBetween(slot.clause, slot, next);
+  const isMoveTarget = /(?:^| )to$/.test(separator) && MOVE_VERB.test(slot.clause.text);
+  return !isMoveTarget && !SLOT_SEPARATOR.test(separator);
+}
+
+function groupMentions(clause: Clause, days: DayMention[], times: TimeMention[]): SlotMention[] {
+  const addConfidence = <Mention extends Span>(mention: Mention): Recognized<Mention> => ({
+    ...mention,
+    confidence: getMeanConfidence(sliceTokens(clause.tokens, mention)),
+  });
+  const parts: SlotMention[] = [
+    ...days.map((day) => ({ clause, start: day.start, end: day.end, day: addConfidence(day) })),
+    ...times.map((time) => ({
+      clause,
+      start: time.start,
+      end: time.end,
+      time: addConfidence(time),
+    })),
+  ].sort((left, right) => left.start - right.start);
+
+  const slots: SlotMention[] = [];
+  for (const part of parts) {
+    const slot = slots.at(-1);
+    if (slot?.time && part.time && !slot.endTime && isRange(clause, slot.time, part.time)) {
+      Object.assign(slot, { endTime: part.time, end: part.end });
+    } else if (slot?.day && slot.day.date === part.day?.date && part.start - slot.end <= 2) {
+      slot.end = part.end;
+    } else if (slot && canCombine(slot, part)) {
+      Object.assign(slot, part, { start: slot.start });
+    } else {
+      slots.push(part);
+    }
+  }
+  return slots;
+}
+
+function expectsTime(clauses: Clause[], clause: Clause, lastMention?: SlotMention): boolean {
+  const recentClauses = selectTurns(clauses, clause, -1, 0).filter(
+    ({ index }) => index <= clause.index,
+  );
+  const isAfterMention = ({ index }: Clause) => index > (lastMention?.clause.index ?? -1);
+  if (containsPhrase(recentClauses.filter(isAfterMention), QUANTITY_QUESTION)) return false;
+  const turnDistance = clause.turnIndex - (lastMention?.clause.turnIndex ?? -Infinity);
+  return turnDistance <= TIME_FOCUS_TURNS || containsPhrase(recentClauses, TIME_QUESTION);
+}
+
+/** Returns a date in the week that `clause` brings under discussion, if it names one. */
+function findFocusDate(clause: Clause, { today, knownDates }: DayContext): LocalDate | undefined {
+  if (WEEK_EXCLUSION.test(clause.text)) return undefined;
+  if (clause.text.includes('week after next')) return shiftDate(today, 14);
+  if (WEEK_AFTER.test(clause.text)) return shiftDate(knownDates.at(-1) ?? today, 7);
+  return NEXT_WEEK.test(clause.text) ? shiftDate(today, 7) : undefined;
+}
+
+/** Finds every day and time of the call. A bare weekday can refer to one of `scheduledDates`. */
+export function findSlotMentions(
+  clauses: Clause[],
+  today: LocalDate,
+  scheduledDates: LocalDate[],
+): SlotMention[] {
+  const mentions: SlotMention[] = [];
+  const knownTimes = new Set<number>();
+  let knownDates = scheduledDates;
+  let focus: { date: LocalDate; turnIndex: number } | undefined;
+
+  for (const clause of clauses) {
+    const isFocusExpired = focus && clause.turnIndex - focus.turnIndex > WEEK_FOCUS_TURNS;
+    if (isFocusExpired || THIS_WEEK.test(clause.text)) focus = undefined;
+    const focusDate = findFocusDate(clause, { today, knownDates });
+    if (focusDate) focus = { date: focusDate, turnIndex: clause.turnIndex };
+
+    const days = findDayMentions(clause.text, { today, knownDates, focusDate: focus?.date });
+    const times = findTimeMentions(clause, {
+      dayMentions: days,
+      expectsTime: expectsTime(clauses, clause, mentions.at(-1)),
+      knownTimes,
+    });
+    mentions.push(...groupMentions(clause, days, times));
+
+    const futureDates = days.map(({ date }) => date).filter((date) => date > today);
+    knownDates = [...knownDates.filter((date) => !futureDates.includes(date)), ...futureDates];
+    times.forEach((time) => knownTimes.add(time.minuteOfHalfDay));
+  }
+  return mentions;
+}

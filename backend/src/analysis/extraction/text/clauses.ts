@@ -1,0 +1,136 @@
+import type { TranscriptSegment } from '../../types.js';
+import { compilePrefixes, compileSuffixes, createWordSet } from './phrases.js';
+import { joinTokens, tokenizeSegment, type Token } from './tokens.js';
+import { AUXILIARIES, DETERMINERS, HONORIFIC, PREPOSITIONS, TASK_VERBS } from './vocabulary.js';
+
+export interface Clause {
+  tokens: Token[];
+  /** The tokens' normalized text, joined by spaces. */
+  text: string;
+  index: number;
+  sentenceIndex: number;
+  /** The index of the transcript segment, which approximates a speaker's turn. */
+  turnIndex: number;
+  isQuestion: boolean;
+}
+
+const QUESTION_OPENING = `
+  (?:can|could|would|will|shall|should|may|do|did|are) (?:i|you|we|he|she|they),
+  have you, (?:does|would|will) (?:that|it|this) (?:not )?(?:work|suit|be|sound|help|do), is there,
+  is (?:that|it|this), how (?:about|is|does|much|many|long), what (?:about|time|day|date|is), any chance
+`;
+
+/** Unpunctuated speech is split before these phrases. */
+const CLAUSE_OPENING = compilePrefixes(`
+  ${QUESTION_OPENING.trim()},
+  but, so(?! much| far| many| long), because, however, otherwise, unfortunately, actually, if, unless,
+  although, when, i, we, he, she, they, let's, let me, see you, thanks, thank you, sorry,
+  (?:that|it|there|this) (?:is|was|will|would|should|works|sounds|suits), do not forget, make sure,
+  you (?:are|will|can|have|need|should), your \\w+ (?:is|has), please (?!$)\\w+
+`);
+
+/** A clause continues after these words, even where an opening phrase follows. */
+const CLAUSE_CONTINUATION = compileSuffixes(`
+  and, but, so, or, because, if, unless, when, although, can, could, would, will, shall, should, may,
+  do, did, am, are, have, what time, what day, which, where, what, how, about, any chance, see, thank,
+  (?:can|could|would|will) you, make sure, think, afraid, maybe, perhaps, (?:can|could) we, is
+`);
+
+const QUESTION = compilePrefixes(
+  `(?:(?:and|so|but|or|okay) )?(?:${QUESTION_OPENING.trim().split(/,\s+/).join('|')}|what|when|which|where|how)`,
+);
+
+const OBJECT_OPENING = compilePrefixes(
+  `the, a, an, my, your, our, his, her, their, some, me, us, up the, off the, out the, ${HONORIFIC}`,
+);
+const VERB_GOVERNORS = createWordSet(
+  "i you we he she they to please let's me just also and then go definitely quickly probably",
+);
+
+function startsImperative(tokens: Token[], index: number, followingText: string): boolean {
+  const previousWord = tokens[index - 1]?.text ?? '';
+  const isGoverned = [VERB_GOVERNORS, AUXILIARIES, DETERMINERS, PREPOSITIONS].some((words) =>
+    words.has(previousWord),
+  );
+  const [verb = '', ...objectWords] = followingText.split(' ');
+  return !isGoverned && TASK_VERBS.has(verb) && OBJECT_OPENING.test(objectWords.join(' '));
+}
+
+function startsClause(tokens: Token[], index: number): boolean {
+  const followingText = joinTokens(tokens.slice(index, index + 4));
+  const precedingText = joinTokens(tokens.slice(Math.max(index - 2, 0), index));
+  const followsPunctuation = /[,:—–]/.test(tokens[index - 1]?.punctuation ?? '');
+  if (tokens[index]?.source === '') return false;
+  if (followingText.startsWith('and ')) {
+    const conjunctText = joinTokens(tokens.slice(index + 1, index + 5));
+    return CLAUSE_OPENING.test(conjunctText);
+  }
+  if (!followsPunctuation && CLAUSE_CONTINUATION.test(precedingText)) return false;
+  return CLAUSE_OPENING.test(followingText) || startsImperative(tokens, index, followingText);
+}
+
+function splitTokens(tokens: Token[], isBoundary: (index: number) => boolean): Token[][] {
+  const groups: Token[][] = [];
+  tokens.forEach((token, index) => {
+    if (index === 0 || isBoundary(index)) groups.push([]);
+    groups.at(-1)?.push(token);
+  });
+  return groups;
+}
+
+function startsSentence(tokens: Token[], index: number): boolean {
+  const previous = tokens[index - 1];
+  if (!previous || !/[.?!;…]/.test(previous.punctuation)) return false;
+  const endsWithAbbreviation =
+    /^[ap]m$/.test(previous.text) && previous.punctuation.startsWith('.');
+  return !endsWithAbbreviation || /^\p{Lu}/u.test(tokens[index]?.source ?? '');
+}
+
+/** Splits a transcript at sentence punctuation, and at the phrases that open a new clause. */
+export function splitClauses(segments: TranscriptSegment[]): Clause[] {
+  const sentences = segments
+    .map(tokenizeSegment)
+    .filter((tokens) => tokens.length > 0)
+    .flatMap((turnTokens, turnIndex) =>
+      splitTokens(turnTokens, (index) => startsSentence(turnTokens, index)).map((tokens) => ({
+        tokens,
+        turnIndex,
+      })),
+    );
+  return sentences
+    .flatMap((sentence, sentenceIndex) =>
+      splitTokens(sentence.tokens, (index) => startsClause(sentence.tokens, index)).map(
+        (tokens) => ({ tokens, sentenceIndex, turnIndex: sentence.turnIndex }),
+      ),
+    )
+    .map((clause, index) => {
+      const text = joinTokens(clause.tokens);
+      const hasQuestionMark = clause.tokens.at(-1)?.punctuation.includes('?') ?? false;
+      return { ...clause, text, index, isQuestion: hasQuestionMark || QUESTION.test(text) };
+    });
+}
+
+/** Returns the clauses around `clause` whose turn offset is from `firstOffset` to `lastOffset`. */
+export function selectTurns(
+  clauses: Clause[],
+  clause: Clause,
+  firstOffset: number,
+  lastOffset: number,
+): Clause[] {
+  return selectNeighbors(clauses, clause, MAX_NEIGHBOR_DISTANCE).filter(({ turnIndex }) => {
+    const offset = turnIndex - clause.turnIndex;
+    return offset >= firstOffset && offset <= lastOffset;
+  });
+}
+
+/** Bounds every context search, so that extraction time is linear in the transcript's length. */
+const MAX_NEIGHBOR_DISTANCE = 24;
+
+/** Returns `clause` with up to `distance` clauses on each side. */
+export function selectNeighbors(clauses: Clause[], clause: Clause, distance: number): Clause[] {
+  return clauses.slice(Math.max(clause.index - distance, 0), clause.index + distance + 1);
+}
+
+export function containsPhrase(clauses: Clause[], pattern: RegExp): boolean {
+  return clauses.some((clause) => pattern.test(clause.text));
+}

@@ -1,0 +1,66 @@
+import { createWordSet, joinPhrases } from './phrases.js';
+
+export const WEEKDAYS = 'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
+
+export const MONTHS = `january february march april may june july august september october november
+  december`.split(/\s+/);
+
+export const DETERMINERS = createWordSet(
+  'the a an my your his her our their this that these those some any another each every both all',
+);
+
+export const PRONOUNS = createWordSet(`
+  i you he she we they it me him us them ya one ones something anything everything nothing someone
+  somebody anyone everyone myself yourself mine yours ours theirs
+`);
+
+export const PREPOSITIONS = createWordSet(`
+  at on in to for of from with by about into onto over under through before after till around near
+  between during without within off up out down back across behind opposite outside inside via
+`);
+
+export const AUXILIARIES = createWordSet(`
+  am is are was were be been being do does did have has had can could will would shall should may
+  might must not
+`);
+
+export const CONJUNCTIONS = createWordSet(`
+  and or but so because if when while unless though although since as than then once whenever which
+  who what where why how whether
+`);
+
+/** Interjections, politeness and adverbs that carry no subject matter. */
+export const DISCOURSE_WORDS = createWordSet(`
+  yes no okay oh ah ooh ha well right sure please thanks thank sorry great good fine perfect lovely
+  brilliant cool awesome excellent wonderful hi hello hey hiya bye goodbye cheers ta mate just also
+  too really actually maybe perhaps probably definitely still already again anyway now there here
+  very quite only even instead asap soon later earlier honestly basically obviously straight away
+  sir ma'am love dear yet ever never always shortly beforehand afterwards first
+`);
+
+export function isFunctionWord(word: string): boolean {
+  return [DETERMINERS, PRONOUNS, PREPOSITIONS, AUXILIARIES, CONJUNCTIONS, DISCOURSE_WORDS].some(
+    (words) => words.has(word),
+  );
+}
+
+/** Verbs that name an errand or a piece of work, wherever they occur. */
+export const TASK_VERBS = createWordSet(`
+  send resend email text message mail post fax forward flick shoot ping ship deliver courier call
+  ring phone contact chase notify remind ask invite order reorder buy purchase pay refund reimburse
+  wire transfer invoice bill deposit credit sign countersign print scan copy upload download submit
+  file lodge register renew apply return collect fetch grab pick drop bring prepare draft write draw
+  fill complete finish update revise amend edit review read proofread approve check verify confirm
+  find dig look research compare measure price quote fix repair replace install remove clean clear
+  empty wash water feed pack unlock lock book arrange organise organize reserve schedule cancel sort
+  share refill top issue raise process pull run put get take make leave set follow add move turn
+  switch photograph label defrost charge open close list publish record calculate work
+`);
+
+export const STREET_TYPE = joinPhrases(`
+  street, st, road, rd, avenue, ave, lane, drive, boulevard, blvd, court, crescent, terrace, close,
+  place, way, grove, parade, square, circle, highway, parkway, row, gardens, mews, wharf, quay, trail,
+  esplanade
+`);
+
+export const HONORIFIC = joinPhrases('mr, mrs, ms, miss, dr, doctor, mister, professor');
