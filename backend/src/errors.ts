@@ -9,6 +9,7 @@ export const API_ERRORS = {
   not_found: { status: 404, message: 'Nothing was found at this address.' },
   call_not_found: { status: 404, message: 'This call was not found in your account.' },
   analysis_not_found: { status: 404, message: 'This call has no analysis yet.' },
+  upload_interrupted: { status: 408, message: 'The upload was interrupted. Please try again.' },
   body_too_large: { status: 413, message: 'This is too large to save. The limit is 1 MB.' },
   too_long: {
     status: 413,
@@ -18,7 +19,7 @@ export const API_ERRORS = {
     status: 422,
     message: 'This recording could not be decoded. The file is empty, damaged or not audio.',
   },
-  too_many_guesses: { status: 429, message: 'Too many wrong tries. Ask for a new code.' },
+  too_many_guesses: { status: 400, message: 'Too many wrong tries. Ask for a new code.' },
   rate_limited: { status: 429, message: 'Too many requests. Please try again later.' },
   internal_error: { status: 500, message: 'Something went wrong on our side. Please try again.' },
   mail_unavailable: { status: 503, message: 'We could not send the email. Please try again soon.' },

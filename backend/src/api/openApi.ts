@@ -6,8 +6,10 @@ import * as authRoutes from './routes/auth.js';
 import * as syncRoutes from './routes/sync.js';
 import * as systemRoutes from './routes/system.js';
 
-const ROUTES: RouteConfig[] = [authRoutes, accountRoutes, syncRoutes, analysisRoutes, systemRoutes]
-  .flatMap((routes) => Object.values<RouteConfig>(routes))
+type Route = RouteConfig & { getRoutingPath(): string };
+
+export const ROUTES = [authRoutes, accountRoutes, syncRoutes, analysisRoutes, systemRoutes]
+  .flatMap((routes) => Object.values<Route>(routes))
   // Module runners disagree on the order of exports, and the document is compared with a file.
   .sort((first, second) => (first.path + first.method < second.path + second.method ? -1 : 1));
 

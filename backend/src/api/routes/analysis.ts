@@ -52,6 +52,7 @@ export const uploadAudioRoute = createRoute({
       ...ANALYSIS_ERRORS,
       'invalid_upload',
       'call_not_found',
+      'upload_interrupted',
       'rate_limited',
       'analysis_unavailable',
     ),

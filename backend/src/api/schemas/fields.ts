@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { minutesInYear } from 'date-fns/constants';
 
-// A field's error message completes a sentence that starts with the field's name.
+// A message that starts with "must" is shown to the user after the field's name.
 
 /** Any RFC 9562 layout, because the app derives some IDs from hashes. */
 export const idField = z.guid('must be a UUID').toLowerCase();

@@ -1,0 +1,72 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+
+import type { Database } from './connection.js';
+import { records, sessions, users } from './schema.js';
+
+export type PreparedQueries = ReturnType<typeof prepareQueries>;
+
+/** The two queries of every record write. Building and planning them costs more than running them. */
+export function prepareQueries(database: Database) {
+  return { findSession: prepareFindSession(database), upsertRecord: prepareUpsertRecord(database) };
+}
+
+function prepareFindSession(database: Database) {
+  return database
+    .select()
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('find_session');
+}
+
+/**
+ * Returns the stored `updatedAtMs` if the write wins, and no row otherwise. The later write wins,
+ * then a tombstone, then the greater content hash. A future `updatedAtMs` is clamped to `nowMs`,
+ * but stays later than the value that it replaces.
+ */
+function prepareUpsertRecord(database: Database) {
+  const updatedAtMs = sql`${sql.placeholder('updatedAtMs')}::bigint`;
+  const nowMs = sql`${sql.placeholder('nowMs')}::bigint`;
+  const lockedUser = database.$with('locked_user').as(
+    database
+      .update(users)
+      .set({ syncVersion: sql`${users.syncVersion} + 1` })
+      .where(eq(users.id, sql.placeholder('userId')))
+      .returning({ syncVersion: users.syncVersion }),
+  );
+
+  return database
+    .with(lockedUser)
+    .insert(records)
+    .values({
+      userId: sql.placeholder('userId'),
+      kind: sql.placeholder('kind'),
+      id: sql.placeholder('id'),
+      // For a deleted user, the 0 lets the insert reach the foreign key check.
+      version: sql`coalesce((select ${lockedUser.syncVersion} from ${lockedUser}), 0)`,
+      updatedAtMs: sql`least(${updatedAtMs}, ${nowMs})`,
+      deleted: sql.placeholder('deleted'),
+      encryptedContent: sql.placeholder('encryptedContent'),
+      contentHash: sql.placeholder('contentHash'),
+      contactId: sql.placeholder('contactId'),
+    })
+    .onConflictDoUpdate({
+      target: [records.userId, records.kind, records.id],
+      set: {
+        version: sql`excluded.version`,
+        updatedAtMs: sql`least(${updatedAtMs}, greatest(${nowMs}, ${records.updatedAtMs} + 1))`,
+        deleted: sql`excluded.deleted`,
+        encryptedContent: sql`excluded.encrypted_content`,
+        contentHash: sql`excluded.content_hash`,
+        contactId: sql`excluded.contact_id`,
+      },
+      setWhere: sql`(${updatedAtMs}, excluded.deleted, excluded.content_hash)
+        > (${records.updatedAtMs}, ${records.deleted}, ${records.contentHash})`,
+    })
+    .returning({ updatedAtMs: records.updatedAtMs })
+    .prepare('upsert_record');
+}

@@ -1,0 +1,57 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { RecordInput, RecordKind, RecordsByKind } from '../api/schemas/records.js';
+import { analyses, records } from '../database/schema.js';
+import type { Dependencies } from '../dependencies.js';
+import { ApiError } from '../errors.js';
+import { decryptRecord, encryptRecord, type RecordKey } from './recordCodec.js';
+
+/** Returns the record that won: `input`, or the stored record if that is later. */
+export async function saveRecord<Kind extends RecordKind>(
+  dependencies: Dependencies,
+  key: RecordKey<Kind>,
+  input: RecordInput<Kind>,
+): Promise<RecordsByKind[Kind]> {
+  const { database, preparedQueries, cipher, getCurrentTime } = dependencies;
+  const row = encryptRecord(cipher, key, input);
+  const nowMs = getCurrentTime().getTime();
+  const [written] = await preparedQueries.upsertRecord.execute({ ...row, nowMs });
+  const winner = written
+    ? decryptRecord(cipher, key, { ...row, ...written })
+    : await findRecord(dependencies, key);
+  if (!winner) throw new ApiError('account_deleted');
+
+  if (key.kind === 'call' && winner.deleted) {
+    await database
+      .delete(analyses)
+      .where(and(eq(analyses.userId, key.userId), eq(analyses.callId, key.id)));
+  }
+  return winner;
+}
+
+/** The result may be a tombstone. */
+export async function findRecord<Kind extends RecordKind>(
+  { database, cipher }: Dependencies,
+  key: RecordKey<Kind>,
+): Promise<RecordsByKind[Kind] | undefined> {
+  const [row] = await database.select().from(records).where(matchRecord(key));
+  return row && decryptRecord(cipher, key, row);
+}
+
+export async function listContactEvents(
+  { database, cipher }: Dependencies,
+  userId: string,
+  contactId: string,
+): Promise<RecordsByKind['event'][]> {
+  const rows = await database
+    .select()
+    .from(records)
+    .where(
+      and(eq(records.userId, userId), eq(records.kind, 'event'), eq(records.contactId, contactId)),
+    );
+  return rows.map((row) => decryptRecord(cipher, { userId, kind: 'event', id: row.id }, row));
+}
+
+export function matchRecord({ userId, kind, id }: RecordKey) {
+  return and(eq(records.userId, userId), eq(records.kind, kind), eq(records.id, id));
+}
