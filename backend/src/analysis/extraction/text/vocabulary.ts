@@ -64,3 +64,17 @@ export const STREET_TYPE = joinPhrases(`
 `);
 
 export const HONORIFIC = joinPhrases('mr, mrs, ms, miss, dr, doctor, mister, professor');
+
+const CALENDAR_WORDS = new Set([
+  ...WEEKDAYS,
+  ...WEEKDAYS.map((weekday) => `${weekday}s`),
+  ...MONTHS,
+  ...createWordSet(`
+    today tomorrow tonight yesterday morning afternoon evening night noon midday midnight week weeks
+    weekend fortnight month months next last pm o'clock
+  `),
+]);
+
+export function isCalendarWord(word: string): boolean {
+  return CALENDAR_WORDS.has(word);
+}
