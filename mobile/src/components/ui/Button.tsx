@@ -82,19 +82,16 @@ interface IconButtonProps {
   onPress(): void;
   variant?: ButtonVariant;
   color?: ColorName;
+  disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', color }: IconButtonProps) {
+export function IconButton({ icon, label, variant = 'plain', color, ...props }: IconButtonProps) {
   const { colors } = useTheme();
   const { foreground, background }: ButtonColors = buttonColors[variant];
   const backgroundColor = background && colors[background];
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.iconButton, { backgroundColor }]}
-    >
-      <Icon name={icon} color={color ?? foreground} />
+    <Touchable aria-label={label} style={[styles.iconButton, { backgroundColor }]} {...props}>
+      <Icon name={icon} color={props.disabled ? 'outline' : (color ?? foreground)} />
     </Touchable>
   );
 }

@@ -1,15 +1,18 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
 import { spacing } from '../../../theme';
 import { ScreenFrame } from './ScreenFrame';
 import type { ScreenProps } from './types';
 
 export function ScrollScreen({ children, ...screen }: ScreenProps & { children: ReactNode }) {
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   return (
     <ScreenFrame
       {...screen}
       renderContent={(scrollProps, header) => (
-        <ScrollView {...scrollProps}>
+        <ScrollView ref={scrollView} {...scrollProps}>
           <View style={styles.content}>
             {header}
             {children}
@@ -45,11 +48,14 @@ export function ListScreen<Item>({
   onEndReached,
   ...screen
 }: ListScreenProps<Item>) {
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
   return (
     <ScreenFrame
       {...screen}
       renderContent={(scrollProps, screenHeader) => (
         <FlatList
+          ref={list}
           {...scrollProps}
           data={data}
           renderItem={renderItem}

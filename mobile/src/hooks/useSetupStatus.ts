@@ -1,0 +1,32 @@
+import { useEffect, useEffectEvent } from 'react';
+import type { PermissionName } from '../platform';
+import type { SetupStatus } from '../services/types';
+import { usePlatform } from './usePlatform';
+import { useQuery, type Query } from './useQuery';
+
+export interface SetupProgress extends SetupStatus {
+  /** The permissions that this platform uses, in the checklist's order. */
+  requiredPermissions: PermissionName[];
+  missingPermissions: PermissionName[];
+}
+
+/** Reloads when the app returns to the foreground, as it does from the system's settings. */
+export function useSetupStatus(): Query<SetupProgress> {
+  const { lifecycle, telephony } = usePlatform();
+  const query = useQuery({
+    key: ['setupStatus'],
+    topics: ['calls', 'settings'],
+    async load({ setup }) {
+      const status = await setup.getSetupStatus();
+      const requiredPermissions: PermissionName[] = telephony
+        ? ['phone', 'recordings', 'notifications', 'overlay']
+        : ['notifications'];
+      const missingPermissions = requiredPermissions.filter((name) => !status.permissions[name]);
+      return { ...status, requiredPermissions, missingPermissions };
+    },
+  });
+
+  const reloadStatus = useEffectEvent(query.retry);
+  useEffect(() => lifecycle.onForeground(() => reloadStatus()), [lifecycle]);
+  return query;
+}
