@@ -1,0 +1,13 @@
+import type { CalendarEvent } from '../domain/records';
+import { doEventsOverlap } from '../domain/schedule';
+
+/** Whether `event` overlaps another of `events`. Cancelled events overlap nothing. */
+export function hasOverlap(event: CalendarEvent, events: CalendarEvent[]): boolean {
+  return (
+    event.status !== 'cancelled' &&
+    events.some(
+      (other) =>
+        other.id !== event.id && other.status !== 'cancelled' && doEventsOverlap(event, other),
+    )
+  );
+}

@@ -1,0 +1,31 @@
+import { hasOverlap } from '../../components/eventOverlap';
+import { EventRow } from '../../components/EventRow';
+import { formatCount } from '../../components/formatCount';
+import { CardList, IconTile, ListItem, Section } from '../../components/ui';
+import { formatDayHeading } from '../../domain/dateFormat';
+import type { CalendarEvent, WithContact } from '../../domain/records';
+import { useLocale } from '../../hooks/useLocale';
+import { useToday } from '../../hooks/useToday';
+import { countActiveEvents } from './eventsByDay';
+
+export function DayAgenda({ day, events }: { day: Date; events: WithContact<CalendarEvent>[] }) {
+  const heading = formatDayHeading(day, useToday(), useLocale());
+  const eventCount = countActiveEvents(events);
+
+  return (
+    <Section title={heading} detail={eventCount > 0 ? formatCount(eventCount, 'event') : undefined}>
+      <CardList>
+        {events.map((event) => (
+          <EventRow key={event.id} event={event} hasOverlap={hasOverlap(event, events)} />
+        ))}
+        {events.length === 0 && (
+          <ListItem
+            title="No events"
+            subtitle="Tap + to add one."
+            leading={<IconTile name="calendar-blank-outline" />}
+          />
+        )}
+      </CardList>
+    </Section>
+  );
+}

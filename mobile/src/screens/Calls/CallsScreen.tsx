@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button, EmptyState, ListScreen, QueryView, SearchField } from '../../components/ui';
+import { usePagedQuery } from '../../components/usePagedQuery';
+import { CallGroupCard } from './CallGroupCard';
+
+export function CallsScreen() {
+  const navigation = useNavigation();
+  const [typedText, setTypedText] = useState('');
+  const searchText = typedText.trim();
+  const query = usePagedQuery({
+    key: ['callGroups', searchText],
+    topics: ['calls', 'contacts'],
+    pageSize: 20,
+    load: ({ calls }, limit) => calls.listCallGroups({ searchText, limit }),
+  });
+  const isSearching = searchText !== '';
+  const openImport = () => navigation.navigate('ImportRecording');
+
+  const emptyState = isSearching ? (
+    <EmptyState
+      icon="magnify"
+      title="No matching calls"
+      message="Try a name, part of a number, or a word from a summary."
+    />
+  ) : (
+    <EmptyState
+      icon="phone-in-talk"
+      satelliteIcons={['calendar-outline', 'format-list-checks']}
+      title="No calls analyzed yet"
+      message="Make a call and it will appear here. If your Phone app hides its recordings, import one."
+    />
+  );
+
+  return (
+    <ListScreen
+      variant="tab"
+      title="Calls"
+      isRefreshable
+      actions={
+        <Button
+          label="Import"
+          aria-label="Import a recording"
+          icon="tray-arrow-down"
+          variant="text"
+          size="compact"
+          onPress={openImport}
+        />
+      }
+      header={
+        <SearchField label="Search name or number" value={typedText} onChangeText={setTypedText} />
+      }
+      data={query.data}
+      keyExtractor={({ contact, calls }) => contact?.id ?? calls.map((call) => call.id).join()}
+      renderItem={({ item }) => <CallGroupCard group={item} showsSummaries={isSearching} />}
+      onEndReached={query.loadMore}
+      ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
+    />
+  );
+}
