@@ -20,8 +20,6 @@ export interface SimulatedPhoneOptions extends Partial<PhoneState> {
   now?: Date;
   /** Defaults to an empty in-memory database. */
   sqlite?: Database;
-  /** The link that launched the app. */
-  initialLink?: string | null;
   prompts?: Partial<SystemPrompts>;
 }
 
@@ -33,7 +31,6 @@ export async function createSimulatedPhone(options: SimulatedPhoneOptions) {
     apiUrl,
     now,
     sqlite = new (await initSqlJs()).Database(),
-    initialLink = null,
     prompts: promptOverrides,
     ...initialState
   } = options;
@@ -118,7 +115,7 @@ export async function createSimulatedPhone(options: SimulatedPhoneOptions) {
     },
     notifications: notificationCenter.notifications,
     links: {
-      getInitialLink: async () => initialLink,
+      getInitialLink: async () => store.getState().initialLink,
       onLink: links.subscribe,
       openDialer: (phoneNumber) => prompts.openDialer(phoneNumber),
     },

@@ -21,8 +21,7 @@ export interface Audio {
 }
 
 export interface StoredRecording extends RecordingFile {
-  /** Null for the vendor's own directory. */
-  directoryUri: string | null;
+  directoryUri: string;
   audio: Audio;
 }
 
@@ -46,6 +45,8 @@ export interface PhoneState {
   isAirplaneMode: boolean;
   isLocked: boolean;
   clockOffsetMs: number;
+  /** The link that launched the app. */
+  initialLink: string | null;
   keyValues: Record<string, string>;
   token: string | null;
   pushToken: string | null;
@@ -90,6 +91,7 @@ export const defaultPhoneState: PhoneState = {
   isAirplaneMode: false,
   isLocked: false,
   clockOffsetMs: 0,
+  initialLink: null,
   keyValues: {},
   token: null,
   pushToken: null,

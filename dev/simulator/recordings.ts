@@ -6,10 +6,10 @@ export interface NewRecording {
   name: string;
   audio?: Audio;
   modifiedAtMs?: number;
-  directoryUri?: string | null;
+  directoryUri?: string;
 }
 
-const vendorDirectoryUri = 'file:///storage/emulated/0/Recordings/Call';
+export const vendorDirectoryUri = 'file:///storage/emulated/0/Recordings/Call';
 const pickedFilesUri = 'content://picked-files';
 
 /** Returns bytes that only the stub server can analyze, which reads the name alone. */
@@ -22,10 +22,13 @@ function describeFile({ uri, name, sizeBytes, modifiedAtMs }: StoredRecording): 
 }
 
 export function createRecordingStorage(store: PhoneStore, clock: Clock, prompts: SystemPrompts) {
-  const findRecording = (uri: string) => store.getState().recordings.find((r) => r.uri === uri);
+  const findRecording = (uri: string) =>
+    store.getState().recordings.find((recording) => recording.uri === uri);
 
   function removeRecording(uri: string) {
-    store.setState((state) => ({ recordings: state.recordings.filter((r) => r.uri !== uri) }));
+    store.setState((state) => ({
+      recordings: state.recordings.filter((recording) => recording.uri !== uri),
+    }));
   }
 
   /** Replaces a file of the same name in the same directory. */
@@ -33,9 +36,9 @@ export function createRecordingStorage(store: PhoneStore, clock: Clock, prompts:
     name,
     audio = createPlaceholderAudio(),
     modifiedAtMs = clock.now().getTime(),
-    directoryUri = null,
+    directoryUri = vendorDirectoryUri,
   }: NewRecording): RecordingFile {
-    const uri = `${directoryUri ?? vendorDirectoryUri}/${encodeURIComponent(name)}`;
+    const uri = `${directoryUri}/${encodeURIComponent(name)}`;
     const file = { uri, name, sizeBytes: audio.bytes.length, modifiedAtMs };
     removeRecording(uri);
     store.setState((state) => ({
@@ -50,7 +53,8 @@ export function createRecordingStorage(store: PhoneStore, clock: Clock, prompts:
       const isHidden = !state.permissions.recordings || state.dialer.hidesRecordings;
       if (directoryUri === null && isHidden) return [];
       return state.recordings
-        .filter((r) => r.directoryUri === directoryUri && r.modifiedAtMs >= modifiedSinceMs)
+        .filter((recording) => recording.directoryUri === (directoryUri ?? vendorDirectoryUri))
+        .filter((recording) => recording.modifiedAtMs >= modifiedSinceMs)
         .map(describeFile);
     },
     async getFile(uri) {

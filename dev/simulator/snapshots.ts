@@ -8,11 +8,6 @@ export function createCallerOverlay(store: PhoneStore): CallerOverlay {
       for (const snapshot of snapshots) callerSnapshots[snapshot.phoneE164] = snapshot;
       store.setState({ callerSnapshots });
     },
-    async removeSnapshots(phoneNumbers) {
-      const callerSnapshots = { ...store.getState().callerSnapshots };
-      for (const phoneNumber of phoneNumbers) delete callerSnapshots[phoneNumber];
-      store.setState({ callerSnapshots });
-    },
     savePreferences: async (overlayPreferences) => store.setState({ overlayPreferences }),
     clear: async () => store.setState({ callerSnapshots: {}, overlayPreferences: null }),
   };

@@ -58,6 +58,12 @@ test('answers an upload with the queued analysis', async () => {
   expect(data).toEqual({ callId: '1', summary: 'Scripted.', items: [] });
 });
 
+test('resolves the canned analysis of a sample in the time zone of its call', async () => {
+  const { data } = await uploadAudio('meeting-and-quote.m4a');
+
+  expect(data.items[0]).toMatchObject({ kind: 'event', startAt: '2026-03-13T14:00:00+00:00' });
+});
+
 test('fails only as many requests as the fault states', async () => {
   server.addFault({ errorCode: 'internal_error', count: 1 });
 

@@ -30,6 +30,7 @@ export async function startStubServer(options: StubServerOptions = {}) {
   const app = new Hono<StubEnv>()
     .use(async (context, next) => {
       context.header('Cache-Control', 'no-store');
+      context.header('Date', getNow().toUTCString());
       await next();
     })
     .get('/health', (context) => context.json({ status: 'ok' }))
