@@ -1,8 +1,8 @@
+import { describeAnalysis } from '../domain/analysisNotice';
+import { isSuggestionPending } from '../domain/merge/suggestions';
 import { TOO_LONG_REASON } from '../domain/recordingLimits';
 import type { Call, CallItem } from '../domain/records';
 import type { Tone } from '../theme';
-import { getItemNoun, isItemTimePast } from './callItem/callItemText';
-import { formatCount } from './formatCount';
 import type { IconName } from './ui';
 
 export interface CallStatusAppearance {
@@ -16,27 +16,11 @@ export interface CallStatusAppearance {
 
 type CallState = Pick<Call, 'status' | 'failReason' | 'items'>;
 
-function formatResult(items: CallItem[]): string {
-  const addedItems = items.filter((item) => item.outcome === 'added');
-  const addedCounts = (['event', 'task'] as const)
-    .map((noun) => ({
-      noun,
-      count: addedItems.filter((item) => getItemNoun(item) === noun).length,
-    }))
-    .filter(({ count }) => count > 0)
-    .map(({ noun, count }) => formatCount(count, noun));
-  if (addedCounts.length > 0) return `${addedCounts.join(', ')} added`;
-
-  const updatedCount = items.filter((item) => item.outcome === 'updated').length;
-  return updatedCount > 0 ? `${formatCount(updatedCount, 'event')} updated` : 'Done';
-}
-
 function describeFinishedCall(items: CallItem[], now: Date): CallStatusAppearance {
-  const suggestions = items.filter(
-    (item) => item.outcome === 'suggested' && !isItemTimePast(item, now),
-  );
+  const suggestions = items.filter((item) => isSuggestionPending(item, now));
   if (suggestions.length === 0) {
-    return { label: 'Done', detailedLabel: formatResult(items), tone: 'success', icon: 'check' };
+    const result = describeAnalysis(items.filter((item) => item.outcome !== 'suggested'));
+    return { label: 'Done', detailedLabel: result ?? 'Done', tone: 'success', icon: 'check' };
   }
   const label = `${suggestions.length} to confirm`;
   return { label, detailedLabel: label, tone: 'warning', icon: 'help-circle-outline' };

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns';
 import { formatDay, formatDayAndTime, formatTime } from '../../domain/dateFormat';
+import { getItemTime } from '../../domain/merge/proposals';
 import type { CallItem, Instant, RejectReason } from '../../domain/records';
-import { isTimePast } from '../../domain/schedule';
 import type { LocaleSettings } from '../../platform';
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui';
@@ -25,13 +25,18 @@ export function getItemNoun(item: CallItem): 'event' | 'task' {
   return item.kind === 'task' ? 'task' : 'event';
 }
 
-export function getItemTime(item: CallItem): Instant | null {
-  return item.kind === 'task' ? item.dueAt : item.startAt;
+function isMove({ kind, previous, startAt, allDay }: CallItem): boolean {
+  if (kind === 'event_cancel' || previous === null) return false;
+  return previous.startAt !== startAt || previous.allDay !== allDay;
 }
 
-export function isItemTimePast(item: CallItem, now: Date): boolean {
-  const time = getItemTime(item);
-  return time !== null && isTimePast(time, item.allDay, now);
+function describeUpdate(item: CallItem): OutcomeAppearance {
+  if (item.kind === 'event_cancel') {
+    return { label: 'Cancelled', tone: 'info', icon: 'calendar-remove-outline' };
+  }
+  return isMove(item)
+    ? { label: 'Time changed', tone: 'info', icon: 'clock-edit-outline' }
+    : { label: 'Updated', tone: 'info', icon: 'calendar-edit-outline' };
 }
 
 export function describeOutcome(item: CallItem): OutcomeAppearance {
@@ -39,9 +44,7 @@ export function describeOutcome(item: CallItem): OutcomeAppearance {
     case 'added':
       return { label: 'Added', tone: 'success', icon: 'check' };
     case 'updated':
-      return item.kind === 'event_cancel'
-        ? { label: 'Cancelled', tone: 'info', icon: 'calendar-remove-outline' }
-        : { label: 'Time changed', tone: 'info', icon: 'clock-edit-outline' };
+      return describeUpdate(item);
     case 'duplicate':
       return { label: 'Duplicate', tone: 'neutral', icon: 'content-duplicate' };
     case 'suggested':
@@ -84,11 +87,12 @@ export interface TimeChange {
 
 /** Returns null unless `item` moves, or proposes to move, an event. */
 export function formatTimeChange(
-  { kind, previous, startAt, allDay }: CallItem,
+  item: CallItem,
   now: Date,
   locale: LocaleSettings,
 ): TimeChange | null {
-  if (kind === 'event_cancel' || !previous || !startAt || previous.startAt === startAt) return null;
+  const { previous, startAt, allDay } = item;
+  if (!isMove(item) || previous === null || startAt === null) return null;
 
   if (isSameDay(previous.startAt, startAt) && !previous.allDay && !allDay) {
     return {

@@ -2,7 +2,7 @@ import { isSameDay, parseISO } from 'date-fns';
 import { createContext, use } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 import { Text, Touchable } from '../../components/ui';
 import { formatLongDate } from '../../domain/dateFormat';
 import type { CalendarEvent } from '../../domain/records';

@@ -1,6 +1,6 @@
 import { hasOverlap } from '../../components/eventOverlap';
 import { EventRow } from '../../components/EventRow';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 import { CardList, IconTile, ListItem, Section } from '../../components/ui';
 import { formatDayHeading } from '../../domain/dateFormat';
 import type { CalendarEvent, WithContact } from '../../domain/records';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { CallItemCard } from '../../components/callItem/CallItemCard';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 import { SuggestionCard } from '../../components/SuggestionCard';
 import { Button, Card, IconTile, ListItem, Section, showToast } from '../../components/ui';
 import type { Call, CallItem, WithContact } from '../../domain/records';
