@@ -1,3 +1,4 @@
+import { getSuggestionExpiry } from '../domain/merge/suggestions';
 import type { Call, Instant } from '../domain/records';
 import { createSearchText } from '../domain/searchText';
 import type { SqlDatabase } from '../platform';
@@ -32,7 +33,11 @@ export function createCallRepository(database: SqlDatabase) {
     derivedColumns: {
       groupId: getGroupId,
       searchText: (call) => createSearchText(call.summary),
-      hasSuggestions: (call) => Number(call.items.some((item) => item.outcome === 'suggested')),
+      suggestionsExpireAt: ({ items }) =>
+        items
+          .flatMap((item) => getSuggestionExpiry(item) ?? [])
+          .sort()
+          .pop() ?? null,
     },
   });
 
@@ -61,11 +66,11 @@ export function createCallRepository(database: SqlDatabase) {
     countProcessing: () => countRows(database, `calls WHERE ${IS_PROCESSING}`),
 
     /** Newest first. */
-    listWithSuggestions({ limit, offset }: { limit: number; offset: number }) {
-      return table.select('WHERE hasSuggestions = 1 ORDER BY startedAt DESC LIMIT ? OFFSET ?', [
-        limit,
-        offset,
-      ]);
+    listWithSuggestions(now: Date, limit: number) {
+      return table.select(
+        'INDEXED BY callsBySuggestionExpiry WHERE suggestionsExpireAt > ? ORDER BY startedAt DESC LIMIT ?',
+        [now.toISOString(), limit],
+      );
     },
 
     /**

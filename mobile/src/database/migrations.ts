@@ -31,7 +31,7 @@ const INITIAL_SCHEMA = [
     failReason TEXT,
     attempts INTEGER NOT NULL,
     createdAt TEXT NOT NULL,
-    hasSuggestions INTEGER NOT NULL,
+    suggestionsExpireAt TEXT,
     searchText TEXT NOT NULL,
     summary TEXT,
     summaryEdited INTEGER NOT NULL,
@@ -40,7 +40,7 @@ const INITIAL_SCHEMA = [
   `CREATE INDEX callsByStart ON calls (startedAt)`,
   `CREATE INDEX callsByGroup ON calls (groupId, startedAt)`,
   `CREATE INDEX callsByStatus ON calls (status, startedAt)`,
-  `CREATE INDEX callsWithSuggestions ON calls (startedAt) WHERE hasSuggestions = 1`,
+  `CREATE INDEX callsBySuggestionExpiry ON calls (suggestionsExpireAt)`,
 
   `CREATE TABLE events (${SYNC_COLUMNS},
     contactId TEXT,

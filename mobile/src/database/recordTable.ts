@@ -30,7 +30,6 @@ export interface RecordTable<Stored extends SyncedRecord> {
   /** Includes tombstones. */
   listByIds(ids: string[]): Promise<Stored[]>;
   listUnsynced(): Promise<Stored[]>;
-  countUnsynced(): Promise<number>;
   createSaveStatements(records: Stored[], options: { isUnsynced: boolean }): SqlStatement[];
 }
 
@@ -107,7 +106,6 @@ export function createRecordTable<Stored extends SyncedRecord>(
       return (await Promise.all(selections)).flat();
     },
     listUnsynced: () => select('WHERE isUnsynced = 1'),
-    countUnsynced: () => countRows(database, `${name} WHERE isUnsynced = 1`),
     createSaveStatements(records, { isUnsynced }) {
       const rowsPerStatement = Math.floor(MAX_PARAMETER_COUNT / columnNames.length);
       return splitIntoChunks(records, rowsPerStatement).map((chunk) => ({

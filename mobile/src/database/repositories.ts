@@ -4,7 +4,7 @@ import { createAccountRepository } from './accountRepository';
 import { createCallRepository } from './callRepository';
 import { createContactRepository } from './contactRepository';
 import { createEventRepository } from './eventRepository';
-import type { RecordTable } from './recordTable';
+import { countRows, type RecordTable } from './recordTable';
 import { createStaleSnapshotRepository } from './staleSnapshotRepository';
 import { createTaskRepository } from './taskRepository';
 
@@ -14,6 +14,11 @@ export type Repositories = ReturnType<typeof createRepositories>;
 export type RecordTables = { [Name in TableName]: RecordTable<RecordTypes[Name]> };
 
 export function createRepositories(database: SqlDatabase) {
+  async function countInAllTables(condition: string): Promise<number> {
+    const counts = TABLE_NAMES.map((name) => countRows(database, `${name} WHERE ${condition}`));
+    return (await Promise.all(counts)).reduce((sum, count) => sum + count);
+  }
+
   return {
     account: createAccountRepository(database),
     staleSnapshots: createStaleSnapshotRepository(database),
@@ -21,6 +26,9 @@ export function createRepositories(database: SqlDatabase) {
     calls: createCallRepository(database),
     events: createEventRepository(database),
     tasks: createTaskRepository(database),
+
+    countRecords: () => countInAllTables('deleted = 0'),
+    countUnsyncedRecords: () => countInAllTables('isUnsynced = 1'),
 
     deleteAllRows() {
       const tableNames = ['account', 'staleSnapshots', ...TABLE_NAMES];

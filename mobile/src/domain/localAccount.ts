@@ -17,6 +17,8 @@ export interface LocalAccount {
   /** As the server last returned it. */
   serverUser: User;
   pendingChanges: PendingUserChanges;
+  /** This device's push token. The User record holds that of the last device to register. */
+  pushToken: string | null;
   syncCursor: number | null;
   /** The server's time minus this device's. */
   clockOffsetMs: number;
@@ -29,6 +31,21 @@ export function getCurrentUser({ serverUser, pendingChanges }: LocalAccount): Us
   const numbers = new Set([...serverUser.excludedNumbers, ...Object.keys(exclusions)]);
   const excludedNumbers = [...numbers].filter((number) => exclusions[number] !== false);
   return { ...serverUser, ...values, excludedNumbers };
+}
+
+export function countPendingChanges({ values, exclusions }: PendingUserChanges): number {
+  return Object.keys(values).length + Object.keys(exclusions).length;
+}
+
+export function addPendingChanges(
+  account: LocalAccount,
+  { values, exclusions }: Partial<PendingUserChanges>,
+): LocalAccount {
+  const pendingChanges = {
+    values: { ...account.pendingChanges.values, ...values },
+    exclusions: { ...account.pendingChanges.exclusions, ...exclusions },
+  };
+  return { ...account, pendingChanges };
 }
 
 function omitEqualEntries<Entries extends object>(entries: Entries, others: Entries): Entries {

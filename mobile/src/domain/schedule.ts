@@ -42,6 +42,12 @@ export function isTimePast(instant: string, allDay: boolean, now: Date): boolean
   return allDay ? getStartOfNextDay(instant) <= now : new Date(instant) < now;
 }
 
+/** Returns the instant from which `task` is overdue, or null when it has no due date. */
+export function getTaskOverdueTime({ dueAt, allDay }: TaskTime): Date | null {
+  if (dueAt === null) return null;
+  return allDay ? getStartOfNextDay(dueAt) : new Date(dueAt);
+}
+
 export function isTaskOverdue(task: TaskTime & Pick<Task, 'done'>, now: Date): boolean {
   return !task.done && task.dueAt !== null && isTimePast(task.dueAt, task.allDay, now);
 }

@@ -28,6 +28,7 @@ const instantSchema = z.iso
   .transform((instant) => new Date(instant).toISOString());
 
 const titleSchema = createTextSchema('title', MAX_LENGTHS.title).min(1, 'Enter a title.');
+const reminderSchema = z.number().int().nonnegative().nullable();
 const noteSchema = createOptionalTextSchema('note', MAX_LENGTHS.note);
 
 export const displayNameSchema = createOptionalTextSchema('name', MAX_LENGTHS.displayName);
@@ -65,7 +66,7 @@ export const eventDraftSchema = z
     location: createOptionalTextSchema('location', MAX_LENGTHS.location),
     contactId: z.string().nullable(),
     note: noteSchema,
-    reminderMin: z.number().int().nonnegative().nullable(),
+    reminderMin: reminderSchema,
   })
   .refine(
     ({ startAt, endAt, allDay }) =>
@@ -79,6 +80,11 @@ export const taskDraftSchema = z.object({
   allDay: z.boolean(),
   contactId: z.string().nullable(),
   note: noteSchema,
+});
+
+export const userSettingsSchema = z.object({
+  textScale: z.number().min(1).max(1.5).optional(),
+  defaultReminderMin: reminderSchema.optional(),
 });
 
 /** Returns the first message for each invalid field of `input`, for display beside the field. */

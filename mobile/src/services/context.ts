@@ -1,6 +1,10 @@
 import type { Repositories } from '../database/repositories';
 import type { RecordChanges } from '../domain/records';
 import type { Platform } from '../platform';
+import type { SessionManager } from './account/sessionManager';
+import type { ChangeEmitter } from './changeFeed';
+import type { DeviceServices } from './device/createDeviceServices';
+import type { LocalStore } from './localStore';
 import type { Settings } from './types';
 
 export interface WriteOptions {
@@ -21,4 +25,12 @@ export interface ServiceContext {
    * a new `updatedAt` on each record. `getChanges` must not call `write` or wait for the network.
    */
   write(getChanges: () => Promise<RecordChanges>, options?: WriteOptions): Promise<void>;
+}
+
+/** Adds what only accounts, settings, sync and uploads need. */
+export interface SessionContext extends ServiceContext {
+  changes: ChangeEmitter;
+  store: LocalStore;
+  device: DeviceServices;
+  session: SessionManager;
 }

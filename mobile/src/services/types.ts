@@ -1,3 +1,4 @@
+import type { TimeCorrection } from '../domain/merge/suggestions';
 import type {
   CalendarEvent,
   Call,
@@ -161,11 +162,9 @@ export interface CallItemService {
   /** Suggestions that await an answer and are not in the past, newest call first. */
   listSuggestions(limit: number): Promise<{ call: WithContact<Call>; item: CallItem }[]>;
   /** `correction` replaces the suggested start or due time. */
-  acceptSuggestion(
-    callId: string,
-    itemId: string,
-    correction?: { at: Instant; allDay: boolean },
-  ): Promise<void>;
+  acceptSuggestion(callId: string, itemId: string, correction?: TimeCorrection): Promise<void>;
+  /** Adds a suggested move as a second event, and leaves its target unchanged. */
+  addSuggestionAsNew(callId: string, itemId: string, correction?: TimeCorrection): Promise<void>;
   dismissSuggestion(callId: string, itemId: string): Promise<void>;
   /** Reverts an item whose outcome is `added` or `updated`. */
   undoItem(callId: string, itemId: string): Promise<void>;
