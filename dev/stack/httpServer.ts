@@ -17,3 +17,10 @@ export async function startHttpServer(listener: RequestListener, port: number) {
     },
   };
 }
+
+/** Resolves to `port` if it is free, or to any free port if it is 0. */
+export async function probePort(port: number) {
+  const server = await startHttpServer(() => {}, port);
+  await server.stop();
+  return Number(new URL(server.url).port);
+}

@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+import type { PhoneOptions } from './support/fixtures';
+import { sharedConfig } from './support/sharedConfig';
+
+export default defineConfig<PhoneOptions>(sharedConfig, {
+  testMatch: '*.scenes.ts',
+  use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  projects: [
+    { name: 'light' },
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    {
+      name: 'large-text',
+      use: { viewport: { width: 360, height: 640 }, demoVariant: 'longNames', textScale: 1.5 },
+    },
+  ],
+});
