@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { PermissionName } from '../platform';
 import type { SetupStatus } from '../services/types';
+import { useNow } from './useNow';
 import { usePlatform } from './usePlatform';
 import { useQuery, type Query } from './useQuery';
 
@@ -14,7 +15,8 @@ export interface SetupProgress extends SetupStatus {
 export function useSetupStatus(): Query<SetupProgress> {
   const { lifecycle, telephony } = usePlatform();
   const query = useQuery({
-    key: ['setupStatus'],
+    // The recording check has a deadline, so its result depends on the time.
+    key: ['setupStatus', useNow().getTime()],
     topics: ['calls', 'settings'],
     async load({ setup }) {
       const status = await setup.getSetupStatus();

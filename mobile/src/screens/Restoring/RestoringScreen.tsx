@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 import { Badge, Button, EmptyState, PlainScreen } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';

@@ -14,7 +14,7 @@ import { useSession } from '../../hooks/useSession';
 import { useSettings } from '../../hooks/useSettings';
 import { useSetupStatus, type SetupProgress } from '../../hooks/useSetupStatus';
 import { useTheme } from '../../theme';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 import { IosNotice } from '../Setup/IosNotice';
 import { AppearanceCard } from './AppearanceCard';
 import { DefaultReminderItem } from './DefaultReminderItem';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ConfirmationSheet, hideToast, Icon, ListItem } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 
 export function SignOutItem() {
   const { account } = useServices();

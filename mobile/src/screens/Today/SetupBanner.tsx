@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/ui';
 import { useSetupStatus } from '../../hooks/useSetupStatus';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 import { permissionDescriptions } from '../Setup/permissionDescriptions';
 
 export function SetupBanner() {

@@ -4,7 +4,7 @@ import { formatLongDate } from '../../domain/dateFormat';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
 import { spacing, useTheme } from '../../theme';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 
 export function TodayHeading({ processingCount }: { processingCount: number }) {
   const { isLargeText } = useTheme();

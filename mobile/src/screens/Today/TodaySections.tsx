@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasOverlap } from '../../components/eventOverlap';
 import { EventRow } from '../../components/EventRow';
 import { RecentCallRow } from '../../components/RecentCallRow';
 import { SuggestionCard } from '../../components/SuggestionCard';
@@ -13,7 +14,6 @@ import {
   Section,
 } from '../../components/ui';
 import type { CalendarEvent, WithContact } from '../../domain/records';
-import { doEventsOverlap } from '../../domain/schedule';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { usePlatform } from '../../hooks/usePlatform';
@@ -25,12 +25,6 @@ import type { TodayData } from './useTodayQuery';
 
 const NO_CALLS_TITLE = 'No calls analyzed yet.';
 const NO_CALLS_MESSAGE = 'Make a call and it will appear here.';
-
-function hasOverlap(event: CalendarEvent, events: CalendarEvent[]): boolean {
-  return events.some(
-    (other) => other !== event && other.status !== 'cancelled' && doEventsOverlap(event, other),
-  );
-}
 
 interface EventSectionProps {
   title: string;

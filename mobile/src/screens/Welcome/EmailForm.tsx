@@ -4,7 +4,7 @@ import { Button, ConfirmationSheet, TextField } from '../../components/ui';
 import { emailSchema, parseInput } from '../../domain/validation';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { formatCount } from '../../components/formatCount';
+import { formatCount } from '../../domain/formatCount';
 
 interface EmailFormProps {
   /** The address of the expired session, whose unsynced changes are still on this phone. */
