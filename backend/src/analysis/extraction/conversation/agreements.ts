@@ -1,8 +1,9 @@
 import type { Call } from '../call.js';
-import type { ClassifiedMention } from './mentionRoles.js';
-import { isAgreed, type Negotiation, type Proposal } from './negotiations.js';
+import { findActivities } from '../mentions/activities.js';
+import { containsPhrase, selectTurns } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
-import { containsPhrase } from '../text/clauses.js';
+import type { ClassifiedMention } from './mentionRoles.js';
+import { isAgreed, type Negotiation, type Proposal } from './proposals.js';
 
 /** The outcome of a negotiation that ended with a time to meet. */
 export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | 'mentions'> {
@@ -11,32 +12,79 @@ export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | '
   isDoubtful: boolean;
 }
 
-const APPOINTMENT = compilePhrases(`
-  appointments?, book(?:ed|ing)?, schedul\\w+, reserv\\w+, visit, viewing, showing, meet(?:ing)?, see (?:you|ya), come, coming, move, lunch, dinner, interview, inspection, install\\w*, deliver\\w*
+const MEETING_INTENT = compilePhrases(`
+  book(?:ed|ing)?, (?:re)?schedul\\w+, reserv\\w+, meet, see (?:you|ya), come, coming, move, moved, push, (?:get|be) (?:here|there),
+  (?:pop|swing|stop|drop) (?:in|by|round|over), fit (?:you|me|us) in
+`);
+
+const HEDGE = compilePhrases(`
+  tentative(?:ly)?, provisional(?:ly)?, pencil(?:l?ed)?, (?:will|to) (?:confirm|let you know|get back to you|double check) (?:later|tomorrow|tonight|by|closer|nearer|on|once|when),
+  (?:need|have|got) to (?:check|ask) (?:with )?(?:my|the|her|his), check with (?:my|the|her|his), not (?:100|a hundred|sure yet|certain), can not promise, no promises, might, depends, depending, weather permitting, subject to
 `);
 
 function selectProposal({ proposals }: Negotiation): Proposal | undefined {
   const last = proposals.at(-1);
   if (last && isAgreed(last)) return last;
   const confirmed = proposals.findLast(({ status }) => status === 'confirmed');
-  return last?.status === 'open' && !confirmed ? last : confirmed;
+  if (last?.status !== 'open') return confirmed;
+  const isUnanswered =
+    last.lastClause.isQuestion || last.mentions.every(({ role }) => role === 'neutral');
+  return isUnanswered && confirmed ? confirmed : last;
 }
 
-function toAgreement(negotiation: Negotiation, call: Call): Agreement | undefined {
+function hasMeetingIntent(proposal: Proposal, call: Call): boolean {
+  const context = selectTurns(call.clauses, proposal.lastClause, -Infinity, 2);
+  return (
+    containsPhrase(context, MEETING_INTENT) ||
+    context.some((clause) => findActivities(clause).length > 0)
+  );
+}
+
+function isHedged(proposal: Proposal, call: Call): boolean {
+  const context = selectTurns(call.clauses, proposal.lastClause, 0, 1);
+  return containsPhrase(context, HEDGE);
+}
+
+/** A statement needs no answer in a voicemail or a dictated note, where nobody can give one. */
+function isUnanswered({ status, lastClause, mentions }: Proposal, call: Call): boolean {
+  if (status !== 'open') return false;
+  const isLastTurn = call.clauses.at(-1)?.turnIndex === lastClause.turnIndex;
+  return (
+    mentions.some(({ clause }) => clause.isQuestion) ||
+    !(isLastTurn || mentions.some(({ day, time }) => day && time))
+  );
+}
+
+function createAgreement(negotiation: Negotiation, call: Call): Agreement | undefined {
   const proposal = selectProposal(negotiation);
   if (!proposal) return undefined;
+  const isConfirmed = proposal.status === 'confirmed';
+  if (negotiation.isPossiblyRevised && !isConfirmed) return undefined;
   const history = [...new Set(negotiation.proposals.flatMap(({ mentions }) => mentions))];
-  const isProposed = history.some(({ role }) => role === 'proposed');
-  if (!isProposed && proposal.status !== 'confirmed') return undefined;
-  if (!proposal.time && !containsPhrase(call.clauses, APPOINTMENT)) return undefined;
-  const isQuestion = proposal.mentions.every(({ clause }) => clause.isQuestion);
+  const isComplete = proposal.day !== undefined && proposal.time !== undefined;
+  const isProposed = history.some(({ role }) => role !== 'neutral');
+  if (!isProposed && !isConfirmed && !(isComplete && hasMeetingIntent(proposal, call)))
+    return undefined;
+  if (!isComplete && !hasMeetingIntent(proposal, call)) return undefined;
+  if (
+    !isComplete &&
+    proposal.status === 'open' &&
+    call.scheduledEvents.length === 0 &&
+    isUnanswered(proposal, call)
+  )
+    return undefined;
+
   const isDoubtful =
-    (proposal.status === 'open' && isQuestion) ||
+    isUnanswered(proposal, call) ||
+    isHedged(proposal, call) ||
+    negotiation.isPossiblyRevised ||
     proposal.alternatives.length > 0 ||
+    (!isProposed && !isConfirmed) ||
+    (!proposal.time && !isConfirmed && call.scheduledEvents.length === 0) ||
     proposal.day?.isAmbiguous === true;
   return { ...proposal, history, isDoubtful };
 }
 
 export function findAgreements(negotiations: Negotiation[], call: Call): Agreement[] {
-  return negotiations.flatMap((negotiation) => toAgreement(negotiation, call) ?? []);
+  return negotiations.flatMap((negotiation) => createAgreement(negotiation, call) ?? []);
 }

@@ -28,7 +28,7 @@ const NON_CANCELLATION = compilePhrases(`
 `);
 
 const RETENTION = compilePhrases(`
-  (?:keep|leave) (?:it|that|things|the \\w+|\\w+day)(?: \\w+)? (?:as|where|at|for|on|then), (?:let's|will|just|better) keep, stick (?:with|to), no change, as planned, still on, stays, as it is
+  (?:keep|leave) (?:it|that|things|the \\w+|\\w+day)(?: \\w+)? (?:as|where|at|for(?! now)|on|then), (?:let's|will|just|better) keep, stick (?:with|to), no change, as planned, still on, stays
 `);
 
 const MOVE = compilePhrases(`

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../mentions/calendar.js';
 import { MOVE_VERB, type SlotMention } from '../mentions/slotMentions.js';
-import type { Clause } from '../text/clauses.js';
+import { selectTurns, type Clause } from '../text/clauses.js';
 import { isPastTenseVerb } from '../text/partsOfSpeech.js';
 import { compilePhrases, compilePrefixes, compileSuffixes } from '../text/phrases.js';
 import { joinTokens } from '../text/tokens.js';
@@ -11,9 +11,12 @@ import { isFunctionWord } from '../text/vocabulary.js';
  * - `neutral`: named without a sign of why.
  * - `refused`: named as a time that does not suit.
  * - `superseded`: the old time of a change.
+ * - `arrival`: the latest time to turn up, as in "drop it off by 8:30".
+ * - `ending`: the time at which the appointment ends.
  * - `incidental`: a past event, a deadline, opening hours or small talk.
  */
-export type MentionRole = 'proposed' | 'neutral' | 'refused' | 'superseded' | 'incidental';
+export type MentionRole =
+  'proposed' | 'neutral' | 'refused' | 'superseded' | 'arrival' | 'ending' | 'incidental';
 
 export interface ClassifiedMention extends SlotMention {
   role: MentionRole;
@@ -27,6 +30,8 @@ interface MentionContext {
   after: string;
   /** The clause's text, with the next clause when the mention is its fronted topic. */
   statement: string;
+  /** The text of the questions in the previous turn. */
+  question: string;
   today: LocalDate;
 }
 
@@ -48,7 +53,7 @@ const SUGGESTION = compilePhrases(`
 
 const COURTESY = compilePhrases(`
   (?:help|assist|do for|helping)(?: you)?(?: with)?(?: \\w+)? (?:today|tonight|this \\w+), how (?:are|is) (?:you|it|things|your|everything),
-  anything else, something else, (?:all|it|everything) (?:i need(?:ed)? )?for today, (?:have|enjoy) (?:a|the|your) (?:\\w+ ){0,2}(?:day|rest|evening),
+  anything else, something else, (?:is|be) (?:all|it|everything) (?:for )?today, need(?:ed)? (?:for )?today, like to do today, (?:have|enjoy) (?:a|the|your) (?:\\w+ ){0,2}(?:day|rest|evening),
   (?:calling|your time|your call|your help) today, weather, forecast, rain(?:ing)?, degrees, temperature, today is (?:the|\\w+day)
 `);
 
@@ -67,25 +72,39 @@ const BOUND_INTRODUCTION = compileSuffixes(`
   (?<!(?:come|stop|swing|drop|pop|there|in|off|here) )by(?: about| around)?, before, after, till, since, through, (?:later|earlier) than, as of, every
 `);
 
+const ARRIVAL = compilePhrases(`
+  drop(?:ped|ping)? (?:\\w+ ){0,3}off, (?:bring|take|have|get) (?:it|him|her|them|(?:the|your|their|my) \\w+) (?:in|here|there|to|over|by|before),
+  (?:be|get|come) (?:here|there|in), arrive, check in
+`);
+
+const ENDING = compilePhrases(`
+  (?:end|ends|ending|finish(?:es|ed)?|wrap(?:s|ped)? up|be (?:done|over))(?: at| by| around)?$, (?:go|goes|run|runs|last|lasts) till$
+`);
+
+/** Introduces an offer, even after the words that rule out other times. */
+const OFFER_INTRODUCTION = compilePhrases(`
+  (?:first|next|earliest|soonest|closest|nearest|only) (?:\\w+ ){0,2}(?:opening|slot|appointment|availab\\w+|time|free|is), (?:how|what) about, (?:maybe|try|then|say)$
+`);
+
 const SUPERSEDED_INTRODUCTION = compileSuffixes(`
-  instead of(?: on| at| the)?, rather than(?: on| at)?, (?:meant|supposed|due) to .*, originally.*, (?:i|we) (?:had|thought) .*
+  instead of(?: on| at| the)?, rather than(?: on| at)?, (?:meant|supposed|due) to .*, originally.*, (?:i|we) (?:had|thought) (?:\\w+ ?){0,3}
 `);
 
 const UNAVAILABLE_AFTER = compilePrefixes(`
-  (?:\\w+ ){0,2}(?:is|are|was|would be|will be|looks) (?:\\w+ ){0,2}(?:no good|full|out|gone|taken|booked (?:up|out|solid)|fully booked|busy|bad|tricky|difficult|hard|tight|impossible|unavailable|chockers|packed|a nightmare|a problem|off|mad|crazy|slammed|holiday),
+  (?:\\w+ ){0,2}(?:is|are|was|would be|will be|looks) (?:\\w+ ){0,2}(?:no good|a no go|full|out|gone|taken|booked (?:up|out|solid)|fully booked|busy|bad|tricky|difficult|hard|tight|impossible|unavailable|chockers|packed|a nightmare|a problem|off|mad|crazy|slammed|holiday),
   (?:\\w+ ){0,2}(?:is|are|does|will|would) not(?! a problem| bad| too), (?:\\w+ )?(?:is|would be|might be) (?:a bit|too|a little) \\w+, no good, clashes
 `);
 
 const UNAVAILABLE = compilePhrases(`
   (?:can|could|will) not(?! wait), (?:not|never) (?:be )?(?:free|available|around|here|in|home|open|able|going to|possible), unable, unavailable,
   (?:do|does) not (?:have|work|do|open|think), no (?:\\w+ )?(?:availability|openings?|slots?|appointments?|tables?|space|room), nothing,
-  (?:fully|all|already) booked, booked (?:up|out|solid), (?:am|are|is|be) (?:\\w+ )?(?:away|busy|off|out|closed|shut|full|working|travell?ing|tied up|flat out|on (?:holiday|vacation|leave|call|a \\w+)|at (?:work|a|an|my)|in (?:court|meetings|surgery|a|another)),
-  (?:i|he|she|we) (?:work|works|finish|leave|fly), (?:have|has|got) to (?:work|be|go|pick|take|leave|get), except, apart from, other than, conflict, clash
+  (?:fully|all|already) booked, booked (?:up|out|solid), (?:am|are|is|be) (?:all |still |actually |also |going to be )?(?:gone|booked(?<=(?:they|shop|we|he|she) \\w+ booked)|away|busy|off|out|closed|shut|full|working|travell?ing|tied up|flat out|on (?:holiday|vacation|leave|call|a \\w+)|at (?:work|a|an|my)|in (?:court|meetings|surgery|a|another)),
+  (?:i|he|she|we) (?:work|works|finish|leave|fly), (?:have|has|got) to (?:work|be|go|pick|take|leave|get|attend), except, apart from, other than, conflict, clash
 `);
 
 /** "I've got a class at one" states a conflict; "I've got a slot at one" makes an offer. */
 const OTHER_COMMITMENT = compilePhrases(`
-  (?:i|we|he|she) (?:\\w+ )?(?:have|has|got|is got)(?: got)? (?:an?|the|my|another|his|her|work|school|\\w+ing)(?! (?:\\S+ ){0,2}(?:slots?|openings?|spots?|cancellation|gap|table|space|window|appointment|booking|reservation|availab\\w+|free|time|room|technician|engineer)(?: |$)) (?:[a-z]\\S+)
+  (?:i|we|he|she) (?:\\w+ )?(?:have|has|is got)(?: got)? (?!\\w+ed |got$|it |you |him |her |them |that |some|any|one |nothing|\\d|to |been |either )(?!(?:\\S+ ){0,4}(?:viewing|lot|slots?|openings?|spots?|cancellation|gap|table|space|window|appointment|booking|reservation|availab\\w+|free|time|room|technician|engineer)(?: |$))(?:(?:got|an?|the|my) )*(?!(?:got|an?|the|my)(?: |$))[a-z]\\S+
 `);
 
 const PAST_AUXILIARY = compilePhrases(`
@@ -123,13 +142,35 @@ function isSuperseded({ mention, before, after }: MentionContext): boolean {
 }
 
 function isRefused({ before, after, statement, mention }: MentionContext): boolean {
-  if (/(?:^| )not(?: on| at| this)?$/.test(before) && !/why not/.test(before)) return true;
+  if (/(?:^| )(?<!why )not(?: on| at| this)?$/.test(before)) return true;
   if (UNAVAILABLE_AFTER.test(after)) return true;
-  const scope =
-    mention.end === mention.clause.tokens.length && statement !== mention.clause.text
-      ? after
-      : before;
-  return UNAVAILABLE.test(scope) || UNAVAILABLE.test(after) || OTHER_COMMITMENT.test(scope);
+  if (OFFER_INTRODUCTION.test(before) || /availab|free/.test(after)) return false;
+  const scope = statement === mention.clause.text ? before : after;
+  const opening = after.split(' ').slice(0, 3).join(' ');
+  return UNAVAILABLE.test(scope) || UNAVAILABLE.test(opening) || OTHER_COMMITMENT.test(scope);
+}
+
+function isBound({ before, mention }: MentionContext): boolean {
+  const timeIntroduction = joinTokens(mention.clause.tokens.slice(0, mention.time?.start ?? 0));
+  const isBounded = BOUND_INTRODUCTION.test(before) || BOUND_INTRODUCTION.test(timeIntroduction);
+  return isBounded && !MOVE_VERB.test(mention.clause.text);
+}
+
+function isArrival(context: MentionContext): boolean {
+  const { mention, before } = context;
+  return (
+    mention.time !== undefined &&
+    /(?:^| )(?:by|before)$/.test(joinTokens(mention.clause.tokens.slice(0, mention.time.start))) &&
+    ARRIVAL.test(`${before} by`)
+  );
+}
+
+function isEnding({ mention, before, question }: MentionContext): boolean {
+  return (
+    mention.time !== undefined &&
+    !mention.day &&
+    (ENDING.test(question) || (ENDING.test(before) && !/^(?:\w+ )?(?:i|he|she) /.test(before)))
+  );
 }
 
 function countContentWords(text: string): number {
@@ -153,11 +194,9 @@ const ROLE_RULES: [MentionRole, (context: MentionContext) => boolean][] = [
   ['incidental', ({ statement }) => OPENING_HOURS.test(statement)],
   ['incidental', ({ statement }) => RECORD_DATE.test(statement) && !SCHEDULING.test(statement)],
   ['superseded', isSuperseded],
-  [
-    'incidental',
-    ({ before, mention }) =>
-      BOUND_INTRODUCTION.test(before) && !MOVE_VERB.test(mention.clause.text),
-  ],
+  ['arrival', isArrival],
+  ['ending', isEnding],
+  ['incidental', isBound],
   ['refused', isRefused],
   ['incidental', isPast],
   ['proposed', isProposed],
@@ -170,7 +209,7 @@ function createContext(
   index: number,
   mention: SlotMention,
   nextClause: Clause | undefined,
-): Omit<MentionContext, 'today'> {
+): Omit<MentionContext, 'question' | 'today'> {
   const { clause } = mention;
   const previous = mentions[index - 1];
   const next = mentions[index + 1];
@@ -182,7 +221,8 @@ function createContext(
   );
   const isFrontedTopic =
     after === '' &&
-    countContentWords(before) === 0 &&
+    /^(?:and|but|so|well|oh|no|sorry)?$/.test(before) &&
+    !(mention.day && mention.time) &&
     clause.tokens.at(-1)?.punctuation === '' &&
     nextClause?.sentenceIndex === clause.sentenceIndex &&
     SUBJECT.test(nextClause.text);
@@ -198,7 +238,10 @@ export function classifyMentions(
 ): ClassifiedMention[] {
   return mentions.map((mention, index) => {
     const nextClause = clauses[mention.clause.index + 1];
-    const context = { ...createContext(mentions, index, mention, nextClause), today };
+    const question =
+      selectTurns(clauses, mention.clause, -1, -1).findLast(({ isQuestion }) => isQuestion)?.text ??
+      '';
+    const context = { ...createContext(mentions, index, mention, nextClause), question, today };
     const [role] = ROLE_RULES.find(([, applies]) => applies(context)) ?? ['neutral'];
     return { ...mention, role };
   });

@@ -1,77 +1,27 @@
-import { MOVE_VERB } from '../mentions/slotMentions.js';
-import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
+import type { Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
+import { classifyRelation } from './appointmentBoundaries.js';
 import { classifyAct, type DialogueAct } from './dialogueActs.js';
 import type { ClassifiedMention } from './mentionRoles.js';
-
-export type ProposalStatus = 'open' | 'accepted' | 'confirmed' | 'refused';
-
-/** One candidate time. A counter-offer inherits the day or time that it does not name. */
-export interface Proposal extends Pick<ClassifiedMention, 'day' | 'time' | 'endTime'> {
-  status: ProposalStatus;
-  mentions: ClassifiedMention[];
-  /** The proposals that were offered together with this one and not yet chosen between. */
-  alternatives: Proposal[];
-}
-
-/** The proposals for one appointment, in order. */
-export interface Negotiation {
-  proposals: Proposal[];
-}
-
-const CORRECTION = compilePhrases(`
-  actually, wait, instead, rather, make (?:it|that), sorry, mean, meant, wrong, mistake, hang on, hold on, oops, scratch that,
-  second thoughts?, never mind, no(?! (?:problem|worries|dramas)), unfortunately, better, earlier, later, forgot, realized, realised, prefer, different (?:time|day|date)
-`);
-
-const ADDITION = compilePhrases(`
-  also, as well, another(?! time| day| date), (?:the )?other(?! time| day| date), second, separate(?:ly)?, and (?:then|for|the), follow up, after that,
-  both, while (?:i|we|you), one more, next one, different (?:job|thing), 2 (?:things|visits|appointments|viewings), plus
-`);
+import {
+  hasSameDay,
+  isAgreed,
+  isContradiction,
+  isRestatement,
+  type Negotiation,
+  type Proposal,
+} from './proposals.js';
+import { isReplyTo, isSincereRefusal } from './replies.js';
 
 const FIRST_OPTION = compilePhrases(
-  'the (?:first|earlier|earliest|sooner|former), first one, earlier one',
+  'the (?:first|earlier|earliest|sooner|former), (?:first|earlier|morning) one, the morning',
 );
-const LAST_OPTION = compilePhrases('the (?:second|later|latter|last), second one, later one');
-
-const BOOKING_QUESTION = compilePhrases(`
-  (?:book|schedule|reserve|confirm|finali[sz]e) (?:it|that|this|the|you|your), (?:that|this|it) (?:\\w+ )?(?:work|suit|okay|all right|correct|right|sound)
-`);
-const INVERTED_QUESTION = compilePhrases(
-  'or (?:should|would|do|shall), anything else, do you mind, too (?:late|early), a problem, any changes?',
+const LAST_OPTION = compilePhrases(
+  'the (?:second|later|latter|last), (?:second|later|afternoon) one, the afternoon',
 );
+const OPTION_CONNECTIVE = compilePhrases('or, and, either, also, otherwise');
 
-export function isAgreed({ status }: Proposal): boolean {
-  return status === 'accepted' || status === 'confirmed';
-}
-
-function hasSameDay(proposal: Proposal, { day }: ClassifiedMention): boolean {
-  return day !== undefined && day.date === proposal.day?.date;
-}
-
-function hasSameTime(proposal: Proposal, { time }: ClassifiedMention): boolean {
-  if (!time || time.minuteOfHalfDay !== proposal.time?.minuteOfHalfDay) return false;
-  return !time.meridiem || !proposal.time.meridiem || time.meridiem === proposal.time.meridiem;
-}
-
-/** True when `mention` names nothing that `proposal` lacks or contradicts. */
-function restates(proposal: Proposal, mention: ClassifiedMention): boolean {
-  return (
-    (!mention.day || hasSameDay(proposal, mention)) &&
-    (!mention.time || hasSameTime(proposal, mention))
-  );
-}
-
-function contradicts(proposal: Proposal, mention: ClassifiedMention): boolean {
-  const hasOtherDay = mention.day && proposal.day && !hasSameDay(proposal, mention);
-  const hasOtherTime = mention.time && proposal.time && !hasSameTime(proposal, mention);
-  return Boolean(hasOtherDay || hasOtherTime);
-}
-
-function getLastClause(proposal: Proposal): Clause | undefined {
-  return proposal.mentions.at(-1)?.clause;
-}
-
+/** Follows a call in order, and records what is proposed and how it is answered. */
 class ConversationTracker {
   readonly negotiations: Negotiation[] = [];
   private negotiation?: Negotiation;
@@ -83,196 +33,195 @@ class ConversationTracker {
   }
 
   applyMention(mention: ClassifiedMention): void {
-    if (mention.role === 'refused' || mention.role === 'superseded') this.refuseSlot(mention);
-    if (mention.role !== 'proposed' && mention.role !== 'neutral') return;
-
     const { proposal } = this;
-    if (proposal && !contradicts(proposal, mention)) return this.extendProposal(proposal, mention);
-    if (this.resumeProposal(mention)) return;
-    const isSettled = proposal && isAgreed(proposal) && proposal.day && proposal.time;
-    if (mention.role === 'neutral' && isSettled && !(mention.day && mention.time)) return;
-    this.addProposal(mention);
+    switch (mention.role) {
+      case 'refused':
+      case 'superseded':
+        return this.refuseSlot(mention);
+      case 'ending':
+        if (proposal) proposal.endTime = mention.time;
+        return;
+      case 'arrival':
+        return this.applyArrivalTime(mention);
+      case 'proposed':
+      case 'neutral':
+        if (proposal && !isContradiction(mention, proposal))
+          return this.extendProposal(proposal, mention);
+        if (!this.resumeProposal(mention)) this.addProposal(mention);
+    }
   }
 
   applyAct(act: DialogueAct, clause: Clause): void {
-    const { proposal, negotiation } = this;
-    if (!proposal || !negotiation) return;
-    if (act === 'unavailable' && proposal.status !== 'confirmed') proposal.status = 'refused';
-    if (act === 'withdraw' && proposal.status !== 'confirmed') proposal.status = 'refused';
+    const { proposal } = this;
+    if (!proposal) return;
+    const isReply = proposal.status !== 'confirmed' && isReplyTo(proposal, clause, this.clauses);
+    const isRecent = clause.turnIndex - proposal.lastClause.turnIndex <= 1;
+    if (act === 'book') proposal.status = 'confirmed';
+    if (act === 'fail') proposal.status = 'refused';
     if (act === 'confirm' && proposal.status !== 'refused') proposal.status = 'confirmed';
-    if (proposal.status === 'confirmed' || !this.isReply(proposal, clause)) return;
-    if (act === 'accept' && proposal.status === 'open') proposal.status = 'accepted';
-    if (act === 'decline' && !this.isPoliteNo(clause)) proposal.status = 'refused';
+    if (act === 'withdraw' && proposal.status !== 'confirmed') proposal.status = 'refused';
+    if (act === 'object' && isRecent && proposal.status !== 'confirmed')
+      proposal.status = 'refused';
+    if (act === 'accept' && isReply && proposal.status === 'open') proposal.status = 'accepted';
+    if (act === 'decline' && isReply && isSincereRefusal(clause, this.clauses))
+      proposal.status = 'refused';
   }
 
   /** Applies "the first one" or "the later one" to the alternatives on offer. */
   chooseAlternative(clause: Clause): void {
     const { proposal } = this;
-    if (!proposal || proposal.alternatives.length === 0) return;
-    const firstOption = FIRST_OPTION.test(clause.text) ? proposal.alternatives[0] : undefined;
-    const choice = firstOption ?? (LAST_OPTION.test(clause.text) ? proposal : undefined);
-    if (choice)
-      this.negotiation?.proposals.push({ ...choice, status: 'accepted', alternatives: [] });
+    const [firstOption] = proposal?.alternatives ?? [];
+    if (!proposal || !firstOption) return;
+    if (FIRST_OPTION.test(clause.text)) this.acceptOption(firstOption);
+    else if (LAST_OPTION.test(clause.text)) this.acceptOption(proposal);
   }
 
-  private isReply(proposal: Proposal, clause: Clause): boolean {
-    const previousTurn = selectTurns(this.clauses, clause, -1, -1);
-    const lastClause = getLastClause(proposal);
-    if (lastClause?.turnIndex !== clause.turnIndex - 1) {
-      return (
-        lastClause?.turnIndex !== clause.turnIndex &&
-        previousTurn.some(
-          ({ text, isQuestion }) =>
-            isQuestion && BOOKING_QUESTION.test(text) && /book|schedul|reserv/.test(text),
-        )
-      );
-    }
-    const question = previousTurn.findLast(({ isQuestion }) => isQuestion);
-    return (
-      !question ||
-      question.index <= lastClause.index ||
-      BOOKING_QUESTION.test(question.text) ||
-      question.tokens.length <= 4
-    );
-  }
-
-  /** True for the "no" of "No, that's fine", and for a "no" to "Anything else?". */
-  private isPoliteNo(clause: Clause): boolean {
-    const continuation = this.clauses[clause.index + 1];
-    const isFollowedByYes =
-      continuation?.turnIndex === clause.turnIndex &&
-      /^(?:that|it) .*(?:fine|good|great|perfect|works|okay|right|correct)/.test(continuation.text);
-    const startsTurn = this.clauses[clause.index - 1]?.turnIndex !== clause.turnIndex;
-    return (
-      !startsTurn ||
-      isFollowedByYes ||
-      containsPhrase(selectTurns(this.clauses, clause, -1, -1), INVERTED_QUESTION)
-    );
+  private acceptOption(option: Proposal): void {
+    const day = option.day ?? this.proposal?.day;
+    this.negotiation?.proposals.push({ ...option, day, status: 'accepted', alternatives: [] });
   }
 
   private refuseSlot(mention: ClassifiedMention): void {
     const { proposal } = this;
     if (!proposal) return;
-    proposal.alternatives = proposal.alternatives.filter((option) => !restates(option, mention));
-    if (!restates(proposal, mention)) return;
+    proposal.alternatives = proposal.alternatives.filter(
+      (option) => !isRestatement(mention, option),
+    );
+    if (
+      isContradiction(mention, proposal) ||
+      (!isRestatement(mention, proposal) && !hasSameDay(mention, proposal))
+    )
+      return;
+    if (
+      proposal.status === 'confirmed' &&
+      mention.role === 'refused' &&
+      !mention.clause.text.includes(' not ')
+    )
+      return;
     proposal.status = 'refused';
-    const remainingOption = proposal.alternatives.at(-1);
-    if (remainingOption) this.negotiation?.proposals.push({ ...remainingOption, alternatives: [] });
+    const option = proposal.alternatives.at(-1);
+    if (option) this.negotiation?.proposals.push({ ...option, alternatives: [] });
+  }
+
+  /** "Drop it off by 8:30" is the time of an appointment whose day has no time of its own. */
+  private applyArrivalTime(mention: ClassifiedMention): void {
+    const { proposal } = this;
+    if (!proposal || (mention.day && !hasSameDay(mention, proposal)))
+      return this.applyMention({ ...mention, role: 'proposed' });
+    if (proposal.mentions.some(({ time }) => time)) return;
+    proposal.time = mention.time;
+    proposal.mentions.push(mention);
   }
 
   private extendProposal(proposal: Proposal, mention: ClassifiedMention): void {
-    const isEcho =
-      restates(proposal, mention) &&
-      getLastClause(proposal)?.turnIndex !== mention.clause.turnIndex;
-    if (proposal.status === 'refused') {
-      if (mention.role === 'neutral') return;
-      proposal.status = 'open';
-    } else if (isEcho && proposal.status === 'open' && !mention.clause.isQuestion) {
+    const isRestated = isRestatement(mention, proposal);
+    const isEcho = isRestated && proposal.lastClause.turnIndex !== mention.clause.turnIndex;
+    if (
+      mention.role === 'neutral' &&
+      (proposal.status === 'refused' || proposal.alternatives.length > 0) &&
+      isRestated
+    )
+      return;
+    if (proposal.status === 'refused') proposal.status = 'open';
+    else if (isEcho && proposal.status === 'open' && !mention.clause.isQuestion)
       proposal.status = 'accepted';
-    } else if (!restates(proposal, mention) && proposal.status === 'accepted') {
-      proposal.status = 'open';
-    }
+    else if (!isRestated && proposal.status === 'accepted') proposal.status = 'open';
+
     if (isEcho)
-      proposal.alternatives = proposal.alternatives.filter((option) => restates(option, mention));
-    if (!proposal.day || (proposal.day.isAmbiguous && mention.day)) proposal.day = mention.day;
+      proposal.alternatives = proposal.alternatives.filter((option) =>
+        isRestatement(mention, option),
+      );
+    if (!proposal.day || proposal.day.isAmbiguous) proposal.day = mention.day ?? proposal.day;
     if (!proposal.time?.meridiem) proposal.time = mention.time ?? proposal.time;
     proposal.endTime = mention.endTime ?? proposal.endTime;
     proposal.mentions.push(mention);
+    proposal.lastClause = mention.clause;
   }
 
   /** Returns to an alternative on offer, or to an appointment that was agreed earlier. */
   private resumeProposal(mention: ClassifiedMention): boolean {
-    const option = this.proposal?.alternatives.find((other) => restates(other, mention));
-    if (option) {
-      const mentions = [...option.mentions, mention];
-      this.negotiation?.proposals.push({
+    const current = this.proposal;
+    const option = current?.alternatives.find(
+      (other) =>
+        !isContradiction(mention, other) &&
+        (other.day ? isRestatement(mention, other) : Boolean(mention.time)),
+    );
+    if (option && mention.role === 'proposed') {
+      this.acceptOption({
         ...option,
-        mentions,
-        status: 'accepted',
-        alternatives: [],
+        mentions: [...option.mentions, mention],
+        lastClause: mention.clause,
       });
       return true;
     }
     const negotiation = this.negotiations.findLast(({ proposals }) => {
       const proposal = proposals.at(-1);
-      return proposal && isAgreed(proposal) && restates(proposal, mention);
+      return proposal && proposal.status !== 'refused' && isRestatement(mention, proposal);
     });
-    if (
-      !negotiation ||
-      (!mention.day &&
-        this.proposal?.status !== 'confirmed' &&
-        this.proposal?.status !== 'accepted')
-    )
-      return false;
+    const proposal = negotiation?.proposals.at(-1);
+    if (!current || !negotiation || !proposal || (!mention.day && !isAgreed(current))) return false;
     this.negotiation = negotiation;
-    this.proposal?.mentions.push(mention);
+    negotiation.isPossiblyRevised = false;
+    this.extendProposal(proposal, mention);
     return true;
   }
 
   private addProposal(mention: ClassifiedMention): void {
     const previous = this.proposal;
-    const isNewAppointment = !previous || this.startsNegotiation(previous, mention);
-    const base = isNewAppointment ? undefined : previous;
-    const proposal: Proposal = {
+    const isComplete = previous?.day && previous.time && previous.status !== 'refused';
+    const relation = previous ? classifyRelation(previous, mention, this.clauses) : 'separate';
+    if (
+      mention.role === 'neutral' &&
+      isComplete &&
+      !(mention.day && mention.time) &&
+      !mention.clause.isQuestion
+    )
+      return;
+
+    if (relation !== 'revision' || !this.negotiation) {
+      if (this.negotiation) this.negotiation.isPossiblyRevised = relation === 'unclear';
+      this.negotiation = { proposals: [], isPossiblyRevised: false };
+      this.negotiations.push(this.negotiation);
+    }
+    const isAlternative =
+      previous && relation === 'revision' && this.isOfferedWith(previous, mention);
+    this.negotiation.proposals.push({
       day: mention.day ?? previous?.day,
-      time: mention.time ?? base?.time,
+      time:
+        mention.time ??
+        (relation === 'separate' && !/same time/.test(mention.clause.text)
+          ? undefined
+          : previous?.time),
       endTime: mention.endTime,
       status: 'open',
       mentions: [mention],
-      alternatives: base && this.isAlternative(base, mention) ? [...base.alternatives, base] : [],
-    };
-    if (isNewAppointment) {
-      this.negotiation = { proposals: [] };
-      this.negotiations.push(this.negotiation);
-    }
-    this.negotiation?.proposals.push(proposal);
+      lastClause: mention.clause,
+      alternatives: isAlternative ? [...previous.alternatives, previous] : [],
+    });
   }
 
-  private isAlternative(previous: Proposal, mention: ClassifiedMention): boolean {
-    const lastClause = getLastClause(previous);
-    const isSameTurn = lastClause?.turnIndex === mention.clause.turnIndex;
+  private isOfferedWith({ status, lastClause }: Proposal, { clause }: ClassifiedMention): boolean {
     return (
-      isSameTurn &&
-      previous.status === 'open' &&
-      /(?:^| )(?:or|and)(?: |$)/.test(`${lastClause.text} ${mention.clause.text}`)
-    );
-  }
-
-  private startsNegotiation(previous: Proposal, mention: ClassifiedMention): boolean {
-    if (!isAgreed(previous) || !previous.day) return false;
-    const lastIndex = getLastClause(previous)?.index ?? 0;
-    const interlude = this.clauses.slice(
-      Math.min(lastIndex + 1, mention.clause.index),
-      mention.clause.index + 1,
-    );
-    const lead = interlude.filter(({ turnIndex }) => turnIndex >= mention.clause.turnIndex - 1);
-    const isCorrection = containsPhrase(lead, CORRECTION) || containsPhrase(lead, MOVE_VERB);
-    if (containsPhrase(interlude, ADDITION))
-      return previous.time !== undefined && !MOVE_VERB.test(mention.clause.text);
-    return (
-      !isCorrection &&
-      previous.time !== undefined &&
-      mention.day !== undefined &&
-      !hasSameDay(previous, mention)
+      status === 'open' &&
+      lastClause.turnIndex === clause.turnIndex &&
+      OPTION_CONNECTIVE.test(clause.text)
     );
   }
 }
 
-/** Follows the call clause by clause, and groups its proposals by appointment. */
+/** Groups the call's proposals by appointment, with the answer that each received. */
 export function trackNegotiations(clauses: Clause[], mentions: ClassifiedMention[]): Negotiation[] {
   const tracker = new ConversationTracker(clauses);
   for (const clause of clauses) {
-    const clauseMentions = mentions.filter((mention) => mention.clause === clause);
+    const ownMentions = mentions.filter((mention) => mention.clause === clause);
     const act = classifyAct(clause);
-    const precedesMentions =
-      act === 'decline' ||
-      (act === 'unavailable' && clauseMentions.every(({ role }) => role === 'proposed'));
-    if (act && precedesMentions && clauseMentions.length === 0) tracker.applyAct(act, clause);
-    if (clauseMentions.length === 0) tracker.chooseAlternative(clause);
-    clauseMentions.forEach((mention) => tracker.applyMention(mention));
-    const isAboutOtherSlot =
-      clauseMentions.some(({ role }) => role === 'refused') && act !== 'confirm';
-    if (act && !precedesMentions && !isAboutOtherSlot) tracker.applyAct(act, clause);
+    const isNegative = act === 'decline' || act === 'fail' || act === 'object';
+    const namesRefusedSlot = ownMentions.some(({ role }) => role === 'refused');
+    // A refusal answers the previous proposal; an acceptance also covers the clause's own.
+    if (isNegative && !namesRefusedSlot) tracker.applyAct(act, clause);
+    if (ownMentions.length === 0) tracker.chooseAlternative(clause);
+    ownMentions.forEach((mention) => tracker.applyMention(mention));
+    if (act && !isNegative && !namesRefusedSlot) tracker.applyAct(act, clause);
   }
   return tracker.negotiations;
 }

@@ -116,7 +116,13 @@ function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Ta
   const phraseText = joinTokens(sliceTokens(clause.tokens, phrase));
   const deadline = findDeadline(phrase, mentions, call.clauses);
   const isBounded = / (?:by|before) /.test(phraseText);
-  if (deadline?.time && !isBounded && ATTENDANCE.test(phraseText)) return undefined;
+  if (
+    deadline?.time &&
+    (!isBounded ||
+      (/^(?:drop|bring|take|have|get) /.test(phraseText) && !/ (?:to|you) /.test(phraseText))) &&
+    ATTENDANCE.test(phraseText)
+  )
+    return undefined;
 
   const isWithinPhrase = deadline?.clause === clause && deadline.start < phrase.end;
   const titleTokens = selectTitleTokens(

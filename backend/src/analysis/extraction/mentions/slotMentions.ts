@@ -17,11 +17,11 @@ export interface SlotMention extends Span {
 
 const TIME_QUESTION = compilePhrases(`
   (?:what|which|another|different|other|preferred|a good|what sort of) times?, when, how early, how late,
-  morning, afternoon, evening, earlier, later, after (?:work|school|lunch), slots?, openings?, lunchtime
+  morning, afternoon, evening, earlier, later, after (?:work|school|lunch), slots?, openings?, lunchtime, (?:get|be) (?:here|there), come in, fit (?:you|me|us) in
 `);
 
 const QUANTITY_QUESTION = compilePhrases(`
-  how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, price, cost,
+  how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, price, prices, cost, rate, fee, charge,
   address, size, (?:what|which) (?:year|model|floor), date of birth, code
 `);
 

@@ -155,6 +155,12 @@ function isTimeInContext(match: PhraseMatch, { tokens }: Clause, context: TimeCo
   }
   if (isIntroduced) return true;
   if (
+    previous?.text === 'for' &&
+    /\d|[ap]m|noon/.test(joinTokens(tokens.slice(0, match.start))) &&
+    !/[ :.]/.test(match.text)
+  )
+    return false;
+  if (
     match.text === 'one' &&
     previous &&
     !/^(?:say|around|till|between|from|by)$/.test(previous.text)
