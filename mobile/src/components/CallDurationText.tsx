@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../domain/dateFormat';
 import type { Call } from '../domain/records';
 import { spacing } from '../theme';
-import { CALL_DIRECTIONS } from './callDirections';
+import { CALL_DIRECTIONS, formatDirectionAndDuration } from './callDirections';
 import { Icon, Text } from './ui';
 
 interface CallDurationTextProps {
@@ -12,15 +12,14 @@ interface CallDurationTextProps {
 }
 
 export function CallDurationText({ call, namesDirection = false }: CallDurationTextProps) {
-  const { label, arrowIcon } = CALL_DIRECTIONS[call.direction];
-  const duration = formatDuration(call.durationSec);
-  const fullText = `${label} · ${duration}`;
+  const { arrowIcon } = CALL_DIRECTIONS[call.direction];
+  const fullText = formatDirectionAndDuration(call);
 
   return (
     <View style={styles.row}>
       <Icon name={arrowIcon} size={20} color="textSecondary" />
       <Text weight="regular" color="textSecondary" aria-label={fullText} style={styles.text}>
-        {namesDirection ? fullText : duration}
+        {namesDirection || call.durationSec === 0 ? fullText : formatDuration(call.durationSec)}
       </Text>
     </View>
   );

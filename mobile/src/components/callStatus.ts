@@ -14,7 +14,12 @@ export interface CallStatusAppearance {
   isBusy?: boolean;
 }
 
-type CallState = Pick<Call, 'status' | 'failReason' | 'items'>;
+type CallState = Pick<Call, 'status' | 'failReason' | 'localFileUri' | 'items'>;
+
+function describeFailure({ failReason, localFileUri }: CallState): string {
+  if (failReason === TOO_LONG_REASON) return 'Failed, too long';
+  return localFileUri === null ? 'Failed' : 'Failed, tap to retry';
+}
 
 function describeFinishedCall(items: CallItem[], now: Date): CallStatusAppearance {
   const suggestions = items.filter((item) => isSuggestionPending(item, now));
@@ -43,8 +48,7 @@ export function describeCallStatus(call: CallState, now: Date): CallStatusAppear
     case 'failed':
       return {
         label: 'Failed',
-        detailedLabel:
-          call.failReason === TOO_LONG_REASON ? 'Failed, too long' : 'Failed, tap to retry',
+        detailedLabel: describeFailure(call),
         tone: 'error',
         icon: 'alert-circle-outline',
       };

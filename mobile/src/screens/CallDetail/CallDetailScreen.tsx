@@ -62,6 +62,7 @@ function CallDetail({ call }: { call: WithContact<Call> }) {
     >
       {notice && (
         <CallNoticeCard
+          call={call}
           notice={notice}
           isRetrying={analyzeAgain.isPending}
           onRetry={analyzeAgain.run}

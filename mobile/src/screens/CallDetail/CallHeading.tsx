@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { CALL_DIRECTIONS } from '../../components/callDirections';
+import { formatDirectionAndDuration } from '../../components/callDirections';
 import { ContactAvatar } from '../../components/ContactAvatar';
 import { MetadataText } from '../../components/MetadataText';
 import { Text } from '../../components/ui';
 import { useContactName } from '../../components/useContactName';
-import { formatDayAndTime, formatDuration } from '../../domain/dateFormat';
+import { formatDayAndTime } from '../../domain/dateFormat';
 import type { Call, WithContact } from '../../domain/records';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
@@ -22,9 +22,7 @@ export function CallHeading({ call }: { call: WithContact<Call> }) {
           {contactName}
         </Text>
         <MetadataText color="onGradient">{time}</MetadataText>
-        <MetadataText color="onGradient">
-          {`${CALL_DIRECTIONS[call.direction].label} · ${formatDuration(call.durationSec)}`}
-        </MetadataText>
+        <MetadataText color="onGradient">{formatDirectionAndDuration(call)}</MetadataText>
       </View>
     </View>
   );

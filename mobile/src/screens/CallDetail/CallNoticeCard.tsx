@@ -1,23 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button, ButtonRow, Card, IconTile, Spinner, Text } from '../../components/ui';
+import type { Call } from '../../domain/records';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import type { CallNotice } from './callNotice';
 
 interface CallNoticeCardProps {
+  call: Call;
   notice: CallNotice;
   isRetrying: boolean;
   onRetry(): void;
 }
 
-export function CallNoticeCard({ notice, isRetrying, onRetry }: CallNoticeCardProps) {
+export function CallNoticeCard({ call, notice, isRetrying, onRetry }: CallNoticeCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
+  const { contactId, direction, startedAt } = call;
   const buttons = {
     retry: { label: 'Retry', icon: 'refresh', isLoading: isRetrying, onPress: onRetry },
     setup: { label: 'Check setup', onPress: () => navigation.navigate('Setup') },
-    import: { label: 'Import a recording', onPress: () => navigation.navigate('ImportRecording') },
+    import: {
+      label: 'Import a recording',
+      onPress: () => navigation.navigate('ImportRecording', { contactId, direction, startedAt }),
+    },
     exclusions: {
       label: 'Excluded numbers',
       onPress: () => navigation.navigate('ExcludedNumbers'),

@@ -55,12 +55,11 @@ function describeFailure(call: CallState, { hasRecording }: CallCircumstances): 
     const message = 'Recordings of up to 60 minutes and 50 MB can be analyzed.';
     return { ...notice, title: 'Failed, too long', message, actions: [] };
   }
-  const reason = call.failReason ?? 'The recording could not be analyzed.';
   return {
     ...notice,
     title: 'Analysis failed',
-    message: hasRecording ? reason : `${reason}\nThe recording is not on this phone.`,
-    actions: hasRecording ? ['retry'] : [],
+    message: call.failReason ?? 'The recording could not be analyzed.',
+    actions: [hasRecording ? 'retry' : 'import'],
   };
 }
 

@@ -9,10 +9,12 @@ import { useEditor } from '../../components/editor/useEditor';
 import { CardList, Section, SegmentedControl, Text } from '../../components/ui';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import {
   createImportDraft,
   estimateCallStart,
+  type ImportDraft,
   type PickedFile,
   validateImportDraft,
 } from './importDraft';
@@ -23,12 +25,12 @@ const DIRECTION_OPTIONS = (['incoming', 'outgoing'] as const).map((value) => ({
   label: CALL_DIRECTIONS[value].label,
 }));
 
-export function ImportRecordingScreen() {
+export function ImportRecordingScreen({ route }: RootScreenProps<'ImportRecording'>) {
   const { calls } = useServices();
   const { clock } = usePlatform();
-  const [defaults] = useState(() => createImportDraft(clock.now()));
-  const [hasChosenTime, setHasChosenTime] = useState(false);
-  const editor = useEditor({
+  const [defaults] = useState(() => ({ ...createImportDraft(clock.now()), ...route.params }));
+  const [hasChosenTime, setHasChosenTime] = useState(route.params !== undefined);
+  const editor = useEditor<ImportDraft>({
     savedDraft: defaults,
     validate: (draft) => validateImportDraft(draft, clock.now()),
     save: async ({ file, ...details }) => {
