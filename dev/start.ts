@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createInbox } from './mail/inbox';
 import { startMailServer } from './mail/startMailServer';
@@ -6,7 +7,7 @@ import { startChildServer } from './stack/childServer';
 import { startControlServer } from './stack/controlServer';
 import { ensureDevelopmentDatabase } from './stack/database';
 import { loopbackHost, probePort } from './stack/httpServer';
-import { mobileDirectory } from './stack/paths';
+import { mobileDirectory, rootDirectory } from './stack/paths';
 import { checkBackendPrerequisites } from './stack/prerequisites';
 import { startLivePreview } from './stack/previewServer';
 import { createServerGroup } from './stack/serverGroup';
@@ -40,15 +41,10 @@ async function startStubApi(port: number) {
 
 async function startMetro(port: number) {
   const url = `http://${loopbackHost}:${port}`;
-  servers.add(
-    await startChildServer({
-      name: 'Metro',
-      command: ['react-native', 'start', '--host', loopbackHost, '--port', String(port)],
-      healthUrl: `${url}/status`,
-      cwd: mobileDirectory,
-      stdout: 'ignore',
-    }),
-  );
+  const cliPath = join(rootDirectory, 'node_modules/.bin/react-native');
+  const nodeArguments = [cliPath, 'start', '--host', loopbackHost, '--port', String(port)];
+  const command = { nodeArguments, cwd: mobileDirectory, isQuiet: true };
+  servers.add(await startChildServer('Metro', `${url}/status`, command));
   return url;
 }
 

@@ -1,5 +1,4 @@
-import { execa } from 'execa';
-import { startChildServer } from './childServer';
+import { spawnNode, startChildServer } from './childServer';
 import { loopbackHost } from './httpServer';
 import { backendDirectory } from './paths';
 import { SetupError } from './setupError';
@@ -33,22 +32,18 @@ export async function startBackend({
     LOG_LEVEL: process.env.LOG_LEVEL || 'warn',
   };
 
-  const migration = await execa('tsx', ['src/commands/migrate.ts'], {
+  const buildCommand = (...tsxArguments: string[]) => ({
+    nodeArguments: [require.resolve('tsx/cli'), ...tsxArguments],
     cwd: backendDirectory,
     env,
-    stderr: 'inherit',
-    preferLocal: true,
-    reject: false,
   });
-  if (migration.failed) throw new SetupError('The migration failed. Its output is above.');
+
+  const migration = spawnNode({ ...buildCommand('src/commands/migrate.ts'), isQuiet: true });
+  if ((await migration.exitCode) !== 0) {
+    throw new SetupError('The migration failed. Its output is above.');
+  }
 
   const watchArguments = restartsOnChange ? ['watch', '--clear-screen=false'] : [];
-  const { stop } = await startChildServer({
-    name: 'The backend',
-    command: ['tsx', ...watchArguments, 'src/main.ts'],
-    healthUrl: `${url}/health`,
-    cwd: backendDirectory,
-    env,
-  });
-  return { url, stop };
+  const command = buildCommand(...watchArguments, 'src/main.ts');
+  return { url, ...(await startChildServer('The backend', `${url}/health`, command)) };
 }

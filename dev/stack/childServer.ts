@@ -1,15 +1,27 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
-import { execa, type Options } from 'execa';
 import { SetupError } from './setupError';
 
 const startTimeoutMs = 120_000;
 const pollIntervalMs = 200;
 
-interface ChildServerOptions extends Pick<Options, 'cwd' | 'env' | 'stdout'> {
-  name: string;
-  command: [string, ...string[]];
-  /** Answers 200 once the server is ready. */
-  healthUrl: string;
+export interface NodeCommand {
+  nodeArguments: string[];
+  cwd: string;
+  env?: NodeJS.ProcessEnv;
+  isQuiet?: boolean;
+}
+
+/** Starts a Node process that ends with this one. It always shows its errors. */
+export function spawnNode({ nodeArguments, cwd, env, isQuiet }: NodeCommand) {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: ['ignore', isQuiet ? 'ignore' : 'inherit', 'inherit'],
+  });
+  process.once('exit', () => child.kill());
+  return { child, exitCode: once(child, 'exit').then(() => child.exitCode) };
 }
 
 function isHealthy(url: string) {
@@ -19,22 +31,13 @@ function isHealthy(url: string) {
   );
 }
 
-export async function startChildServer(options: ChildServerOptions) {
-  const { name, command, healthUrl, cwd, env, stdout = 'inherit' } = options;
-  const [file, ...commandArguments] = command;
-  const child = execa(file, commandArguments, {
-    cwd,
-    env,
-    stdin: 'ignore',
-    stdout,
-    stderr: 'inherit',
-    preferLocal: true,
-    reject: false,
-  });
+/** Resolves once `healthUrl` answers 200. */
+export async function startChildServer(name: string, healthUrl: string, command: NodeCommand) {
+  const { child, exitCode } = spawnNode(command);
 
   async function stop() {
     child.kill();
-    await child;
+    await exitCode;
   }
 
   const deadlineMs = Date.now() + startTimeoutMs;
