@@ -12,11 +12,7 @@ import type { Analysis, CallContext, TranscriptSegment } from './types.js';
 /** Finds the appointments, changes and tasks of an English call, and summarizes it. */
 export function analyzeTranscript(segments: TranscriptSegment[], context: CallContext): Analysis {
   const call = parseCall(segments, context);
-  const slots = findSlotMentions(
-    call.clauses,
-    call.start.date,
-    call.scheduledEvents.map(({ date }) => date),
-  );
+  const slots = findSlotMentions(call.clauses, call.start.date, call.scheduledEvents);
   const tasks = findTasks(slots, call);
   const deadlines = new Set(tasks.flatMap((task) => task.deadlines));
   const mentions = classifyMentions(

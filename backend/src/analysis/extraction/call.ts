@@ -1,5 +1,6 @@
 import type { CallContext, ExistingEvent, TranscriptSegment } from '../types.js';
 import { toLocalDateTime, type LocalDateTime } from './mentions/calendar.js';
+import { findTopics, type Topic } from './mentions/topics.js';
 import { splitClauses, type Clause } from './text/clauses.js';
 import { getMeanConfidence } from './text/tokens.js';
 
@@ -12,6 +13,7 @@ export interface Call {
   timeZone: string;
   contactName: string | null;
   scheduledEvents: ScheduledEvent[];
+  topics: Topic[];
   /** The mean word confidence; 1 for exact text. */
   confidence: number;
 }
@@ -28,6 +30,7 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
     scheduledEvents: context.existingEvents
       .map((event) => ({ ...event, ...toLocalDateTime(event.startAt, timeZone) }))
       .filter(({ date }) => date >= start.date),
+    topics: findTopics(clauses),
     confidence: getMeanConfidence(clauses.flatMap(({ tokens }) => tokens)),
   };
 }

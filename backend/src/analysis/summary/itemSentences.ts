@@ -6,7 +6,7 @@ import {
   NOON,
   toLocalDateTime,
 } from '../extraction/mentions/calendar.js';
-import { capitalize } from '../extraction/text/displayText.js';
+import { capitalize } from '../extraction/text/spelling.js';
 import { MONTHS, WEEKDAYS } from '../extraction/text/vocabulary.js';
 import type { AnalysisItem } from '../types.js';
 

@@ -9,12 +9,18 @@ import { isAgreed, type Negotiation, type Proposal } from './proposals.js';
 export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | 'mentions'> {
   /** Every mention of the negotiation, counter-offers included. */
   history: ClassifiedMention[];
+  isConfirmed: boolean;
   isDoubtful: boolean;
 }
 
 const MEETING_INTENT = compilePhrases(`
-  book(?:ed|ing)?, (?:re)?schedul\\w+, reserv\\w+, meet, see (?:you|ya), come, coming, move, moved, push, (?:get|be) (?:here|there),
+  book(?:ed|ing)?, (?:re)?schedul\\w+, reserv\\w+, meet, see (?:you|ya), come, coming, move, moved, push, (?:get|be) (?:here|there), (?:pick|collect|get) (?:it|them|you), free, available, (?:call|ring|phone) (?:you|me), give (?:you|me) a \\w+, be (?:more like|with you), running,
   (?:pop|swing|stop|drop) (?:in|by|round|over), fit (?:you|me|us) in
+`);
+
+/** After an unanswered proposal, these leave the decision to a later call. */
+const ANSWER_REQUEST = compilePhrases(`
+  let (?:me|us) know (?:if (?:that|it|either|any|you can make)|which|what|whether), (?:call|ring|text) (?:me|us) (?:back )?(?:to|and) (?:confirm|let), get back to (?:you|me), (?:will|to) let you know, (?:let me|will|have to|need to) (?:check|ask|talk|speak) (?:with|to|my)
 `);
 
 const HEDGE = compilePhrases(`
@@ -74,6 +80,12 @@ function createAgreement(negotiation: Negotiation, call: Call): Agreement | unde
   )
     return undefined;
 
+  if (
+    proposal.status === 'open' &&
+    containsPhrase(call.clauses.slice(proposal.lastClause.index), ANSWER_REQUEST)
+  )
+    return undefined;
+
   const isDoubtful =
     isUnanswered(proposal, call) ||
     isHedged(proposal, call) ||
@@ -82,7 +94,7 @@ function createAgreement(negotiation: Negotiation, call: Call): Agreement | unde
     (!isProposed && !isConfirmed) ||
     (!proposal.time && !isConfirmed && call.scheduledEvents.length === 0) ||
     proposal.day?.isAmbiguous === true;
-  return { ...proposal, history, isDoubtful };
+  return { ...proposal, history, isConfirmed, isDoubtful };
 }
 
 export function findAgreements(negotiations: Negotiation[], call: Call): Agreement[] {

@@ -6,7 +6,7 @@ import type { ClassifiedMention } from './mentionRoles.js';
 import { hasSameDay, isAgreed, type Proposal } from './proposals.js';
 
 /** How a new day or time relates to the proposal before it. */
-export type Relation = 'revision' | 'separate' | 'unclear';
+export type Relation = 'revision' | 'separate' | 'unclear' | 'aside';
 
 const CORRECTION = compilePhrases(`
   actually, wait, instead, rather, make (?:it|that), sorry, mean, meant, wrong, mistake, messed up, hang on,
@@ -16,9 +16,9 @@ const CORRECTION = compilePhrases(`
 `);
 
 const ADDITION = compilePhrases(`
-  as well(?! as), also (?:\\w+ ){0,3}(?:book|need|like|want|due|come|see|schedule|do|get),
+  as well(?! as), also (?:\\w+ ){0,3}(?:book|need|like|want|due|come|see|schedule|do|get|look), ^and i (?:\\w+ ){0,2}(?:wonder\\w*|need|like|want),
   (?:another|other|second|separate|next|different) (?:one|appointment|visit|viewing|session|lesson|job|thing|booking|meeting|coat|fitting|dose|flat|house|property),
-  separate(?:ly)?, ^and (?:then|for|what about|how about), ^then (?:the|a|for|we|i|you|there), follow up, after that,
+  separate(?:ly)?, ^and (?:then|for|what about|how about), ^then (?!it|that|let's|see|how|what|maybe|\\w+day)\\w+, follow up, after that,
   while (?:i|we|you) (?:have|am|are), one more (?!change|time)\\w+, come back, back (?:in|again) (?:on|for|to),
   (?:2|3|both) (?:\\w+ )?(?:things|visits|appointments|viewings|sessions|lessons|dates|bookings|jobs)
 `);
@@ -52,7 +52,11 @@ export function classifyRelation(
   const hasNewActivity = getActivityNames(lead).some((name) => !earlierNames.includes(name));
   const hasAddition = containsPhrase(interlude, ADDITION);
 
-  if (!isAgreed(previous)) {
+  const isStatedFact =
+    previous.time !== undefined &&
+    !previous.lastClause.isQuestion &&
+    previous.lastClause.turnIndex < clause.turnIndex;
+  if (!isAgreed(previous) && !(isStatedFact && (hasAddition || hasNewActivity) && !isCorrected)) {
     const isEnumerated =
       previous.time &&
       mention.day &&
@@ -70,9 +74,19 @@ export function classifyRelation(
   const isSettled = previous.status === 'confirmed';
   if (hasAddition && (previous.time || isSettled) && !MOVE_VERB.test(clause.text))
     return 'separate';
-  if (isCorrected || (!previous.time && !isSettled)) return 'revision';
   const hasOtherDay = mention.day !== undefined && !hasSameDay(previous, mention);
+  if (hasOtherDay && !isCorrected && /^and /.test(clause.text)) return 'separate';
+  if (isCorrected || (!previous.time && !isSettled)) return 'revision';
   if (hasNewActivity && (isSettled || hasOtherDay)) return 'separate';
-  if (hasOtherDay && /^and /.test(clause.text)) return 'separate';
+  const isPartial = !(mention.day && mention.time);
+  if (
+    isPartial &&
+    !clause.isQuestion &&
+    !/(?:let's|how about|what about|see you|can do|could do|make it|works|say|be there|be with you|come|meet|book|you (?:in|down)) /.test(
+      `${clause.text} `,
+    ) &&
+    clause.tokens.length > mention.end - mention.start + 2
+  )
+    return 'aside';
   return hasOtherDay ? 'unclear' : 'revision';
 }

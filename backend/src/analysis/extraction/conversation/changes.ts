@@ -18,12 +18,13 @@ export interface ChangeRequest {
 
 const CANCELLATION = compilePhrases(`
   cancel, cancell?(?:ed|ing), call(?:ed|ing)? (?:\\S+ ){0,3}off, pull(?:ing)? out, (?:scratch|scrap|skip|scrub|drop|forget) (?:it|that one|the|our|\\w+day|tomorrow)(?! (?:off|in|round|over|by)),
-  (?:take|taken|cross|crossed|knock) (?:\\S+ ){1,2}(?:off|out of) (?:the|your|my), (?:will not|no longer|do not) (?:be )?need(?:ing)? (?:you|the|it|that|to come), no need (?:for you )?to come,
+  (?:take|taken|cross|crossed|knock) (?:\\S+ ){1,2}(?:off|out of) (?:the|your|my), (?:take|taken|cross|crossed) (?:it|that|you|me) (?:off|out)$,
+  not (?:be )?(?:attending|attend|needing|bother), (?:best|better) not come, count (?:me|us) out, back(?:ing)? out, withdraw\\w*, give (?:it|\\w+day) a miss, (?:give|free|release) (?:up )?(?:my|the|our|your) (?:slot|spot|table), no longer (?:required|needed|interested|want|available), (?:will not|no longer|do not) (?:be )?need(?:ing)? (?:you|the|it|that|to come), no need (?:for you )?to come,
   not (?:be )?(?:going ahead|coming|happening), rain ?check, (?:\\w+day|tomorrow|tonight|it|meeting) is off, bail, do not (?:bother )?com(?:e|ing)
 `);
 
 const NON_CANCELLATION = compilePhrases(`
-  (?:not|never|no need) (?:\\w+ ){0,3}cancel\\w*, (?:if|unless|in case|rather than|instead of|nearly|almost) (?:\\S+ ){0,4}cancel\\w*, (?:someone|somebody|client|patient|customer) (?:\\w+ )?cancel\\w*,
+  (?:not|never|no need) (?:\\w+ ){0,3}cancel\\w*, (?:was|were) (?:going|about) to cancel, (?:if|unless|in case|rather than|instead of|nearly|almost) (?:\\S+ ){0,4}cancel\\w*, (?:someone|somebody|client|patient|customer) (?:\\w+ )?cancel\\w*,
   cancel\\w* (?:\\S+ ){1,2}(?:order|policy|subscription|card|membership|contract|account|payment|invoice|plan|insurance), (?:flight|train|class|game|match)s? (?:\\w+ ){1,2}cancell?ed, do not forget
 `);
 
@@ -33,7 +34,7 @@ const RETENTION = compilePhrases(`
 
 const MOVE = compilePhrases(`
   instead, make it (?:\\d\\S*|one|half|quarter|\\w+day|later|earlier), (?:different|another|new|other) (?:time|day|date), (?:bit|any|come|little|hour|anything|something) (?:later|earlier|sooner),
-  running (?:late|behind), (?:meant|supposed|due) to, delayed, held up
+  running (?:\\w+ ){0,4}(?:late|behind), (?:meant|supposed|due) to, delayed, held up
 `);
 
 const NON_MOVE = compilePhrases(
@@ -41,7 +42,7 @@ const NON_MOVE = compilePhrases(
 );
 
 const ABSENCE = compilePhrases(`
-  (?:can not|not going to|will not|not be able to|unable to|not able to) (?:be able to )?(?:make|do|come|attend|get there|be there), (?:does|will) not work, no good, double booked, clash\\w*, something (?:\\w+ )?(?:come|came) up
+  (?:can not|not going to|will not|not be able to|unable to|not able to) (?:be able to )?(?:make|do|come|attend|get there|be there), (?:does|will) not work, no good, double booked, clash\\w*, something (?:\\w+ )?(?:come|came) up, going to (?:have to )?miss
 `);
 
 export function refersToEvent(
@@ -55,7 +56,7 @@ export function refersToEvent(
 }
 
 /** Counts the evidence in `clauses` that the speakers mean `event`: its day, time and title. */
-function countReferences(
+export function countReferences(
   event: ScheduledEvent,
   clauses: Clause[],
   mentions: ClassifiedMention[],

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../mentions/calendar.js';
 import { MOVE_VERB, type SlotMention } from '../mentions/slotMentions.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
+import { isContentWord } from '../text/nounPhrases.js';
 import { isPastTenseVerb } from '../text/partsOfSpeech.js';
 import { compilePhrases, compilePrefixes, compileSuffixes } from '../text/phrases.js';
 import { joinTokens } from '../text/tokens.js';
@@ -47,7 +48,7 @@ const SUGGESTION = compilePhrases(`
   (?:can|could|would|will|should) (?:i|we|you|he|she|they), (?:can|could) (?:\\w+ )?(?:do|come|make|get|fit|see|be|look|take|offer|squeeze|have),
   (?:would|will) (?:like|love|be|work|suit|do|take|come|have|go), want, hoping, works?, suits?, sounds?, free, any good,
   (?:is|be) (?:\\w+ )?(?:good|fine|great|perfect|better|best|okay|all right|ideal), it is$, then$, come, earliest, soonest,
-  (?:i|we) (?:have|have got|do have)(?: an?)?$, there is(?: an?)?$, anything, talk, speak, (?:call|ring|phone) (?:you|me), any chance,
+  (?:i|we) (?:have|have got|do have)(?: an?)?$, there is(?: an?)?$, anything, talk, speak, (?:call|ring|phone) (?:you|me), give (?:you|me) a (?:call|ring|bell|buzz), (?:they|he|she) (?:have|has)(?: got)?(?: an?)?$, any chance,
   pick (?:you|me|it|him|her|them) up, drop (?:it |him |her |them )?off, bring (?:it|him|her|them|the \\w+|your \\w+), starts?, starting
 `);
 
@@ -59,8 +60,8 @@ const COURTESY = compilePhrases(`
 
 const OPENING_HOURS = compilePhrases(`
   (?:we|they|it|office|shop|store|branch|kitchen) (?:are |is |will be )?(?:only |usually |also )?(?:opens?|closes?|shuts?),
-  (?:opening|office|business|branch|our|the) hours, open (?:from|till|at|between), \\w+day (?:to|through|thru) \\w+day,
-  every (?:day|morning|night|week), usually, normally
+  (?:opening|office|business|branch|our|the) hours, open (?:from|till|at|between), we are (?:here|there|in|around) (?:till|from), weekdays, \\w+day (?:to|through|thru) \\w+day,
+  every (?:day|morning|night|week), (?:usually|normally) \\w+
 `);
 
 const RECORD_DATE = compilePhrases(`
@@ -102,9 +103,12 @@ const UNAVAILABLE = compilePhrases(`
   (?:i|he|she|we) (?:work|works|finish|leave|fly), (?:have|has|got) to (?:work|be|go|pick|take|leave|get|attend), except, apart from, other than, conflict, clash
 `);
 
-/** "I've got a class at one" states a conflict; "I've got a slot at one" makes an offer. */
-const OTHER_COMMITMENT = compilePhrases(`
-  (?:i|we|he|she) (?:\\w+ )?(?:have|has|is got)(?: got)? (?!\\w+ed |got$|it |you |him |her |them |that |some|any|one |nothing|\\d|to |been |either )(?!(?:\\S+ ){0,4}(?:viewing|lot|slots?|openings?|spots?|cancellation|gap|table|space|window|appointment|booking|reservation|availab\\w+|free|time|room|technician|engineer)(?: |$))(?:(?:got|an?|the|my) )*(?!(?:got|an?|the|my)(?: |$))[a-z]\\S+
+const POSSESSION = compilePhrases(
+  '(?:i|we|he|she) (?:\\w+ )??(?:have|has)(?: got)?(?: (?:an?|the|my|another|his|her|this))? (?<thing>(?!got)[a-z].*)',
+);
+const VACANCY = compilePhrases(`
+  slots?, openings?, spots?, cancellation, gap, table, space, window, appointments?, booking, reservation, viewing,
+  availab\\w+, free, open, time, room, technician, engineer, date, lot, plenty
 `);
 
 const PAST_AUXILIARY = compilePhrases(`
@@ -122,6 +126,7 @@ function isPast({ mention, statement, today }: MentionContext): boolean {
   const hasPastVerb = words.some(
     (word, index) =>
       isPastTenseVerb(word) &&
+      !isFunctionWord(word) &&
       !PLANNING_VERB.test(word) &&
       /^(?:i|we|you|he|she|they|it|have|has|only|just|who)$/.test(words[index - 1] ?? ''),
   );
@@ -141,13 +146,20 @@ function isSuperseded({ mention, before, after }: MentionContext): boolean {
   );
 }
 
+/** "I've got a class at one" states a conflict; "I've got a slot at one" makes an offer. */
+function namesOtherCommitment(text: string): boolean {
+  const thing = POSSESSION.exec(text)?.groups?.thing ?? '';
+  const [firstWord = ''] = thing.split(' ');
+  return isContentWord({ text: firstWord }) && !/ed$/.test(firstWord) && !VACANCY.test(thing);
+}
+
 function isRefused({ before, after, statement, mention }: MentionContext): boolean {
   if (/(?:^| )(?<!why )not(?: on| at| this)?$/.test(before)) return true;
   if (UNAVAILABLE_AFTER.test(after)) return true;
   if (OFFER_INTRODUCTION.test(before) || /availab|free/.test(after)) return false;
   const scope = statement === mention.clause.text ? before : after;
   const opening = after.split(' ').slice(0, 3).join(' ');
-  return UNAVAILABLE.test(scope) || UNAVAILABLE.test(opening) || OTHER_COMMITMENT.test(scope);
+  return UNAVAILABLE.test(scope) || UNAVAILABLE.test(opening) || namesOtherCommitment(scope);
 }
 
 function isBound({ before, mention }: MentionContext): boolean {

@@ -7,7 +7,7 @@ const MERIDIEM_CUES: [Meridiem, RegExp][] = [
   [
     'am',
     compilePhrases(
-      `(?<!good |^)morning, ^morning$, breakfast, first thing, before (?:work|school), early(?: start)?$, drop off, sunrise, \\d+ am`,
+      `(?<!good |^)morning, ^morning$, breakfast, first thing, before (?:work|school), early start, drop off, sunrise, \\d+ am`,
     ),
   ],
   [

@@ -25,6 +25,8 @@ const OPTION_CONNECTIVE = compilePhrases('or, and, either, also, otherwise');
 class ConversationTracker {
   readonly negotiations: Negotiation[] = [];
   private negotiation?: Negotiation;
+  /** The proposals of the last offer that named several. */
+  private options: Proposal[] = [];
 
   constructor(private readonly clauses: Clause[]) {}
 
@@ -69,11 +71,13 @@ class ConversationTracker {
 
   /** Applies "the first one" or "the later one" to the alternatives on offer. */
   chooseAlternative(clause: Clause): void {
-    const { proposal } = this;
-    const [firstOption] = proposal?.alternatives ?? [];
-    if (!proposal || !firstOption) return;
-    if (FIRST_OPTION.test(clause.text)) this.acceptOption(firstOption);
-    else if (LAST_OPTION.test(clause.text)) this.acceptOption(proposal);
+    const option = FIRST_OPTION.test(clause.text)
+      ? this.options[0]
+      : LAST_OPTION.test(clause.text)
+        ? this.options.at(-1)
+        : undefined;
+    const offerTurnIndex = option?.mentions[0]?.clause.turnIndex ?? -Infinity;
+    if (option && clause.turnIndex - offerTurnIndex === 1) this.acceptOption(option);
   }
 
   private acceptOption(option: Proposal): void {
@@ -170,6 +174,7 @@ class ConversationTracker {
     const previous = this.proposal;
     const isComplete = previous?.day && previous.time && previous.status !== 'refused';
     const relation = previous ? classifyRelation(previous, mention, this.clauses) : 'separate';
+    if (relation === 'aside') return;
     if (
       mention.role === 'neutral' &&
       isComplete &&
@@ -185,7 +190,7 @@ class ConversationTracker {
     }
     const isAlternative =
       previous && relation === 'revision' && this.isOfferedWith(previous, mention);
-    this.negotiation.proposals.push({
+    const proposal: Proposal = {
       day: mention.day ?? previous?.day,
       time:
         mention.time ??
@@ -197,7 +202,9 @@ class ConversationTracker {
       mentions: [mention],
       lastClause: mention.clause,
       alternatives: isAlternative ? [...previous.alternatives, previous] : [],
-    });
+    };
+    this.negotiation.proposals.push(proposal);
+    if (isAlternative) this.options = [...proposal.alternatives, proposal];
   }
 
   private isOfferedWith({ status, lastClause }: Proposal, { clause }: ClassifiedMention): boolean {

@@ -2,7 +2,13 @@ import type { Call, ScheduledEvent } from '../call.js';
 import { containsPhrase } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { Agreement } from './agreements.js';
-import { findChangeRequests, isRetracted, refersToEvent, type ChangeRequest } from './changes.js';
+import {
+  countReferences,
+  findChangeRequests,
+  isRetracted,
+  refersToEvent,
+  type ChangeRequest,
+} from './changes.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 
 /** What the call means for the calendar. */
@@ -12,48 +18,86 @@ export type Outcome =
   | { kind: 'cancellation'; request: ChangeRequest; event: ScheduledEvent; isDoubtful: boolean };
 
 const SEPARATE_APPOINTMENT = compilePhrases(`
-  (?:different|another|separate|second|extra|additional|new) (?!time|day|date|week)\\w+, as well, on top of, while (?:i|we) (?:have|am|are), also (?:like|need|want|book)
+  (?:different|another|separate|similar|second|extra|additional|new) (?!time|day|date|week|slot|go|look|offer)\\w+,
+  as well, on top of, while (?:i|we) (?:have|am|are), also (?:like|need|want|book|look), follow up,
+  (?:the|my|your|our|his|her) next (?:one|appointment|session|lesson|visit), one after that
 `);
 
-function getEndIndex({ mentions }: Agreement): number {
-  return mentions.at(-1)?.clause.index ?? 0;
+const DISRUPTION = compilePhrases(`
+  bad news, afraid, (?:so|really|am|very) sorry, apolog\\w+, unfortunately, (?:will|can) not, not going to,
+  problem with, sick, ill, unwell, stuck, emergency, broken down, hate to, just reali[sz]ed, forgot, (?:same|usual) time
+`);
+
+/** A request to move can follow its new time by this many clauses: "Friday, then? I'll move it." */
+const MAX_REQUEST_DELAY = 6;
+
+interface Evidence {
+  call: Call;
+  mentions: ClassifiedMention[];
+  requests: ChangeRequest[];
+  /** The scheduled events that no earlier agreement has moved. */
+  events: ScheduledEvent[];
 }
 
-/** Returns the request to move or cancel an event that `agreement` answers with a new time. */
-function findAnsweredRequest(
+type Move = Pick<ChangeRequest, 'event' | 'isDoubtful'>;
+
+function getClauseRange({ mentions }: Agreement): [number, number] {
+  return [mentions[0]?.clause.index ?? 0, mentions.at(-1)?.clause.index ?? 0];
+}
+
+/** Finds the request to move or cancel an event that `agreement` answers with a new time. */
+function findRequestedMove(
   agreement: Agreement,
-  requests: ChangeRequest[],
-  call: Call,
-): ChangeRequest | undefined {
-  const endIndex = getEndIndex(agreement);
-  const firstIndex = agreement.mentions[0]?.clause.index ?? 0;
+  { call, requests, events }: Evidence,
+): Move | undefined {
+  const [firstIndex, lastIndex] = getClauseRange(agreement);
+  const openRequests = requests.filter(({ event }) => events.includes(event));
   const request =
-    requests.findLast(({ clause }) => clause.index <= firstIndex) ??
-    requests.find(({ clause, kind }) => kind === 'move' && clause.index <= endIndex + 6);
-  if (!request) return undefined;
-  const interlude = call.clauses.slice(request.clause.index + 1, firstIndex + 1);
+    openRequests.findLast(({ clause }) => clause.index <= firstIndex) ??
+    openRequests.find(
+      ({ clause, kind }) => kind === 'move' && clause.index <= lastIndex + MAX_REQUEST_DELAY,
+    );
+  const interlude = call.clauses.slice((request?.clause.index ?? 0) + 1, firstIndex + 1);
   return containsPhrase(interlude, SEPARATE_APPOINTMENT) ? undefined : request;
 }
 
-function linkAgreement(agreement: Agreement, requests: ChangeRequest[], call: Call): Outcome {
+/** Finds a move that nobody names: the call is about an event, and agrees on another time. */
+function findImpliedMove(
+  agreement: Agreement,
+  { call, mentions, events }: Evidence,
+): Move | undefined {
+  const clauses = call.clauses.slice(0, getClauseRange(agreement)[1] + 1);
+  if (containsPhrase(clauses, SEPARATE_APPOINTMENT)) return undefined;
+  const isDisrupted = containsPhrase(clauses, DISRUPTION);
+  const [best, second] = events
+    .map((event) => ({ event, count: countReferences(event, clauses, mentions) }))
+    .sort((left, right) => right.count - left.count);
+  if (!best || (best.count === 0 && !(isDisrupted && !second))) return undefined;
+  const isRuledOut = mentions.some(
+    (mention) => mention.role === 'refused' && refersToEvent(mention, best.event),
+  );
+  const isClear = best.count > (second?.count ?? 0) && (isDisrupted || isRuledOut);
+  return { event: best.event, isDoubtful: !isClear };
+}
+
+function linkAgreement(agreement: Agreement, agreements: Agreement[], evidence: Evidence): Outcome {
   const { isDoubtful } = agreement;
-  const repeatedEvent = call.scheduledEvents.find((event) => refersToEvent(agreement, event));
+  const repeatedEvent = evidence.call.scheduledEvents.find((event) =>
+    refersToEvent(agreement, event),
+  );
   if (repeatedEvent) return { kind: 'repeat', agreement, event: repeatedEvent, isDoubtful };
 
-  const request = findAnsweredRequest(agreement, requests, call);
-  if (request)
-    return {
-      kind: 'move',
-      agreement,
-      event: request.event,
-      isDoubtful: isDoubtful || request.isDoubtful,
-    };
-
-  const earlierEvent = call.scheduledEvents.find((event) =>
-    agreement.history.some((mention) => mention.time && refersToEvent(mention, event)),
-  );
-  return earlierEvent
-    ? { kind: 'move', agreement, event: earlierEvent, isDoubtful }
+  const isReaffirmed = (event: ScheduledEvent) =>
+    agreements.some(
+      (other) =>
+        refersToEvent(other, event) &&
+        (other.isConfirmed || getClauseRange(other)[1] > getClauseRange(agreement)[0]),
+    );
+  const events = evidence.events.filter((event) => !isReaffirmed(event));
+  const move =
+    findRequestedMove(agreement, evidence) ?? findImpliedMove(agreement, { ...evidence, events });
+  return move
+    ? { kind: 'move', agreement, event: move.event, isDoubtful: isDoubtful || move.isDoubtful }
     : { kind: 'booking', agreement, isDoubtful };
 }
 
@@ -80,14 +124,10 @@ export function findOutcomes(
 ): Outcome[] {
   const requests = findChangeRequests(mentions, call);
   const outcomes: Outcome[] = [];
+  let events = call.scheduledEvents;
   for (const agreement of agreements) {
-    const isMoved = (event: ScheduledEvent) =>
-      outcomes.some((other) => other.kind === 'move' && other.event === event);
-    const outcome = linkAgreement(
-      agreement,
-      requests.filter(({ event }) => !isMoved(event)),
-      call,
-    );
+    const outcome = linkAgreement(agreement, agreements, { call, mentions, requests, events });
+    if (outcome.kind === 'move') events = events.filter((event) => event !== outcome.event);
     outcomes.push(outcome);
   }
 

@@ -143,7 +143,12 @@ export function createEventItems(outcomes: Outcome[], call: Call): AnalysisItem[
   const agreements = outcomes.flatMap((outcome) =>
     outcome.kind === 'cancellation' ? [] : outcome.agreement,
   );
-  const locations = agreements.length > 0 ? findLocations(call.clauses) : [];
+  const cancelledTitles = outcomes.flatMap((outcome) =>
+    outcome.kind === 'cancellation' ? outcome.event.title.toLowerCase() : [],
+  );
+  const locations = findLocations(call.clauses).filter(
+    ({ name }) => !cancelledTitles.some((title) => title.includes(name.toLowerCase())),
+  );
   return outcomes.flatMap((outcome) => {
     if (outcome.kind !== 'cancellation') {
       return createAgreedItem(

@@ -1,5 +1,5 @@
 import type { Clause } from '../text/clauses.js';
-import { capitalize, formatTokens } from '../text/displayText.js';
+import { capitalize, formatTokens } from '../text/spelling.js';
 import { findRunEnd, isContentWord } from '../text/nounPhrases.js';
 import { isPastTenseVerb } from '../text/partsOfSpeech.js';
 import {
@@ -34,7 +34,7 @@ const VAGUE_VENUES = createWordSet(
 );
 
 const PLACE_INTRODUCTION = compileSuffixes(`
-  (?<!(?:look|looking|good|bad|am|was|work|works|me|is \\w+) )at, outside, (?:come|go|over|round|down|up|it|get|head|visit|straight|out) (?:in)?to,
+  (?<!(?:look|looking|good|bad|i am|was|work|works|me|is \\w+) )at, outside, (?:come|go|over|round|down|up|it|get|head|visit|straight|out) (?:in)?to,
   (?:meet|be|is|are|you|\\S*\\d\\S*|[ap]m|o'clock|\\w+day) in, in front of, visit, (?:view|viewing|see)
 `);
 const VENUE_DETERMINERS = createWordSet('the our my your their his her that');
@@ -49,6 +49,10 @@ const AMBIGUOUS_STREET_TYPES = createWordSet(
 const OTHER_PLACE = compilePhrases(`
   (?:send|mail|post|ship|email|forward) .* to, used to, (?:was|were) (?:at|in|on|outside), this is, speaking, calling from, (?:thanks|thank you) for calling, welcome to
 `);
+
+const WHERE_QUESTION = compilePhrases(
+  'where, whereabouts, (?:which|what) (?:branch|office|location|place|venue|restaurant)',
+);
 
 const MIN_CONFIDENCE = 0.6;
 const MAX_NAME_WORDS = 5;
@@ -128,12 +132,13 @@ function findVenueSpan(tokens: Token[], start: number): Span | undefined {
   return length > 0 ? { start, end: start + length } : undefined;
 }
 
-function findVenues(clause: Clause): Location[] {
+function findVenues(clause: Clause, answersWhere: boolean): Location[] {
   const { tokens } = clause;
   return tokens.flatMap((token, index) => {
     const precedingText = joinTokens(tokens.slice(Math.max(index - 3, 0), index));
     const followsTime = /(?:\d|[ap]m|o'clock)$/.test(precedingText) && index === tokens.length - 1;
-    if (!followsTime && !PLACE_INTRODUCTION.test(precedingText)) return [];
+    const startsAnswer = answersWhere && index === 0;
+    if (!followsTime && !startsAnswer && !PLACE_INTRODUCTION.test(precedingText)) return [];
     const span = findVenueSpan(tokens, VENUE_DETERMINERS.has(token.text) ? index + 1 : index);
     if (!span) return [];
     const words = sliceTokens(tokens, span);
@@ -153,7 +158,10 @@ function findVenues(clause: Clause): Location[] {
 export function findLocations(clauses: Clause[]): Location[] {
   return clauses
     .filter(({ text }) => !OTHER_PLACE.test(text))
-    .flatMap((clause) => [...findAddresses(clause), ...findVenues(clause)]);
+    .flatMap((clause) => [
+      ...findAddresses(clause),
+      ...findVenues(clause, WHERE_QUESTION.test(clauses[clause.index - 1]?.text ?? '')),
+    ]);
 }
 
 /** Each turn between a place and an appointment's mentions lowers the place's score by this. */

@@ -1,5 +1,5 @@
-import { selectTurns, type Clause } from '../text/clauses.js';
-import { capitalize, formatTokens } from '../text/displayText.js';
+import { selectSentence, type Clause } from '../text/clauses.js';
+import { capitalize, formatTokens } from '../text/spelling.js';
 import type { Span } from '../text/phrases.js';
 import type { Token } from '../text/tokens.js';
 
@@ -18,9 +18,7 @@ function formatSentence(tokens: Token[], isQuestion: boolean): string {
 
 /** Quotes the sentence around `span`, or as much of its clause as was clearly recognized. */
 export function createQuote(clause: Clause, span: Span, clauses: Clause[]): string {
-  const sentence = selectTurns(clauses, clause, 0, 0)
-    .filter(({ sentenceIndex }) => sentenceIndex === clause.sentenceIndex)
-    .flatMap(({ tokens }) => tokens);
+  const sentence = selectSentence(clauses, clause);
   const punctuation = sentence.at(-1)?.punctuation ?? '';
   if (punctuation !== '' && sentence.length <= MAX_QUOTE_WORDS && !sentence.some(isUnclear)) {
     return formatSentence(sentence, punctuation.includes('?'));

@@ -9,9 +9,11 @@ import {
   type Span,
 } from '../text/phrases.js';
 import { joinTokens, type Token } from '../text/tokens.js';
-import { DETERMINERS, HONORIFIC, isFunctionWord, TASK_VERBS } from '../text/vocabulary.js';
+import { DETERMINERS, HONORIFIC, isFunctionWord, ERRAND_VERBS } from '../text/vocabulary.js';
 
-export type TaskForce = 'promise' | 'offer' | 'request' | 'imperative';
+import { DELIVERABLE } from './antecedents.js';
+
+export type TaskForce = 'promise' | 'offer' | 'obligation' | 'request' | 'imperative';
 
 /** A verb phrase that someone undertakes or is asked to do. `start` is the verb's index. */
 export interface TaskPhrase extends Span {
@@ -39,13 +41,19 @@ const LEAD_INS: [TaskForce, RegExp][] = [
     'request',
     compileLeadIns(`
       (?:can|could|would|will) you, would you mind, (?<!yes )please, (?:if|chance|think) you (?:can|could|would), (?:need|want|like|ask) you to,
-      you (?:\\w+ )?(?:need|have|want|have got) to, you (?:should|must), (?:do not forget|remember|make sure|be sure) to, make sure (?:that )?you, are you able to
+      (?<!do |did |if )you (?:\\w+ )?(?:need|have|have got) to, you (?:might|may) want to, you (?:should|must), (?:do not forget|remember|make sure|be sure) to, make sure (?:that )?you, are you able to, ^do, (?:would|will) (?:you )?be able to, you will (?:need|want|have) to
     `),
   ],
   [
     'offer',
     compileLeadIns(`
-      (?:i|we) (?:can|could|should), let me, (?:shall|can|should) i, (?:i|we) (?:\\w+ )?(?:need|have|have got|got) to, (?:want|like) me to, (?:happy|glad) to, ^need to, why do not i, ^will
+      (?:i|we) (?:can|could), let me, (?:shall|can|should|will) i, (?:want|like) (?:me|us) to, (?:happy|glad) to, why do not i, ^will
+    `),
+  ],
+  [
+    'obligation',
+    compileLeadIns(`
+      (?:i|we) (?:\\w+ )?(?:need|have|have got|have still got|got) to, (?:i|we) should, ^(?:need|got|have) to, ^must
     `),
   ],
 ];
@@ -53,7 +61,7 @@ const LEAD_INS: [TaskForce, RegExp][] = [
 /** Verbs of state, speech, perception and attendance, which never name a task. */
 const NON_TASK_VERBS = createWordSet(`
   be see need want like love think know say hear hope wait hold try go come meet help assist keep stay
-  miss spell repeat speak talk start begin use feel mean bet admit guess believe imagine understand
+  miss spell repeat start begin use feel mean bet admit guess believe imagine understand
   live survive manage pass consider remember forget enjoy appreciate receive notice show explain
   suggest recommend offer fit squeeze pencil arrive stop swing head visit join connect continue sit
   stand expect watch lose end note search categorize summarize describe provide thank scratch skip
@@ -67,9 +75,9 @@ const NON_TASK_PHRASE = compilePrefixes(`
   (?:get|take|have|give|grab|confirm|check|verify|ask|leave|put|read|tell|find) (?:me |us )?(?:\\S+ ){0,2}(?:name|number|postcode|address|date of birth|spelling|message|question|email$),
   (?:check|look at|look in|grab|get|pull up|open|bring up|find|look up) (?:the|my|our|your|his|her|a) (?:\\w+ )?(?:diary|calendar|book|schedule|system|availability|pen|screen|record|account|file|details),
   (?:have|take) a (?:\\w+ )?(?:look|seat|think|moment|minute|second|note|day|one|weekend|chat|word$), take (?:care|it|that|the (?:\\w+ )?one|your time),
-  make (?:it|that|sure|do|sense|a note|a start), get (?:there|here|in|going|started|to|it$|that$|through|home|away|on|by|out|off|lost|well), have (?:to|been|you),
+  make (?:it|that|sure|do|sense|a note|a start), get (?:there|here|in|going|started|to|through|home|away|on|by|out|off|lost|well), have (?:to|been|you),
   look (?:forward|after|like|out|for|good), work (?!out|up)\\w+, give (?:it|that) a (?:go|try|shot|miss), call it, run (?:late|through|over|to), put (?:it|that|this) (?:down|in$|as),
-  let (?!(?:\\w+ ){1,2}know)\\w+, tell (?:you|me|us), ask (?:you|what|who|why|how|when|where|if|for), leave (?:it|that)(?: .*)?$, do (?:that|it|you|my|our|this|not), turn up, move (?:in|out|it|that|to|on), pay (?:attention|cash|on the day|when|by card)
+  (?:speak|talk)(?! (?:to|with) (?!you|ya|me|us|some))(?: .*)?, (?:grab|get|have|do) (?:an? |some )?(?:coffee|lunch|dinner|drinks?|breakfast|bite|beer), knock, (?:drop|pick|take|get|collect) (?:up |off )?(?:the|my) (?:kids|children|son|daughter), (?:get|grab|catch) (?:a|the) (?:ride|lift|bus|train|cab|taxi), (?:take|do|pay|get) \\S*\\d\\S*(?: hundred| thousand| dollars| pounds)?$, sort (?:through|it out together), let (?!(?:\\w+ ){1,2}know)\\w+, tell (?:you|me|us), ask (?:you|what|who|why|how|when|where|if|for), leave (?:it|that)(?: .*)?$, do (?:you|me|my|our|not|\\w+day|\\d\\S*|one|half|quarter|the \\d\\w+), turn up, move (?:in|out|it|that|to|on), pay (?:attention|cash|on the day|when|by card)
 `);
 
 /** Verbs that need no object to be a task, and the phrases that mean "call back". */
@@ -85,71 +93,93 @@ const HABIT = compilePhrases(
   'always, usually, normally, never, sometimes, every (?:day|week|month|time), any ?time, one day, someday',
 );
 
-/** Verbs too vague to be a task unless someone promises or requests them. */
+/** Verbs that name a task only in some uses, and so need a promise, a request or a deadline. */
 const LIGHT_VERBS = createWordSet(`
   get take make put set run leave add move turn switch work look find open close top list record charge
-  pull read price quote credit deposit message text phone ring water clear clean empty label file
+  pull read price quote credit deposit message water clear clean empty label file grab check confirm book
+  reserve schedule cancel sort issue raise process follow draw copy bill lock compare do have tell pop
 `);
 
-const IMPERATIVE_OBJECT = compilePrefixes(
-  `(?:up |off |out |over |in |back )?(?:the|a|an|my|your|our|his|her|their|some|those|these|me|us|him|them|${HONORIFIC})`,
+/** Verbs that need no article before their object in a dictated list: "buy milk". */
+const LIST_VERBS = createWordSet(
+  'buy order send print pay call email ring phone text sign renew chase',
 );
 
-function isImperativePosition(tokens: Token[], index: number): boolean {
-  const precedingTokens = tokens.slice(0, index);
-  const isAfterComma = /[,:]/.test(tokens[index - 1]?.punctuation ?? '');
-  return (
-    isAfterComma ||
-    precedingTokens.every(({ text }) =>
-      /^(?:and|so|then|just|also|oh|okay|yes|now|first|well|right|but)$/.test(text),
-    )
-  );
-}
+const IMPERATIVE_OBJECT = compilePrefixes(
+  `(?:up |off |out |over |in |back |through )?(?:\\d+|more|the|a|an|my|your|our|his|her|their|some|those|these|me|us|him|them|${HONORIFIC})`,
+);
+
+const IMPERATIVE_INTRODUCTION = compileSuffixes(
+  '^(?:(?:and|so|then|just|also|oh|okay|yes|now|first|well|right|but|great|perfect) ?)*, favou?r and',
+);
+const DEADLINE_OPENING = compilePhrases(
+  'by, before, today, tomorrow, tonight, on \\w+day, this (?:morning|afternoon|evening)',
+);
+const TAG_QUESTION = compileSuffixes('(?:would|will|could|can) you, okay, yes, please, all right');
 
 function isImperative(clause: Clause, index: number): boolean {
   const { tokens } = clause;
-  const verb = tokens[index]?.text ?? '';
-  if (!TASK_VERBS.has(verb) || !isImperativePosition(tokens, index) || tokens[index]?.punctuation)
+  const verb = tokens[index];
+  const precedingText = joinTokens(tokens.slice(0, index));
+  const isAfterPause =
+    /[,:]/.test(tokens[index - 1]?.punctuation ?? '') ||
+    (/^(?:and|then|just)$/.test(tokens[index - 1]?.text ?? '') &&
+      /[,:]/.test(tokens[index - 2]?.punctuation ?? ''));
+  if (
+    !verb ||
+    verb.punctuation ||
+    !(index === 0 || isAfterPause || IMPERATIVE_INTRODUCTION.test(precedingText))
+  )
     return false;
+  if (clause.isQuestion && !TAG_QUESTION.test(clause.text)) return false;
+
   const objectText = joinTokens(tokens.slice(index + 1));
-  if (IMPERATIVE_OBJECT.test(objectText))
-    return !clause.isQuestion || /(?:would|will|could|can) you$/.test(clause.text);
-  const objectEnd = findRunEnd(tokens, index + 1);
-  const hasDeadline = /^(?:by|before|today|tomorrow|tonight|on \w+day|about)\b/.test(
-    joinTokens(tokens.slice(objectEnd)),
-  );
-  const isNounPhrase = /\b(?:is|are|was|were)\b/.test(objectText);
-  return (
-    objectEnd > index + 1 &&
-    !isNounPhrase &&
-    (hasDeadline ||
-      (!LIGHT_VERBS.has(verb) &&
-        index === 0 &&
-        objectEnd === tokens.length &&
-        /^(?:buy|order|send|print|pay|call|email|sign|renew)$/.test(verb)))
-  );
+  const hasDeadline = DEADLINE_OPENING.test(objectText);
+  if (!ERRAND_VERBS.has(verb.text)) {
+    return (
+      LIGHT_VERBS.has(verb.text) &&
+      !/^(?:do|have)$/.test(verb.text) &&
+      IMPERATIVE_OBJECT.test(objectText) &&
+      (hasDeadline || /^(?:book|check|confirm|cancel|grab|tell)$/.test(verb.text))
+    );
+  }
+  if (IMPERATIVE_OBJECT.test(objectText) || /^(?:it|that) /.test(objectText)) return true;
+  const hasBareObject =
+    findRunEnd(tokens, index + 1) > index + 1 && !/\b(?:is|are|was|were)\b/.test(objectText);
+  return hasBareObject && (hasDeadline || LIST_VERBS.has(verb.text) || / about /.test(objectText));
 }
 
+const DELIVERY = compilePhrases(
+  '^\\w+ (?:you|me|us) (?:an?|the|some|your), to you, for you, (?:over|across|out|sent|done|ready|\\w+ed)(?: .*)?$',
+);
+
 function isTaskVerb(tokens: Token[], index: number, force: TaskForce): boolean {
-  const verb = tokens[index]?.text ?? '';
-  if (TASK_VERBS.has(verb) || CALLBACK.test(joinTokens(tokens.slice(index)))) return true;
-  if (force === 'offer' || NON_TASK_VERBS.has(verb)) return false;
-  const next = tokens[index + 1];
-  const hasObject =
-    next !== undefined &&
-    (DETERMINERS.has(next.text) || /^(?:you|me|us|it|them|up|out|over|off)$/.test(next.text));
-  if (verb === 'have' || verb === 'do')
+  const [verb, next] = tokens.slice(index);
+  const phraseText = joinTokens(tokens.slice(index));
+  if (!verb || NON_TASK_VERBS.has(verb.text)) return false;
+  if (ERRAND_VERBS.has(verb.text) || CALLBACK.test(phraseText)) return true;
+  if (!next) return false;
+  const isScheduling = /^(?:book|schedule|reserve|cancel|move|change|push|make)$/.test(verb.text);
+  const hasDeadline = DEADLINE_OPENING.test(phraseText);
+  if (force === 'obligation') return LIGHT_VERBS.has(verb.text) && !isScheduling && hasDeadline;
+  if (force === 'offer')
     return (
-      force === 'promise' &&
-      hasObject &&
-      (verb === 'do' ||
-        /(?:\w+ed|ready|to you|back|over|sent|done|out|drawn)\b/.test(
-          joinTokens(tokens.slice(index + 2)),
-        ))
+      LIGHT_VERBS.has(verb.text) &&
+      !isScheduling &&
+      /^(?:get|have|put|pop|run|pull|draw|work|take|look|check|find)$/.test(verb.text) &&
+      (DELIVERY.test(phraseText) ||
+        (hasDeadline &&
+          !/^(?:get|have|take|look|put|pop) (?:it|that|you|at|a look)/.test(phraseText)))
     );
+  if (verb.text === 'have')
+    return force === 'promise' && (DELIVERY.test(phraseText) || tokens[index - 2]?.text === 'you');
+  const hasObject =
+    DETERMINERS.has(next.text) ||
+    /^(?:you|me|us|it|them|up|out|over|off|to|with|into)$/.test(next.text);
+  if (verb.text === 'do') return force === 'promise' && hasObject;
   return (
-    !isFunctionWord(verb) &&
-    (hasObject || (canBeVerb(verb) && next !== undefined && isContentWord(next)))
+    LIGHT_VERBS.has(verb.text) ||
+    (!isFunctionWord(verb.text) && (hasObject || (canBeVerb(verb.text) && isContentWord(next))))
   );
 }
 
@@ -157,6 +187,11 @@ function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskFo
   const precedingText = joinTokens(clause.tokens.slice(Math.max(index - 9, 0), index));
   const [force] = LEAD_INS.find(([, pattern]) => pattern.test(precedingText)) ?? [];
   if (force) return force;
+  if (
+    /(?:^| )you will$/.test(precedingText) &&
+    /^have (?:it|them|that|the|an?) /.test(joinTokens(clause.tokens.slice(index)))
+  )
+    return 'promise';
   const isConjoined = /(?:^| )(?:and|then)$/.test(precedingText) && previous !== undefined;
   const objectText = joinTokens(clause.tokens.slice(index + 1, index + 3));
   if (isConjoined && (IMPERATIVE_OBJECT.test(objectText) || /^(?:it|you)\b/.test(objectText)))
@@ -175,8 +210,9 @@ export function findTaskPhrases(clause: Clause): TaskPhrase[] {
     if (previous) previous.end = index;
     phrases.push({ clause, force, start: index, end: clause.tokens.length });
   });
-  return phrases.filter(({ start, end }) => {
+  return phrases.filter(({ force, start, end }) => {
     const text = joinTokens(clause.tokens.slice(start, end));
+    if (force !== 'promise' && text.startsWith('look at ') && !DELIVERABLE.test(text)) return false;
     return CALLBACK.test(text) || !NON_TASK_PHRASE.test(text);
   });
 }

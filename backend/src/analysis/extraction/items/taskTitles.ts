@@ -1,4 +1,6 @@
-import { capitalize, formatTokens } from '../text/displayText.js';
+import { capitalize, formatTokens } from '../text/spelling.js';
+import type { Clause } from '../text/clauses.js';
+import { getShortName } from './eventTitles.js';
 import { isContentWord } from '../text/nounPhrases.js';
 import { compilePrefixes, createWordSet } from '../text/phrases.js';
 import { joinTokens, type Token } from '../text/tokens.js';
@@ -21,7 +23,7 @@ const PARTICLES = createWordSet('up off out back down in');
 const OBJECT_END = compilePrefixes(`
   (?:over |across |through |out |back |round )?(?:to|for|with|from) (?:you|me|us|ya|both|yourself), by, before, till, within, after, as soon, asap, first thing, right (?:now|away),
   straight, in the (?:morning|afternoon|evening|meantime|next), in a (?:bit|minute|moment|few|sec), sometime, at some point, you, i, we, he, she, they, at (?:your|the) (?:earliest|latest), on (?:the|my|your) way,
-  (?:this|that) (?:morning|afternoon|evening|week\\w*|month), (?:that|which) (?:you|i|we|is|was), end of, (?:over|across|through|round)$, along, ready, no later, early, next time
+  (?:this|that) (?:morning|afternoon|evening|week\\w*|month), (?:that|which) (?:you|i|we|is|was), end of, (?:over|across|through|round)$, along, ready, no later, early, (?:next|this) time, ahead, directly, at the same time, in advance, at once
 `);
 
 /** Informal verb phrases, as the user would write them on a list. */
@@ -89,8 +91,9 @@ export function selectTitleTokens(phraseTokens: Token[]): Token[] {
   if (!verb) return [];
   const hasRecipient = recipient !== undefined && PARTICIPANTS.has(recipient.text);
   const isDelivery =
-    /^(?:get|have)$/.test(verb.text) &&
-    / (?:to (?:you|me|us)|over|across)\b/.test(joinTokens(phraseTokens));
+    (verb.text === 'have' && !/ (?:done|finished|\w+ed)\b/.test(joinTokens(phraseTokens))) ||
+    (/^(?:get|have)$/.test(verb.text) &&
+      / (?:to (?:you|me|us)|over|across)\b/.test(joinTokens(phraseTokens)));
   const titleVerb =
     isDelivery || (hasRecipient && /^(?:get|give|drop)$/.test(verb.text))
       ? { ...verb, text: 'send', source: 'send' }
@@ -105,4 +108,12 @@ export function formatTaskTitle(titleTokens: Token[]): string {
   const [verb, ...object] = titleTokens;
   const text = `${verb?.text} ${formatTokens(object)}`;
   return capitalize(REWORDINGS.reduce((title, rule) => title.replace(...rule), text));
+}
+
+/** Titles a promise or request to get in touch again. */
+export function formatCallbackTitle({ text }: Clause, contactName: string | null): string {
+  const name = contactName && getShortName(contactName);
+  if (/\b(?:call|ring|phone|bell|buzz)\b/.test(text))
+    return name ? `Call ${name} back` : 'Call back';
+  return name ? `Follow up with ${name}` : 'Follow up';
 }

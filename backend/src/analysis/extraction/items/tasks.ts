@@ -3,13 +3,15 @@ import type { Call } from '../call.js';
 import { resolveMeridiem } from '../conversation/meridiem.js';
 import { ALL_DAY_MINUTE, formatInstant, type LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
-import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
+import { selectTurns, type Clause } from '../text/clauses.js';
 import { getContentStems } from '../text/nounPhrases.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens, sliceTokens, type Token } from '../text/tokens.js';
+import { findAntecedent } from './antecedents.js';
+import { findDeadline, isBounded } from './taskDeadlines.js';
 import { createQuote } from './quotes.js';
 import { CALLBACK, findTaskPhrases, type TaskPhrase } from './taskPhrases.js';
-import { formatTaskTitle, selectTitleTokens } from './taskTitles.js';
+import { formatCallbackTitle, formatTaskTitle, selectTitleTokens } from './taskTitles.js';
 
 export interface Task {
   phrase: TaskPhrase;
@@ -30,16 +32,18 @@ const ATTENDANCE = compilePrefixes(
   'call, ring, phone, give, pick, collect, drop, bring, deliver, take, get, look, do, have, check, fix, install, measure, book, put, start, try',
 );
 
+const ARRIVAL = compilePrefixes('(?:drop|bring|take|have|get)(?!.* (?:you|me|us) )');
+
 const REFUSAL = compilePrefixes(`
   (?:(?:oh|ah|sorry|well) )?(?:no(?! (?:problem|worries|dramas|bother|rush))|(?:i am )?afraid|(?:i|we) (?:can not|do not|already|have already)|do not (?:bother|worry)|(?:there is )?no need|that is not necessary)
 `);
 const CONTINGENCY = compilePrefixes(`
   (?:(?:and|but|so|or) )?(?:if (?!you (?:like|want|can|could|would|do not mind)|that|it (?:helps|is okay))\\w+|unless|in case)
 `);
-const ANAPHORIC_DEADLINE = compilePhrases(`
-  (?:need|needs|want|have|get|send|do) (?:it|that|them|those|this), (?:it|that|they) (?:will|should|has to|needs to|is) (?:be )?(?:done|due|with you|ready|sent|in|there|go), deadline, at the latest
-`);
-const DEADLINE_QUESTION = compilePhrases('by when, when (?:do|would|can|will|by), how soon');
+const OBJECT_PRONOUN = /^(?:it|that|them|those|one|this)$/;
+const NON_TRANSITIVE = compilePrefixes(
+  'book, take, put, do, make, leave, move, check, pull, look, find, cancel, change',
+);
 
 /** A request and the promise that answers it are at most this many turns apart. */
 const MAX_REPLY_TURNS = 3;
@@ -50,45 +54,11 @@ function getObjectStems(task: Task): string[] {
   return getContentStems(task.titleTokens.slice(1));
 }
 
-function findDeadline(
-  phrase: TaskPhrase,
-  mentions: SlotMention[],
-  clauses: Clause[],
-): SlotMention | undefined {
-  const { clause } = phrase;
-  const ownMentions = mentions.filter((mention) => mention.clause === clause);
-  const ownMention =
-    ownMentions.find(({ start }) => start > phrase.start && start < phrase.end) ??
-    ownMentions.find(
-      ({ start }) =>
-        start >= phrase.end && / (?:it|them)\b/.test(joinTokens(clause.tokens.slice(phrase.end))),
-    );
-  if (ownMention) return ownMention;
-
-  return mentions.find((mention) => {
-    const distance = mention.clause.index - clause.index;
-    if (!mention.day || distance < -1 || distance > 4 || distance === 0) return false;
-    const isBare = mention.clause.tokens.length - (mention.end - mention.start) <= 2;
-    if (distance === -1)
-      return (
-        isBare &&
-        !mention.time &&
-        mention.clause.sentenceIndex === clause.sentenceIndex &&
-        !mention.clause.tokens.at(-1)?.punctuation &&
-        mention.start <= 1 &&
-        /^(?:(?:and|so|then) )?(?:on |by )?\S+$/.test(mention.clause.text)
-      );
-    if (mention.clause.turnIndex > clause.turnIndex + 2) return false;
-    const isBounded = /^(?:by|before)$/.test(mention.clause.tokens[mention.start - 1]?.text ?? '');
-    const answersQuestion = containsPhrase(
-      clauses.slice(clause.index, mention.clause.index),
-      DEADLINE_QUESTION,
-    );
-    return (
-      !mention.time &&
-      (ANAPHORIC_DEADLINE.test(mention.clause.text) || (isBare && isBounded) || answersQuestion)
-    );
-  });
+/** "Before then" is the day that was named last. */
+function findImpliedDueDate(clause: Clause, mentions: SlotMention[]): LocalDate | undefined {
+  if (!/(?:before|by) then/.test(clause.text)) return undefined;
+  return mentions.findLast((mention) => mention.day && mention.clause.index < clause.index)?.day
+    ?.date;
 }
 
 function isRefused({ clause, force }: TaskPhrase, clauses: Clause[]): boolean {
@@ -115,14 +85,9 @@ function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Ta
   if (isRefused(phrase, call.clauses) || isContingent(phrase, call.clauses)) return undefined;
   const phraseText = joinTokens(sliceTokens(clause.tokens, phrase));
   const deadline = findDeadline(phrase, mentions, call.clauses);
-  const isBounded = / (?:by|before) /.test(phraseText);
-  if (
-    deadline?.time &&
-    (!isBounded ||
-      (/^(?:drop|bring|take|have|get) /.test(phraseText) && !/ (?:to|you) /.test(phraseText))) &&
-    ATTENDANCE.test(phraseText)
-  )
-    return undefined;
+  const isAppointment =
+    deadline?.time && (isBounded(deadline) ? ARRIVAL : ATTENDANCE).test(phraseText);
+  if (isAppointment) return undefined;
 
   const isWithinPhrase = deadline?.clause === clause && deadline.start < phrase.end;
   const titleTokens = selectTitleTokens(
@@ -134,7 +99,8 @@ function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Ta
     titleTokens,
     isCallback:
       CALLBACK.test(phraseText) && !/^text (?:you|me|us) (?:the|an?|your|my)/.test(phraseText),
-    dueDate: deadline?.day?.date ?? (isDueToday ? call.start.date : undefined),
+    dueDate:
+      deadline?.day?.date ?? (isDueToday ? call.start.date : findImpliedDueDate(clause, mentions)),
     deadlines: deadline ? [deadline] : [],
   };
 }
@@ -143,7 +109,12 @@ function isSameTask(earlier: Task, later: Task): boolean {
   if (earlier.isCallback || later.isCallback) return earlier.isCallback && later.isCallback;
   const turnDistance = later.phrase.clause.turnIndex - earlier.phrase.clause.turnIndex;
   const laterStems = getObjectStems(later);
-  if (laterStems.length === 0) return turnDistance <= MAX_REPLY_TURNS;
+  if (laterStems.length === 0)
+    return (
+      turnDistance <= MAX_REPLY_TURNS &&
+      (earlier.phrase.force !== 'obligation' || turnDistance === 0) &&
+      !(earlier.dueDate && earlier.phrase.force === 'promise' && turnDistance > 0)
+    );
   const earlierStems = getObjectStems(earlier);
   const sharedCount = laterStems.filter((stem) => earlierStems.includes(stem)).length;
   const hasSameVerb = earlier.titleTokens[0]?.text === later.titleTokens[0]?.text;
@@ -177,12 +148,46 @@ function isActionable(task: Task): boolean {
   );
 }
 
+/** Replaces the pronoun of "I'll send it" with the thing that was asked for since the last task. */
+function resolvePronoun(
+  task: Task,
+  previous: Task | undefined,
+  mentions: SlotMention[],
+  call: Call,
+): Task {
+  const { clause, start } = task.phrase;
+  const pronounIndex = task.titleTokens.findIndex(({ text }) => OBJECT_PRONOUN.test(text));
+  if (
+    task.isCallback ||
+    pronounIndex !== 1 ||
+    getObjectStems(task).length > 0 ||
+    NON_TRANSITIVE.test(joinTokens(task.titleTokens))
+  )
+    return task;
+  const antecedent = findAntecedent(clause, start, call.clauses);
+  if (!antecedent || (previous && antecedent.clause.index <= previous.phrase.clause.index))
+    return task;
+  const deadline = mentions.find(
+    (mention) =>
+      mention.clause === antecedent.clause &&
+      (isBounded(mention) || / due /.test(mention.clause.text)),
+  );
+  return {
+    ...task,
+    titleTokens: selectTitleTokens(
+      task.titleTokens.toSpliced(pronounIndex, 1, ...antecedent.tokens),
+    ),
+    dueDate: task.dueDate ?? deadline?.day?.date,
+  };
+}
+
 /** Finds the call's tasks. A request and the promise that answers it are one task. */
 export function findTasks(mentions: SlotMention[], call: Call): Task[] {
   const tasks: Task[] = [];
   for (const phrase of call.clauses.flatMap(findTaskPhrases)) {
-    const task = createTask(phrase, mentions, call);
-    if (!task) continue;
+    const spokenTask = createTask(phrase, mentions, call);
+    if (!spokenTask) continue;
+    const task = resolvePronoun(spokenTask, tasks.findLast(isActionable), mentions, call);
     const index = tasks.findLastIndex((earlier) => isSameTask(earlier, task));
     const earlier = tasks[index];
     if (earlier) tasks[index] = mergeTasks(earlier, task);
@@ -199,7 +204,7 @@ export function createTaskItem(task: Task, call: Call): AnalysisItem {
   return {
     kind: 'task',
     title: task.isCallback
-      ? ['Call', call.contactName, 'back'].filter(Boolean).join(' ')
+      ? formatCallbackTitle(task.phrase.clause, call.contactName)
       : formatTaskTitle(task.titleTokens),
     ...(task.dueDate && {
       dueAt: formatInstant({ date: task.dueDate, minuteOfDay }, call.timeZone),

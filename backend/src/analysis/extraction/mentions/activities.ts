@@ -1,5 +1,5 @@
 import type { Clause } from '../text/clauses.js';
-import { formatTokens } from '../text/displayText.js';
+import { formatTokens } from '../text/spelling.js';
 import { isContentWord } from '../text/nounPhrases.js';
 import { compilePhrases, createWordSet, findMatches, type Span } from '../text/phrases.js';
 import { getMeanConfidence, type Token } from '../text/tokens.js';
@@ -13,7 +13,7 @@ interface Activity {
 /** Nouns that name an appointment wherever they occur. */
 const SPECIFIC_ACTIVITY = compilePhrases(`
   viewing, showing(?= |$)(?! (?:up|me|you|a|the)), inspection, appraisal, valuation, consultation, interview, check ?up, check up, tune ?up, haircut, massage, facial, manicure, pedicure,
-  test drive, oil change, walk ?through, kick ?off, demo, audition, rehearsal, mri, x ray, ultrasound, vaccinations?, blood test, mot, installation, orientation, mediation,
+  test drive, oil change, walk ?through, kickoff, (?<=(?:the|a) )kick off, consult, demo, audition, rehearsal, mri, x ray, ultrasound, vaccinations?, blood test, mot, installation, orientation, mediation,
   deposition, open house, root canal, photo ?shoot, brunch, barbecue, induction, handover, tasting, grooming, physio, hygienist
 `);
 
@@ -62,10 +62,20 @@ const IMPLIED_ACTIVITIES: [RegExp, Activity][] = [
 /** Modifiers that say nothing about what the appointment is for. */
 const EMPTY_MODIFIERS = createWordSet(`
   quick little new free other same available separate different proper second short long nice big whole
-  earliest upcoming requested following usual regular full possible actual original existing
+  conflicting earliest upcoming requested following usual regular full possible actual original existing
 `);
 
 const MIN_CONFIDENCE = 0.75;
+/** Nouns that read badly as a title on their own. */
+const ACTIVITY_NAMES = new Map([
+  ['cut', 'haircut'],
+  ['trim', 'haircut'],
+  ['hygienist', 'hygienist appointment'],
+  ['physio', 'physio appointment'],
+  ['estimate', 'visit for an estimate'],
+  ['measure', 'measuring visit'],
+]);
+
 const MAX_MODIFIERS = 2;
 const GENERIC_NAMES = createWordSet('appointment meeting visit reservation booking call');
 
@@ -89,6 +99,11 @@ function createActivity(
 ): Activity[] {
   const start = findPhraseStart(tokens, noun.start);
   const next = tokens[noun.end];
+  const isErrandObject = tokens
+    .slice(Math.max((start ?? noun.start) - 3, 0), noun.start)
+    .some(({ text }) => /^(?:send|email|text|post|mail|bring|sign|pay|print)$/.test(text));
+  if (isErrandObject || /^(?:fee|card|report|results?|history|charge|cost)$/.test(next?.text ?? ''))
+    return [];
   const isModifier =
     next &&
     isContentWord(next) &&
@@ -97,14 +112,17 @@ function createActivity(
     !/ed$|^set$/.test(next.text);
   const isMeal =
     /^(?:lunch|dinner|coffee|drinks)$/.test(tokens[noun.start]?.text ?? '') &&
-    !/^(?:after|before|at|my|in|during|starting|over)$/.test(tokens[noun.start - 1]?.text ?? '');
+    !/^(?:after|before|at|my|in|during|starting|over|is|got|having|making|cooking)$/.test(
+      tokens[noun.start - 1]?.text ?? '',
+    );
   if (needsDeterminer && ((start === undefined && !isMeal) || isModifier)) return [];
   const words = tokens
     .slice(start ?? noun.start, noun.end)
     .filter(({ text }) => !EMPTY_MODIFIERS.has(text));
   if (getMeanConfidence(words) < MIN_CONFIDENCE) return [];
   const hasModifier = words.length > noun.end - noun.start;
-  return [{ name: formatTokens(words), score: score + (hasModifier ? 1.2 : 0) }];
+  const name = formatTokens(words).replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
+  return [{ name: ACTIVITY_NAMES.get(name) ?? name, score: score + (hasModifier ? 1.2 : 0) }];
 }
 
 export function findActivities(clause: Clause): Activity[] {

@@ -50,8 +50,11 @@ const DAY_NUMBER = "(?<day>first|second|\\d\\d?(?:st|nd|rd|th)?)(?! (?:[ap]m|o'c
 const COUNT = '(?<count>a|one|\\d\\d?|a couple of)';
 const OPTIONAL_WEEKDAY = `(?:(?:this |next )?${WEEKDAY} )?`;
 
-/** A bare ordinal is a date only before these words; otherwise it counts something. */
-const AFTER_ORDINAL = `(?=$| (?:at|in the|is|then|would|works|will|or|and|for|please|instead|from|around|about|say|to|with|if|though|yes|okay|between|suits|sounds|then|by|morning|afternoon|half|quarter|same|no|that|\\d\\S*)(?: |$))`;
+/** Before these nouns, an ordinal counts something and is not a date. */
+const COUNTED_NOUN = `(?:one(?! (?:o'clock|[ap]m|\\d))|floor|street|st|avenue|ave|time|birthday|anniversary|grade|place|year|day|week|month|door|house|left|right|exit|party|item|question|attempt|century|edition|round|hole)`;
+
+/** "The first" and "the second" are dates only before these words. */
+const DATE_CONTINUATION = `(?:$| (?:at|in the|then|would|works|please|instead|around|morning|afternoon|\\d\\S*)(?: |$))`;
 
 /** A month and day more than this far ahead is taken to be in the past. */
 const MAX_DAYS_AHEAD = 270;
@@ -150,7 +153,9 @@ const DAY_RULES: DayRule[] = [
     }),
   },
   {
-    pattern: compilePhrases(`the following ${WEEKDAY}`),
+    pattern: compilePhrases(
+      `the (?=following|\\w+ after(?:$| that| then| at))(?:following )?${WEEKDAY}(?: after(?: that)?)?`,
+    ),
     resolve: ({ weekday }, { today, knownDates }) => ({
       date: findWeekdayInWeek(knownDates.at(-1) ?? today, parseWeekday(weekday), 1),
     }),
@@ -182,7 +187,7 @@ const DAY_RULES: DayRule[] = [
     },
   },
   {
-    pattern: compilePhrases(`(?:this|this coming|coming) ${WEEKDAY}`),
+    pattern: compilePhrases(`this (?:coming )?${WEEKDAY}`),
     resolve: ({ weekday }, { today }) => ({
       date: findNextWeekday(shiftDate(today, -1), parseWeekday(weekday)),
     }),
@@ -222,8 +227,12 @@ const DAY_RULES: DayRule[] = [
     resolve: (_, { today, knownDates }) => ({ date: shiftDate(knownDates.at(-1) ?? today, 1) }),
   },
   {
+    pattern: compilePhrases(`(?:the |^)(?<day>\\d\\d?(?:st|nd|rd|th))(?! ${COUNTED_NOUN}(?: |$))`),
+    resolve: resolveDayOfMonth,
+  },
+  {
     pattern: compilePhrases(
-      `(?:the |^(?=\\d))(?!(?:first|second) (?:is|or|and|for|to|that|with)(?: |$))${ORDINAL}${AFTER_ORDINAL}`,
+      `(?<=(?:on|by|for|about|till|do|is|say|got|have) )the (?<day>first|second)(?=${DATE_CONTINUATION})`,
     ),
     resolve: resolveDayOfMonth,
   },

@@ -1,7 +1,8 @@
 import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
 import { compilePhrases, type Span } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens, sliceTokens } from '../text/tokens.js';
-import { shiftDate, type LocalDate } from './calendar.js';
+import { findRelativeMentions } from './relativeMentions.js';
+import { NOON, shiftDate, type LocalDate, type LocalDateTime } from './calendar.js';
 import { findDayMentions, type DayContext, type DayMention } from './dayMentions.js';
 import { findTimeMentions, type TimeMention } from './timeMentions.js';
 
@@ -17,7 +18,7 @@ export interface SlotMention extends Span {
 
 const TIME_QUESTION = compilePhrases(`
   (?:what|which|another|different|other|preferred|a good|what sort of) times?, when, how early, how late,
-  morning, afternoon, evening, earlier, later, after (?:work|school|lunch), slots?, openings?, lunchtime, (?:get|be) (?:here|there), come in, fit (?:you|me|us) in
+  morning, afternoon, evening, earlier, later, after (?:work|school|lunch), slots?, openings?, lunchtime, (?:get|be) (?:here|there), running (?:\\w+ ){0,4}(?:late|behind), come in, fit (?:you|me|us) in
 `);
 
 const QUANTITY_QUESTION = compilePhrases(`
@@ -37,10 +38,12 @@ const TIME_FOCUS_TURNS = 2;
 const WEEK_FOCUS_TURNS = 3;
 
 export const MOVE_VERB = compilePhrases(`
-  mov(?:e|ed|ing), push(?:ed|ing)?, chang(?:e|ed|ing), reschedul(?:e|ed|ing), shift(?:ed|ing)(?: it)?,
+  mov(?:e|ed|ing), push(?:ed|ing)?, (?<!(?:the|that|oil|tire|tyre|no) )chang(?:e|ed|ing), reschedul(?:e|ed|ing), shift(?:ed|ing)(?: it)?,
   shift (?:it|that|the|our|my|your|you), switch(?:ed|ing)?, bump(?:ed)?, swap(?:ped)?, slide, postpon(?:e|ed|ing),
   rearrang(?:e|ed|ing), rebook(?:ed)?, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back)
 `);
+
+const RELATIVE_MOVE = compilePhrases('(?:make|do|come|start) (?:\\S+ ){1,5}(?:later|earlier)');
 
 function getTextBetween(clause: Clause, left: Span, right: Span): string {
   return joinTokens(clause.tokens.slice(left.end, right.start));
@@ -101,7 +104,11 @@ function expectsTime(clauses: Clause[], clause: Clause, lastMention?: SlotMentio
   const isAfterMention = ({ index }: Clause) => index > (lastMention?.clause.index ?? -1);
   if (containsPhrase(recentClauses.filter(isAfterMention), QUANTITY_QUESTION)) return false;
   const turnDistance = clause.turnIndex - (lastMention?.clause.turnIndex ?? -Infinity);
-  return turnDistance <= TIME_FOCUS_TURNS || containsPhrase(recentClauses, TIME_QUESTION);
+  return (
+    turnDistance <= TIME_FOCUS_TURNS ||
+    containsPhrase(recentClauses, TIME_QUESTION) ||
+    containsPhrase(recentClauses, MOVE_VERB)
+  );
 }
 
 /** Returns a date in the week that `clause` brings under discussion, if it names one. */
@@ -112,15 +119,18 @@ function findFocusDate(clause: Clause, { today, knownDates }: DayContext): Local
   return NEXT_WEEK.test(clause.text) ? shiftDate(today, 7) : undefined;
 }
 
-/** Finds every day and time of the call. A bare weekday can refer to one of `scheduledDates`. */
+/** Finds every day and time of the call. A bare weekday can refer to one of `scheduledStarts`. */
 export function findSlotMentions(
   clauses: Clause[],
   today: LocalDate,
-  scheduledDates: LocalDate[],
+  scheduledStarts: LocalDateTime[],
 ): SlotMention[] {
   const mentions: SlotMention[] = [];
-  const knownTimes = new Set<number>();
-  let knownDates = scheduledDates;
+  const knownTimes = new Set(scheduledStarts.map(({ minuteOfDay }) => minuteOfDay % NOON));
+  const movableStart = scheduledStarts.length === 1 ? scheduledStarts[0] : undefined;
+  let knownDates = scheduledStarts
+    .map(({ date }) => date)
+    .filter((date) => date <= shiftDate(today, 7));
   let focus: { date: LocalDate; turnIndex: number } | undefined;
 
   for (const clause of clauses) {
@@ -135,7 +145,14 @@ export function findSlotMentions(
       expectsTime: expectsTime(clauses, clause, mentions.at(-1)),
       knownTimes,
     });
+    const isRelativeMove =
+      movableStart &&
+      times.length === 0 &&
+      (MOVE_VERB.test(clause.text) || RELATIVE_MOVE.test(clause.text));
+    const relative = isRelativeMove ? findRelativeMentions(clause, movableStart) : undefined;
     mentions.push(...groupMentions(clause, days, times));
+    if (relative && days.every(({ date }) => date === movableStart?.date))
+      mentions.push(...groupMentions(clause, relative.days, relative.times));
 
     const futureDates = days.map(({ date }) => date).filter((date) => date > today);
     knownDates = [...knownDates.filter((date) => !futureDates.includes(date)), ...futureDates];

@@ -71,7 +71,7 @@ const TIME_INTRODUCTION = compileSuffixes(`
 /** A number after these words is a time while the speakers are discussing when to meet. */
 const WEAK_TIME_INTRODUCTION = compileSuffixes(`
   around, about, say, make it, make that, do, for, to, till, from, between, by, before, after, or, and,
-  got, have, take, try, instead of, is, be, not, it, with, maybe, than, of, mean, meant, still, prefer, at
+  got, have, take, try, instead of, is, be, not, it, with, maybe, than, of, mean, meant, still, prefer, at, like, go, nearer, call it, manage, offer, fit you in, how is
 `);
 
 /** Words that can follow a time and are neither function words nor units. */
@@ -170,7 +170,8 @@ function isTimeInContext(match: PhraseMatch, { tokens }: Clause, context: TimeCo
   const startsPhrase = tokens.slice(0, match.start).every((token) => isFunctionWord(token.text));
   const isWeaklyIntroduced =
     WEAK_TIME_INTRODUCTION.test(precedingText) || previous?.punctuation === ',';
-  const hasDay = context.dayMentions.length > 0;
+  const hasDay =
+    context.dayMentions.length > 0 || /(?:[ap]m|o'clock|:\d\d) (?:or|and|to)$/.test(precedingText);
   return (
     minuteOfHalfDay % 5 === 0 &&
     (context.expectsTime || hasDay) &&

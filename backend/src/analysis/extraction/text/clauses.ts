@@ -1,7 +1,7 @@
 import type { TranscriptSegment } from '../../types.js';
 import { compilePrefixes, compileSuffixes, createWordSet } from './phrases.js';
 import { joinTokens, tokenizeSegment, type Token } from './tokens.js';
-import { AUXILIARIES, DETERMINERS, HONORIFIC, PREPOSITIONS, TASK_VERBS } from './vocabulary.js';
+import { AUXILIARIES, DETERMINERS, HONORIFIC, PREPOSITIONS, ERRAND_VERBS } from './vocabulary.js';
 
 export interface Clause {
   tokens: Token[];
@@ -33,7 +33,7 @@ const CLAUSE_OPENING = compilePrefixes(`
 const CLAUSE_CONTINUATION = compileSuffixes(`
   and, but, so, or, because, if, unless, when, although, can, could, would, will, shall, should, may,
   do, did, am, are, have, what time, what day, which, where, what, how, about, any chance, see, thank,
-  (?:can|could|would|will) you, make sure, think, afraid, maybe, perhaps, (?:can|could) we, is
+  (?:can|could|would|will) you, make sure, think, afraid, maybe, perhaps, (?:can|could) we, is, (?:what|which|how) \\w+, by, am, so, really, very, let's, can i, unless
 `);
 
 const QUESTION = compilePrefixes(
@@ -53,7 +53,13 @@ function startsImperative(tokens: Token[], index: number, followingText: string)
     words.has(previousWord),
   );
   const [verb = '', ...objectWords] = followingText.split(' ');
-  return !isGoverned && TASK_VERBS.has(verb) && OBJECT_OPENING.test(objectWords.join(' '));
+  const isPunctuated = tokens.at(-1)?.punctuation !== '';
+  return (
+    !isPunctuated &&
+    !isGoverned &&
+    ERRAND_VERBS.has(verb) &&
+    OBJECT_OPENING.test(objectWords.join(' '))
+  );
 }
 
 function startsClause(tokens: Token[], index: number): boolean {
@@ -129,6 +135,12 @@ const MAX_NEIGHBOR_DISTANCE = 24;
 /** Returns `clause` with up to `distance` clauses on each side. */
 export function selectNeighbors(clauses: Clause[], clause: Clause, distance: number): Clause[] {
   return clauses.slice(Math.max(clause.index - distance, 0), clause.index + distance + 1);
+}
+
+export function selectSentence(clauses: Clause[], clause: Clause): Token[] {
+  return selectTurns(clauses, clause, 0, 0)
+    .filter(({ sentenceIndex }) => sentenceIndex === clause.sentenceIndex)
+    .flatMap(({ tokens }) => tokens);
 }
 
 export function containsPhrase(clauses: Clause[], pattern: RegExp): boolean {

@@ -6,7 +6,7 @@ import { DETERMINERS, isCalendarWord, isFunctionWord } from './vocabulary.js';
 
 const POSSESSIVE = /'s$/;
 const MAX_PHRASE_WORDS = 4;
-const INDEFINITE_OPENERS = createWordSet('any another each every both all that this these those');
+const QUANTIFIERS = createWordSet('any another each every both all');
 
 /** True for a word that can be part of a name for something. */
 export function isContentWord({ text }: Pick<Token, 'text'>): boolean {
@@ -26,7 +26,7 @@ export function findRunEnd(tokens: Token[], start: number): number {
 }
 
 function opensNounPhrase({ text }: Token): boolean {
-  return DETERMINERS.has(text) && !INDEFINITE_OPENERS.has(text);
+  return DETERMINERS.has(text) && !QUANTIFIERS.has(text);
 }
 
 /** Finds the phrases of the form determiner or possessive, modifiers, noun. */
@@ -41,13 +41,18 @@ export function findNounPhrases({ tokens }: Clause): Span[] {
 
   const tags = tagWords(tokens.map(({ text }) => text));
   return starts.flatMap((start) => {
-    const runEnd = findRunEnd(tokens, start + 1);
     let end = start + 1;
-    let nounEnd = end;
+    while (/^(?:\d+|percent)$/.test(tokens[end]?.text ?? '')) end += 1;
+    const runEnd = findRunEnd(tokens, end);
+    let nounEnd = start + 1;
     for (; end < runEnd; end += 1) {
       const isNoun = tags[end]?.has('Noun') || tokens[end - 1]?.punctuation === '-';
       const hasHead = nounEnd > start + 1 && !POSSESSIVE.test(tokens[end - 1]?.text ?? '');
-      if (hasHead && !isNoun) break;
+      const isPredicate =
+        POSSESSIVE.test(tokens[end - 1]?.text ?? '') &&
+        /(?:ed|ing|en)$|^(?:due|got|gone|broke)$/.test(tokens[end]?.text ?? '') &&
+        end > start + 1;
+      if ((hasHead && !isNoun) || isPredicate) break;
       if (isNoun) nounEnd = end + 1;
     }
     const wordCount = nounEnd - start - 1;

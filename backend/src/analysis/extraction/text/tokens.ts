@@ -1,6 +1,7 @@
 import type { TranscriptSegment, TranscriptWord } from '../../types.js';
 import { findNumberWord, formatNumber } from './numberWords.js';
 import { createWordSet, type Span } from './phrases.js';
+import { restoreSpelling } from './spelling.js';
 
 export interface Token {
   /** The normalized form that rules match. */
@@ -96,12 +97,23 @@ function mergeCompounds(tokens: Token[]): Token[] {
     const text = previous && findCompoundText(previous, token);
     if (previous && text) {
       const confidence = Math.min(previous.confidence, token.confidence);
-      mergedTokens.splice(-1, 1, { ...token, text, source: text, confidence });
+      mergedTokens.splice(-1, 1, {
+        ...token,
+        text,
+        source: `${previous.source}${previous.punctuation || ' '}${token.source}`,
+        confidence,
+      });
     } else {
       mergedTokens.push(token);
     }
   }
   return mergedTokens;
+}
+
+/** The "'s" of "she's got" stands for "has". */
+function resolveAuxiliary(token: Token, index: number, tokens: Token[]): Token {
+  const isPerfect = /^(?:got|been|had)$/.test(tokens[index + 1]?.text ?? '');
+  return token.text === 'is' && isPerfect ? { ...token, text: 'has' } : token;
 }
 
 function convertNumberWord(token: Token): Token {
@@ -113,7 +125,8 @@ function convertNumberWord(token: Token): Token {
 export function tokenizeSegment(segment: TranscriptSegment): Token[] {
   const words = segment.words ?? [{ text: segment.text, confidence: 1 }];
   const tokens = words.flatMap(splitWord).filter((token) => !FILLERS.has(token.text));
-  return mergeCompounds(tokens).map(convertNumberWord);
+  const normalizedTokens = mergeCompounds(tokens).map(convertNumberWord).map(resolveAuxiliary);
+  return /\p{Lu}/u.test(segment.text) ? normalizedTokens : restoreSpelling(normalizedTokens);
 }
 
 export function joinTokens(tokens: Token[]): string {

@@ -35,7 +35,7 @@ export const DISCOURSE_WORDS = createWordSet(`
   brilliant cool awesome excellent wonderful hi hello hey hiya bye goodbye cheers ta mate just also
   too really actually maybe perhaps probably definitely still already again anyway now there here
   very quite only even instead asap soon later earlier honestly basically obviously straight away
-  sir ma'am love dear yet ever never always shortly beforehand afterwards first
+  sir ma'am love dear yet ever never always shortly know sometime together beforehand afterwards first
 `);
 
 export function isFunctionWord(word: string): boolean {
@@ -45,16 +45,13 @@ export function isFunctionWord(word: string): boolean {
 }
 
 /** Verbs that name an errand or a piece of work, wherever they occur. */
-export const TASK_VERBS = createWordSet(`
-  send resend email text message mail post fax forward flick shoot ping ship deliver courier call
-  ring phone contact chase notify remind ask invite order reorder buy purchase pay refund reimburse
-  wire transfer invoice bill deposit credit sign countersign print scan copy upload download submit
-  file lodge register renew apply return collect fetch grab pick drop bring prepare draft write draw
-  fill complete finish update revise amend edit review read proofread approve check verify confirm
-  find dig look research compare measure price quote fix repair replace install remove clean clear
-  empty wash water feed pack unlock lock book arrange organise organize reserve schedule cancel sort
-  share refill top issue raise process pull run put get take make leave set follow add move turn
-  switch photograph label defrost charge open close list publish record calculate work
+export const ERRAND_VERBS = createWordSet(`
+  send resend email text mail post fax forward flick shoot ping ship deliver courier call ring phone
+  contact chase notify remind ask invite order reorder buy purchase pay refund reimburse wire transfer
+  invoice sign countersign print scan upload download submit lodge register renew apply return collect
+  fetch pick drop bring prepare draft write fill complete finish update revise amend edit review
+  proofread approve verify dig research measure fix repair replace install remove wash feed pack unlock
+  arrange organise organize share refill photograph defrost publish calculate swap
 `);
 
 export const STREET_TYPE = joinPhrases(`
