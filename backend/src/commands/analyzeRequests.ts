@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { analyzeTranscript } from '../analysis/analyzeTranscript.js';
 import type { Transcriber } from '../analysis/transcription/transcriber.js';
 import type { Analysis } from '../analysis/types.js';
+import { timeZoneField } from '../api/schemas/fields.js';
 
 const instantSchema = z.iso.datetime({ offset: true });
 
@@ -19,7 +20,7 @@ const requestSchema = z
   .object({
     callId: z.string(),
     startedAt: instantSchema,
-    timeZone: z.string(),
+    timeZone: timeZoneField,
     direction: z.enum(['incoming', 'outgoing']),
     contactName: z.string().nullable().default(null),
     existingEvents: z

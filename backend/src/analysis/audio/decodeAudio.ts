@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
-import { execa, ExecaError } from 'execa';
+import { execa, type Result } from 'execa';
 import { InvalidAudioError, TranscriberUnavailableError } from '../transcription/transcriber.js';
 
 export const MAX_DURATION_SEC = 60 * 60;
@@ -12,6 +12,9 @@ export const WAV_HEADER_BYTES = 44;
 const DURATION_TOLERANCE_SEC = 5;
 const DURATION_LIMIT_SEC = MAX_DURATION_SEC + DURATION_TOLERANCE_SEC;
 const FFMPEG_TIMEOUT_MS = 5 * 60_000;
+const MAX_LOG_BYTES = 4_000_000;
+/** ffmpeg's exit status after it has handled SIGINT or SIGTERM. */
+const INTERRUPTED_EXIT_CODE = 255;
 
 /**
  * Only self-contained containers are allowed. Playlist demuxers (hls, concat, dash) would open the
@@ -36,7 +39,7 @@ export async function decodeAudio(
   await runDecoder(
     'ffmpeg',
     [
-      ...['-loglevel', 'fatal', '-nostdin', '-y', ...input, '-map', '0:a:0', '-ac', '1'],
+      ...['-loglevel', 'error', '-nostdin', '-y', ...input, '-map', '0:a:0', '-ac', '1'],
       // async=1 fills gaps between timestamps; ffmpeg would otherwise drop AMR's silence frames.
       ...['-af', `aresample=${SAMPLE_RATE}:async=1:first_pts=0`],
       // Bounds the output when the container understates its duration.
@@ -74,19 +77,28 @@ function assertDurationWithinLimit(durationSec: number): void {
 
 async function runDecoder(program: 'ffmpeg' | 'ffprobe', args: string[], signal?: AbortSignal) {
   signal?.throwIfAborted();
-  try {
-    return await execa(program, args, {
-      cancelSignal: signal,
-      timeout: FFMPEG_TIMEOUT_MS,
-      killSignal: 'SIGKILL',
-    });
-  } catch (error) {
-    signal?.throwIfAborted();
-    if (!(error instanceof ExecaError)) throw error;
-    // The output is left out of both messages, because it can quote the recording's metadata.
-    if (error.exitCode === undefined) {
-      throw new TranscriberUnavailableError(`${program} failed: ${error.code ?? error.signal}`);
-    }
-    throw new InvalidAudioError('undecodable', `${program} exited with status ${error.exitCode}`);
-  }
+  const result = await execa(program, args, {
+    cancelSignal: signal,
+    timeout: FFMPEG_TIMEOUT_MS,
+    killSignal: 'SIGKILL',
+    maxBuffer: MAX_LOG_BYTES,
+    reject: false,
+  });
+  signal?.throwIfAborted();
+
+  // ffmpeg's log is left out of the messages, because it can quote the recording's metadata.
+  const serverFault = findServerFault(result);
+  if (serverFault) throw new TranscriberUnavailableError(`${program} failed: ${serverFault}`);
+  if (result.failed)
+    throw new InvalidAudioError('undecodable', `${program} could not read the file`);
+  return result;
+}
+
+/** Returns the cause of a failure that the input file is not responsible for. */
+function findServerFault(result: Result): string | undefined {
+  if (result.isMaxBuffer) return undefined;
+  if (result.exitCode === INTERRUPTED_EXIT_CODE) return 'interrupted';
+  // ffmpeg can exit with status 0 after a failed write.
+  if (String(result.stderr).includes('No space left on device')) return 'ENOSPC';
+  return result.code ?? result.signal;
 }

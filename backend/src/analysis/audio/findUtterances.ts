@@ -18,9 +18,11 @@ interface FrameRange {
   endFrame: number;
 }
 
+export type Bandwidth = 'narrowband' | 'wideband';
+
 export interface Utterance extends FrameRange {
   /** Decided per utterance: a phone can record its microphone in wideband and the line in narrowband. */
-  bandwidth: 'narrowband' | 'wideband';
+  bandwidth: Bandwidth;
 }
 
 /** Splits a recording at its pauses. Silence and steady noise yield no utterances. */
@@ -81,7 +83,7 @@ function findQuietestFrame(powers: number[], { startFrame, endFrame }: FrameRang
   return quietest.frame;
 }
 
-function classifyBandwidth(range: FrameRange, powers: FramePowers): Utterance['bandwidth'] {
+function classifyBandwidth(range: FrameRange, powers: FramePowers): Bandwidth {
   const highBandDb =
     toDecibels(averagePower(powers.highBand, range)) -
     toDecibels(averagePower(powers.speech, range));

@@ -1,43 +1,54 @@
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { decodeAudio } from '../../audio/decodeAudio.js';
-import { findUtterances, type Utterance } from '../../audio/findUtterances.js';
+import { findUtterances } from '../../audio/findUtterances.js';
 import { FRAMES_PER_SEC, measureFrames } from '../../audio/measureFrames.js';
+import type { TranscriptSegment } from '../../types.js';
 import type { Transcriber } from '../transcriber.js';
-import { MODEL_PATHS } from './modelPaths.js';
+import { getNameWordsByToken, writeCallDictionary } from './contactName.js';
+import { groupIntoBatches } from './groupIntoBatches.js';
 import { createProcessPool } from './processPool.js';
-import { recognizeBatch, type Batch } from './recognizeBatch.js';
+import { recognizeBatch, type RecognizedUtterance } from './recognizeBatch.js';
 
-const TARGET_BATCH_FRAMES = 20 * FRAMES_PER_SEC;
-
+/** The built-in recognizer. All of its calls together run at most `processCount` decoders. */
 export function createPocketSphinxTranscriber(processCount = availableParallelism()): Transcriber {
   const pool = createProcessPool(processCount);
   return {
-    async transcribe({ audioPath, workingDirectory, signal }) {
+    async transcribe({ audioPath, workingDirectory, contactName, signal }) {
       const wavPath = join(workingDirectory, 'decoded.wav');
       await decodeAudio(audioPath, wavPath, signal);
-      const batches = groupIntoBatches(findUtterances(await measureFrames(wavPath)));
-      const segments = await pool.map(
-        batches,
-        (batch, batchSignal) =>
-          recognizeBatch(batch, { wavPath, dictionaryPath: MODEL_PATHS.dictionary }, batchSignal),
+      const utterances = findUtterances(await measureFrames(wavPath));
+
+      const dictionaryPath = join(workingDirectory, 'call.dict');
+      const nameWordsByToken = getNameWordsByToken(contactName);
+      await writeCallDictionary(dictionaryPath, nameWordsByToken);
+
+      const results = await pool.map(
+        groupIntoBatches(utterances),
+        (batch, batchSignal) => recognizeBatch(batch, { wavPath, dictionaryPath }, batchSignal),
         signal,
       );
-      return segments.flat().sort((left, right) => left.startSec! - right.startSec!);
+      return results
+        .flat()
+        .filter(({ words }) => words.length > 0)
+        .sort((left, right) => left.startFrame - right.startFrame)
+        .map((utterance) => convertToSegment(utterance, nameWordsByToken));
     },
   };
 }
 
-function groupIntoBatches(utterances: Utterance[]): Batch[] {
-  const batches: (Batch & { frameCount: number })[] = [];
-  for (const utterance of utterances) {
-    let batch = batches.findLast(({ bandwidth }) => bandwidth === utterance.bandwidth);
-    if (!batch || batch.frameCount >= TARGET_BATCH_FRAMES) {
-      batch = { bandwidth: utterance.bandwidth, utterances: [], frameCount: 0 };
-      batches.push(batch);
-    }
-    batch.utterances.push(utterance);
-    batch.frameCount += utterance.endFrame - utterance.startFrame;
-  }
-  return batches;
+function convertToSegment(
+  utterance: RecognizedUtterance,
+  nameWordsByToken: Map<string, string>,
+): TranscriptSegment {
+  const words = utterance.words.map((word) => ({
+    ...word,
+    text: nameWordsByToken.get(word.text) ?? word.text,
+  }));
+  return {
+    text: words.map(({ text }) => text).join(' '),
+    words,
+    startSec: utterance.startFrame / FRAMES_PER_SEC,
+    endSec: utterance.endFrame / FRAMES_PER_SEC,
+  };
 }

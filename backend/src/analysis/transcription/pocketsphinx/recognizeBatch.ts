@@ -1,81 +1,115 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { basename, dirname } from 'node:path';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { join, parse } from 'node:path';
 import { execa, ExecaError } from 'execa';
 import { WAV_HEADER_BYTES } from '../../audio/decodeAudio.js';
-import type { Utterance } from '../../audio/findUtterances.js';
-import { FRAMES_PER_SEC } from '../../audio/measureFrames.js';
-import type { TranscriptSegment, TranscriptWord } from '../../types.js';
+import type { Bandwidth, Utterance } from '../../audio/findUtterances.js';
+import type { TranscriptWord } from '../../types.js';
 import { TranscriberUnavailableError } from '../transcriber.js';
-import { MODEL_PATHS } from './modelPaths.js';
+import { DECODER_OPTIONS } from './decoderOptions.js';
+import { parseLattice, sumPosteriors } from './lattice.js';
 
 const TIMEOUT_MS = 2 * 60_000;
 
-const DECODER_OPTIONS = {
-  narrowband: `-lw 9 -fwdflatlw 11 -bestpathlw 12 -wip 0.2 -fillprob 0.01 -silprob 0.1 -maxhmmpf 3000 -maxwpf 10 -topn 8`,
-  wideband: `-maxhmmpf 3000 -maxwpf 10 -remove_silence no`,
-};
-
-/** Utterances of one bandwidth, which one recognizer process decodes. */
+/** The utterances that one recognizer process decodes. */
 export interface Batch {
-  bandwidth: Utterance['bandwidth'];
+  bandwidth: Bandwidth;
   utterances: Utterance[];
 }
 
+export interface RecognizedUtterance extends Utterance {
+  words: TranscriptWord[];
+}
+
+interface CtmEntry {
+  utteranceIndex: number;
+  word: string;
+  midpointSec: number;
+}
+
+/** Writes its own files beside `wavPath`. */
 export async function recognizeBatch(
-  batch: Batch,
-  files: { wavPath: string; dictionaryPath: string },
+  { bandwidth, utterances }: Batch,
+  { wavPath, dictionaryPath }: { wavPath: string; dictionaryPath: string },
   signal: AbortSignal,
-): Promise<TranscriptSegment[]> {
-  signal.throwIfAborted();
-  const pathPrefix = `${files.wavPath}.${batch.utterances[0]?.startFrame}`;
-  const controlLines = batch.utterances.map(
-    ({ startFrame, endFrame }, index) =>
-      `${basename(files.wavPath, '.wav')} ${startFrame} ${endFrame} ${index}\n`,
+): Promise<RecognizedUtterance[]> {
+  const wavFile = parse(wavPath);
+  const batchDirectory = await mkdtemp(join(wavFile.dir, 'batch-'));
+  const controlPath = join(batchDirectory, 'utterances.ctl');
+  const ctmPath = join(batchDirectory, 'words.ctm');
+  const controlLines = utterances.map(
+    ({ startFrame, endFrame }, index) => `${wavFile.name} ${startFrame} ${endFrame} ${index}\n`,
   );
-  await writeFile(`${pathPrefix}.ctl`, controlLines.join(''));
+  await writeFile(controlPath, controlLines.join(''));
+
+  await runRecognizer(
+    {
+      ...DECODER_OPTIONS[bandwidth],
+      dict: dictionaryPath,
+      adcin: 'yes',
+      adchdr: WAV_HEADER_BYTES,
+      cepdir: wavFile.dir,
+      cepext: wavFile.ext,
+      ctl: controlPath,
+      ctm: ctmPath,
+      outlatdir: batchDirectory,
+      outlatfmt: 'htk',
+    },
+    signal,
+  );
+
+  const entries = parseCtm(await readFile(ctmPath, 'utf8'));
+  const results = await Promise.all(
+    utterances.map(async (utterance, index) => {
+      const ownEntries = entries.filter(({ utteranceIndex }) => utteranceIndex === index);
+      const words = await scoreWords(ownEntries, join(batchDirectory, `${index}.lat`));
+      return { ...utterance, words };
+    }),
+  );
+  await rm(batchDirectory, { recursive: true });
+  return results;
+}
+
+async function runRecognizer(options: Record<string, string | number>, signal: AbortSignal) {
+  signal.throwIfAborted();
+  const args = Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
   try {
-    await execa(
-      'pocketsphinx_batch',
-      [
-        ...['-adcin', 'yes', '-adchdr', String(WAV_HEADER_BYTES)],
-        ...['-cepdir', dirname(files.wavPath), '-cepext', '.wav'],
-        ...['-ctl', `${pathPrefix}.ctl`, '-ctm', `${pathPrefix}.ctm`],
-        ...[
-          '-hmm',
-          batch.bandwidth === 'wideband'
-            ? MODEL_PATHS.stockAcousticModel
-            : MODEL_PATHS.narrowbandAcousticModel,
-        ],
-        ...['-lm', MODEL_PATHS.languageModel, '-dict', files.dictionaryPath],
-        ...DECODER_OPTIONS[batch.bandwidth].split(' '),
-      ],
-      // The recognizer's log holds the transcript, so it is discarded.
-      { stdio: 'ignore', cancelSignal: signal, timeout: TIMEOUT_MS, killSignal: 'SIGKILL' },
-    );
+    await execa('pocketsphinx_batch', args, {
+      // The recognizer's log contains the transcript.
+      stdio: 'ignore',
+      cancelSignal: signal,
+      timeout: TIMEOUT_MS,
+      killSignal: 'SIGKILL',
+    });
   } catch (error) {
     signal.throwIfAborted();
     if (!(error instanceof ExecaError)) throw error;
-    throw new TranscriberUnavailableError(
-      `pocketsphinx_batch failed: ${error.code ?? error.signal ?? error.exitCode}`,
-    );
+    const reason = error.code ?? error.signal ?? `exit status ${error.exitCode}`;
+    throw new TranscriberUnavailableError(`pocketsphinx_batch failed: ${reason}`);
   }
-  const wordLists = batch.utterances.map((): TranscriptWord[] => []);
-  for (const line of (await readFile(`${pathPrefix}.ctm`, 'utf8')).split('\n').filter(Boolean)) {
-    const [index, , , , word = '', posterior] = line.split(' ');
-    wordLists[Number(index)]?.push({
-      text: word.replace(/\(\d+\)$/, ''),
-      confidence: Math.min(1, Number(posterior)),
-    });
-  }
-  return batch.utterances
-    .map(({ startFrame, endFrame }, index) => {
-      const words = wordLists[index] ?? [];
+}
+
+/** A line is "utterance channel start duration word posterior"; "(2)" marks a pronunciation. */
+function parseCtm(text: string): CtmEntry[] {
+  return text
+    .split('\n')
+    .filter((line) => line !== '')
+    .map((line) => {
+      const [utteranceIndex, , startSec, durationSec, word = ''] = line.split(' ');
       return {
-        text: words.map(({ text }) => text).join(' '),
-        words,
-        startSec: startFrame / FRAMES_PER_SEC,
-        endSec: endFrame / FRAMES_PER_SEC,
+        utteranceIndex: Number(utteranceIndex),
+        word: word.replace(/\(\d+\)$/, ''),
+        midpointSec: Number(startSec) + Number(durationSec) / 2,
       };
-    })
-    .filter(({ words }) => words.length > 0);
+    });
+}
+
+async function scoreWords(entries: CtmEntry[], latticePath: string): Promise<TranscriptWord[]> {
+  // An utterance without words can lack a lattice.
+  if (entries.length === 0) return [];
+  const arcs = parseLattice(await readFile(latticePath, 'utf8'));
+  return entries.map(({ word, midpointSec }) => ({
+    text: word,
+    // Rounding in the lattice can take the sum slightly above 1.
+    confidence: Math.min(1, sumPosteriors(arcs, word, midpointSec)),
+  }));
 }
