@@ -1,5 +1,5 @@
 import { addDays, addMinutes, set, startOfDay } from 'date-fns';
-import type { CalendarEvent, Task } from './records';
+import type { CalendarEvent, Instant, Task } from './records';
 
 export type EventTime = Pick<CalendarEvent, 'startAt' | 'endAt' | 'allDay'>;
 export type TaskTime = Pick<Task, 'dueAt' | 'allDay'>;
@@ -12,6 +12,12 @@ export const REMINDER_OFFSETS_MIN = [null, 10, 30, 60, 1440] as const;
 
 export function getAllDayTime(day: Date): Date {
   return set(day, { hours: ALL_DAY_HOUR, minutes: 0, seconds: 0, milliseconds: 0 });
+}
+
+/** Returns `instant` as it is stored: in UTC, and at `ALL_DAY_HOUR` when `allDay` is true. */
+export function normalizeTime(instant: string, allDay: boolean): Instant {
+  const time = new Date(instant);
+  return (allDay ? getAllDayTime(time) : time).toISOString();
 }
 
 function getStartOfNextDay(instant: string): Date {

@@ -42,6 +42,7 @@ function cleanEmailText(text: string): string {
     .trim()
     .replace(/^[^<>@]*<([^<>]+)>$/, '$1')
     .replace(/^mailto:/i, '')
+    .replace(/’/g, "'")
     .toLowerCase();
 }
 

@@ -1,6 +1,6 @@
 import { createId } from '../domain/ids';
 import type { CalendarEvent } from '../domain/records';
-import { doEventsOverlap, getAllDayTime, getEventEnd } from '../domain/schedule';
+import { doEventsOverlap, getEventEnd, normalizeTime } from '../domain/schedule';
 import { createEventTombstone } from '../domain/tombstones';
 import { UserFacingError } from '../domain/userFacingError';
 import { eventDraftSchema, parseInput } from '../domain/validation';
@@ -9,10 +9,8 @@ import type { EventDraft, EventService } from './types';
 
 function parseDraft(draft: EventDraft): EventDraft {
   const parsed = parseInput(eventDraftSchema, draft);
-  if (!parsed.allDay) return parsed;
-  const moveToAllDayTime = (instant: string) => getAllDayTime(new Date(instant)).toISOString();
-  const startAt = moveToAllDayTime(parsed.startAt);
-  const endAt = parsed.endAt && moveToAllDayTime(parsed.endAt);
+  const startAt = normalizeTime(parsed.startAt, parsed.allDay);
+  const endAt = parsed.endAt && normalizeTime(parsed.endAt, parsed.allDay);
   return { ...parsed, startAt, endAt: endAt === startAt ? null : endAt };
 }
 

@@ -1,6 +1,6 @@
 import { createId } from '../domain/ids';
 import type { Task } from '../domain/records';
-import { getAllDayTime } from '../domain/schedule';
+import { normalizeTime } from '../domain/schedule';
 import { createTaskTombstone } from '../domain/tombstones';
 import { UserFacingError } from '../domain/userFacingError';
 import { parseInput, taskDraftSchema } from '../domain/validation';
@@ -10,8 +10,7 @@ import type { TaskDraft, TaskService } from './types';
 function parseDraft(draft: TaskDraft): TaskDraft {
   const parsed = parseInput(taskDraftSchema, draft);
   if (parsed.dueAt === null) return { ...parsed, allDay: false };
-  if (!parsed.allDay) return parsed;
-  return { ...parsed, dueAt: getAllDayTime(new Date(parsed.dueAt)).toISOString() };
+  return { ...parsed, dueAt: normalizeTime(parsed.dueAt, parsed.allDay) };
 }
 
 export function createTaskService({ platform, repositories, write }: ServiceContext): TaskService {

@@ -101,3 +101,15 @@ export function buildTask(values: Partial<Task> = {}): Task {
     ...values,
   };
 }
+
+/** Items of an analysis. */
+export const VIEWING_ITEM = {
+  kind: 'event',
+  title: 'Viewing',
+  startAt: getInstant(3, '14:00'),
+} as const;
+export const QUOTE_ITEM = {
+  kind: 'task',
+  title: 'Send the quote',
+  dueAt: getInstant(2, '17:00'),
+} as const;

@@ -14,8 +14,14 @@ import { TEST_NOW } from './recordBuilders';
 export const TEST_EMAIL = 'sam@example.com';
 export const DANA = { number: '+12025550101', name: 'Dana Reyes' };
 
-/** Keeps the stopped server clock ahead of the phone's edits, which it would otherwise clamp. */
-const SERVER_CLOCK_LEAD_MS = 30_000;
+/**
+ * The server clamps an edit's time to its own clock. Like a real one, that clock therefore never
+ * shows the same time twice, and is ahead of the phone's stopped clock when a request arrives.
+ */
+function createServerClock(getPhoneTime: () => Date): () => Date {
+  let leadMs = 10_000;
+  return () => new Date(getPhoneTime().getTime() + (leadMs += 5));
+}
 
 export interface TestAppOptions extends Omit<SimulatedPhoneOptions, 'apiUrl'> {
   /** Defaults to `signedIn`, with Setup finished. */
@@ -46,7 +52,7 @@ afterEach(stopTestApps);
 export async function createTestApp(options: TestAppOptions = {}) {
   const { session = 'signedIn', email = TEST_EMAIL, syncPageSize, ...otherOptions } = options;
   const { server: sharedServer, ...phoneOptions } = otherOptions;
-  const getNow = (): Date => new Date(phone.platform.clock.now().getTime() + SERVER_CLOCK_LEAD_MS);
+  const getNow = createServerClock((): Date => phone.platform.clock.now());
   const server = sharedServer ?? (await startStubServer({ getNow, syncPageSize }));
   if (!sharedServer) cleanups.push(server.stop);
 

@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { CalendarEvent } from '../records';
-import { isEventOver, isTimePast } from '../schedule';
+import { type EventTime, isEventOver, isTimePast } from '../schedule';
 import type { Decision, MergeContext } from './context';
 import {
   doesRepeatTime,
@@ -15,6 +15,7 @@ import {
   type TimedItem,
 } from './eventMatching';
 import type { Proposal } from './proposals';
+import { compareEventTitles } from './titles';
 
 const TIME_CHANGE_RANGE_MS = 14 * millisecondsInDay;
 
@@ -41,6 +42,10 @@ function listChangeableEvents(context: EventRuleContext): CalendarEvent[] {
   );
 }
 
+function isBeforeCall({ startAt, allDay }: EventTime, { call }: MergeContext): boolean {
+  return isTimePast(startAt, allDay, new Date(call.startedAt));
+}
+
 function wasDecidedAfterCall(event: CalendarEvent, { call, laterItems }: MergeContext): boolean {
   return (
     (event.decidedAt !== null && event.decidedAt > call.startedAt) ||
@@ -61,15 +66,29 @@ function decideChange(
   return { outcome: needsConfirmation ? 'suggested' : 'updated', target };
 }
 
-function decideAddition(proposal: TimedProposal, context: EventRuleContext): Decision {
-  const { item, needsConfirmation } = proposal;
-  if (isEventOver(item, context.now)) return { outcome: 'rejected', reason: 'past' };
+/** Recognizes an event that is on the calendar, or was until something later removed or moved it. */
+function decideKnownEvent(proposal: TimedProposal, context: EventRuleContext): Decision | null {
+  const duplicate = findDuplicateEvent(proposal, listScheduledEvents(context), context);
+  if (duplicate) return { outcome: 'duplicate', targetId: duplicate.id };
 
+  const { item } = proposal;
   const cancelledLater = context.events.filter(
     (event) => event.status === 'cancelled' && wasDecidedAfterCall(event, context),
   );
-  const cancelled = findDuplicateEvent(proposal, cancelledLater, context);
-  if (cancelled) return { outcome: 'rejected', reason: 'outdated', targetId: cancelled.id };
+  const laterItem = context.laterItems
+    .filter(hasStartTime)
+    .filter(({ targetId, outcome }) => targetId !== null && outcome !== 'suggested')
+    .filter(
+      ({ title }) => compareEventTitles(item.title, title, context.contactName) !== 'different',
+    )
+    .find((later) => doesRepeatTime(item, later.previous ?? later));
+  const targetId = findDuplicateEvent(proposal, cancelledLater, context)?.id ?? laterItem?.targetId;
+  return targetId ? { outcome: 'rejected', reason: 'outdated', targetId } : null;
+}
+
+function decideAddition(proposal: TimedProposal, context: EventRuleContext): Decision {
+  const { item, needsConfirmation } = proposal;
+  if (isEventOver(item, context.now)) return { outcome: 'rejected', reason: 'past' };
 
   // A later call may have moved or cancelled this event before it reached the calendar.
   const mayBeOutdated = context.laterItems.some(
@@ -82,13 +101,14 @@ function decideAddition(proposal: TimedProposal, context: EventRuleContext): Dec
 
 function decideNewEvent(proposal: TimedProposal, context: EventRuleContext): Decision {
   const { item } = proposal;
-  const duplicate = findDuplicateEvent(proposal, listScheduledEvents(context), context);
-  if (duplicate) return { outcome: 'duplicate', targetId: duplicate.id };
+  const knownEventDecision = decideKnownEvent(proposal, context);
+  if (knownEventDecision) return knownEventDecision;
   if (isEventOver(item, context.now)) return { outcome: 'rejected', reason: 'past' };
 
   const nearbyEvents = sortByDistance(listChangeableEvents(context), item).filter(
     (event) =>
       getDistanceMs(event, item) <= TIME_CHANGE_RANGE_MS &&
+      !isBeforeCall(event, context) &&
       !context.repeatedEventIds.includes(event.id),
   );
   const sameTitled = nearbyEvents.filter((e) => matchTitle(proposal, e, context) === 'same');
@@ -147,8 +167,8 @@ function decideMove(proposal: TimedProposal, context: EventRuleContext): Decisio
     return decideChange(proposal, { target, isCertain }, context);
   }
 
-  const duplicate = findDuplicateEvent(proposal, listScheduledEvents(context), context);
-  if (duplicate) return { outcome: 'duplicate', targetId: duplicate.id };
+  const knownEventDecision = decideKnownEvent(proposal, context);
+  if (knownEventDecision) return knownEventDecision;
 
   // A past event keeps its time, so the new time becomes an event of its own.
   const movesPastEvent = context.events.some(
@@ -177,10 +197,7 @@ function decideCancellation(proposal: Proposal, context: EventRuleContext): Deci
 export function decideEventItem(proposal: Proposal, context: EventRuleContext): Decision {
   const { item } = proposal;
   if (item.kind === 'event_cancel') return decideCancellation(proposal, context);
-  if (
-    !hasStartTime(item) ||
-    isTimePast(item.startAt, item.allDay, new Date(context.call.startedAt))
-  ) {
+  if (!hasStartTime(item) || isBeforeCall(item, context)) {
     return { outcome: 'rejected', reason: 'past' };
   }
   const decide = item.kind === 'event_update' ? decideMove : decideNewEvent;

@@ -1,5 +1,5 @@
 import type { CallItem, Instant } from '../records';
-import { getTaskOverdueTime, isEventOver } from '../schedule';
+import { getTaskOverdueTime, isEventOver, normalizeTime } from '../schedule';
 import { UserFacingError } from '../userFacingError';
 import { applyDecision, getMovedEnd } from './applyDecision';
 import type { Decision, ItemResult, MergeContext } from './context';
@@ -26,7 +26,7 @@ export function isSuggestionPending(item: CallItem, now: Date): boolean {
 }
 
 export function correctItemTime(item: CallItem, { at, allDay }: TimeCorrection): CallItem {
-  const time = new Date(at).toISOString();
+  const time = normalizeTime(at, allDay);
   if (!hasStartTime(item)) return { ...item, dueAt: time, allDay };
   return { ...item, startAt: time, endAt: getMovedEnd(item, { startAt: time, allDay }), allDay };
 }
@@ -55,12 +55,7 @@ function decideAcceptance(item: CallItem, context: MergeContext): Decision {
 
 /** Applies `item` to its target, or adds it when it has none or the target is gone. */
 export function acceptSuggestion(item: CallItem, context: MergeContext): ItemResult {
-  const result = applyDecision(item, decideAcceptance(item, context), context);
-  // The user's answer is a decision, which no call that is still in the queue may override.
-  return {
-    ...result,
-    event: result.event && { ...result.event, decidedAt: context.now.toISOString() },
-  };
+  return applyDecision(item, decideAcceptance(item, context), context);
 }
 
 export function dismissSuggestion(item: CallItem): ItemResult {

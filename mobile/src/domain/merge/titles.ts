@@ -13,9 +13,11 @@ const GENERIC_EVENT_STEMS = new Set(
   ),
 );
 
+const POSSESSIVE_PATTERN = /['’]s\b/gi;
+
 function getStems(title: string, contactName: string | null): string[] {
   const nameStems = splitWords(contactName ?? '').map(stem);
-  return splitWords(title)
+  return splitWords(title.replace(POSSESSIVE_PATTERN, ''))
     .filter((word) => !FUNCTION_WORDS.has(word))
     .map(stem)
     .filter((wordStem) => !nameStems.includes(wordStem));

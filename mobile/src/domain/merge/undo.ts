@@ -23,7 +23,7 @@ function revertChange(event: CalendarEvent, item: CallItem): CalendarEvent {
 }
 
 /** Reverts an item whose outcome is `added` or `updated`. Its target may be deleted already. */
-export function undoItem(item: CallItem, { events, tasks, now }: MergeContext): ItemResult {
+export function undoItem(item: CallItem, { events, tasks }: MergeContext): ItemResult {
   const event = events.find(({ id }) => id === item.targetId);
   const task = tasks.find(({ id }) => id === item.targetId);
   const undone: CallItem = { ...item, outcome: 'rejected', rejectReason: 'undone' };
@@ -34,8 +34,5 @@ export function undoItem(item: CallItem, { events, tasks, now }: MergeContext): 
       task: task && createTaskTombstone(task),
     };
   }
-  return {
-    item: undone,
-    event: event && { ...revertChange(event, item), decidedAt: now.toISOString() },
-  };
+  return { item: undone, event: event && revertChange(event, item) };
 }

@@ -9,6 +9,14 @@ import { logFailure } from '../logFailure';
 import { clearUploadSchedule } from '../uploads/uploadSchedule';
 import { type Connection, openConnection } from './connection';
 
+/** The app mostly runs unattended, so nothing else would tell the user that it has stopped. */
+const SESSION_EXPIRED_NOTICE = {
+  id: 'session-expired',
+  title: 'Sign in again',
+  body: 'Ringnote cannot analyze your calls or sync until you do.',
+  link: 'ringnote://today',
+};
+
 export interface SessionManager {
   /** Resolves to null while signed out, and while the session is expired. */
   getConnection(): Promise<Connection | null>;
@@ -18,7 +26,7 @@ export interface SessionManager {
   endSession(): Promise<void>;
   /** Removes what outlives the database: an iOS keychain item, or an interrupted sign-out. */
   removeLeftovers(): Promise<void>;
-  /** Delays `startSession` and `endSession` until `task` ends. `task` may write, but not wait for the network. */
+  /** Keeps the session from changing during `task`, which may write but not use the network. */
   holdSession(task: () => Promise<void>): Promise<void>;
 }
 
@@ -74,6 +82,7 @@ export function createSessionManager(context: Omit<SessionContext, 'session'>): 
       if (error.code === 'account_deleted') return eraseAccount();
       closeConnection();
       await tokenStore.clearToken();
+      await logFailure('show notice', () => platform.notifications.show(SESSION_EXPIRED_NOTICE));
     });
   }
 

@@ -9,12 +9,7 @@ import type { SessionContext } from '../context';
 import { searchCallGroups } from '../search';
 import type { CallService, RecordingImport } from '../types';
 import { saveScheduleEntry } from '../uploads/uploadSchedule';
-import {
-  isContactExcluded,
-  isProcessing,
-  MISSING_RECORDING_MESSAGE,
-  requireCall,
-} from './callRules';
+import { isContactExcluded, MISSING_RECORDING_MESSAGE, requireCall } from './callRules';
 
 const TOO_LONG_MESSAGE = 'This recording is too long. The limit is 60 minutes or 50 MB.';
 
@@ -56,7 +51,6 @@ export function createCallService(context: SessionContext, onQueued: () => void)
       // A call that the server is analyzing must not be uploaded a second time.
       if (call.status === 'analyzing') return {};
       await saveScheduleEntry(platform.keyValueStore, id, null);
-      if (isProcessing(call)) return {};
       const values = { localFileUri: file.uri, failReason: null, attempts: 0 };
       return { calls: [{ ...call, ...values, status: 'uploading' }] };
     });
