@@ -1,0 +1,110 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!-- The padding holds the card's shadow. -->
+<FrameLayout
+    xmlns:android="http://schemas.android.com/apk/res/android"
+    android:layout_width="match_parent"
+    android:layout_height="wrap_content"
+    android:clipToPadding="false"
+    android:padding="16dp">
+    <LinearLayout
+        android:id="@+id/overlay_card"
+        android:layout_width="match_parent"
+        android:layout_height="wrap_content"
+        android:background="@drawable/card_background"
+        android:elevation="8dp"
+        android:orientation="vertical">
+        <LinearLayout
+            android:layout_width="match_parent"
+            android:layout_height="wrap_content"
+            android:background="@drawable/header_background"
+            android:gravity="center_vertical"
+            android:orientation="horizontal"
+            android:padding="16dp">
+            <ImageView
+                android:layout_width="48dp"
+                android:layout_height="48dp"
+                android:background="@drawable/logo_background"
+                android:importantForAccessibility="no"
+                android:padding="7dp"
+                android:src="@drawable/ic_notification"
+                android:tint="#7C3AED" />
+            <LinearLayout
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content"
+                android:layout_marginStart="14dp"
+                android:orientation="vertical">
+                <TextView
+                    android:id="@+id/overlay_title"
+                    style="@style/OverlayText.Bold"
+                    android:maxLines="2"
+                    android:textColor="@color/on_gradient"
+                    android:textSize="24sp" />
+                <TextView
+                    android:id="@+id/overlay_subtitle"
+                    style="@style/OverlayText"
+                    android:maxLines="1"
+                    android:textColor="@color/on_gradient" />
+            </LinearLayout>
+        </LinearLayout>
+        <!-- The weight lets the body shrink when the window's height is capped. -->
+        <ScrollView
+            android:layout_width="match_parent"
+            android:layout_height="wrap_content"
+            android:layout_weight="1">
+            <LinearLayout
+                android:id="@+id/overlay_body"
+                android:layout_width="match_parent"
+                android:layout_height="wrap_content"
+                android:orientation="vertical"
+                android:paddingTop="8dp" />
+        </ScrollView>
+        <LinearLayout
+            android:layout_width="match_parent"
+            android:layout_height="wrap_content"
+            android:baselineAligned="false"
+            android:orientation="horizontal"
+            android:paddingStart="16dp"
+            android:paddingTop="8dp"
+            android:paddingEnd="16dp"
+            android:paddingBottom="16dp">
+            <Button
+                android:id="@+id/overlay_dismiss"
+                style="@style/OverlayText.Bold"
+                android:layout_width="0dp"
+                android:layout_height="match_parent"
+                android:layout_weight="3"
+                android:background="@drawable/tonal_button_background"
+                android:gravity="center"
+                android:minHeight="48dp"
+                android:stateListAnimator="@null"
+                android:text="@string/caller_dismiss"
+                android:textAllCaps="false"
+                android:textColor="@color/primary_text" />
+            <LinearLayout
+                android:id="@+id/overlay_open"
+                android:layout_width="0dp"
+                android:layout_height="match_parent"
+                android:layout_marginStart="12dp"
+                android:layout_weight="4"
+                android:background="@drawable/primary_button_background"
+                android:focusable="true"
+                android:gravity="center"
+                android:minHeight="48dp"
+                android:orientation="horizontal"
+                android:padding="8dp">
+                <ImageView
+                    android:id="@+id/overlay_open_icon"
+                    android:layout_width="22dp"
+                    android:layout_height="22dp"
+                    android:layout_marginEnd="8dp"
+                    android:importantForAccessibility="no"
+                    android:src="@drawable/ic_unlock" />
+                <TextView
+                    style="@style/OverlayText.Bold"
+                    android:gravity="center"
+                    android:text="@string/caller_open"
+                    android:textColor="@color/on_primary" />
+            </LinearLayout>
+        </LinearLayout>
+    </LinearLayout>
+</FrameLayout>

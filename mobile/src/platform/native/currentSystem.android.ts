@@ -1,0 +1,1 @@
+export { android as currentSystem } from './android';
