@@ -1,8 +1,5 @@
+import { formatCount } from './formatCount';
 import type { CallItem, ItemKind, ItemOutcome } from './records';
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** Returns text such as "2 events, 1 task added", or null when the call changed nothing. */
 export function describeAnalysis(items: Pick<CallItem, 'kind' | 'outcome'>[]): string | null {

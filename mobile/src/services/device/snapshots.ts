@@ -39,6 +39,8 @@ export function createSnapshotWriter(context: ServiceContext, telephony: Telepho
     async updateOutdatedCallers(): Promise<void> {
       const format = JSON.stringify([
         clock.getTimeZone(),
+        // Hermes keeps the old offset after a zone change, until its process restarts.
+        clock.now().getTimezoneOffset(),
         clock.now().getFullYear(),
         platform.getLocale(),
       ]);
