@@ -17,7 +17,8 @@ export function useSetupStatus(): Query<SetupProgress> {
   const query = useQuery({
     // The recording check has a deadline, so its result depends on the time.
     key: ['setupStatus', useNow().getTime()],
-    topics: ['calls', 'settings'],
+    // A scan's result is stored after its calls, and before the sync that follows it.
+    topics: ['calls', 'settings', 'sync'],
     async load({ setup }) {
       const status = await setup.getSetupStatus();
       const requiredPermissions: PermissionName[] = telephony

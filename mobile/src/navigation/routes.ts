@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Instant } from '../domain/records';
+import type { Call, Instant } from '../domain/records';
 
 export type TabParamList = {
   Today: undefined;
@@ -21,7 +21,7 @@ export type RootStackParamList = {
   TaskEditor: { taskId?: string; contactId?: string } | undefined;
   CallDetail: { callId: string };
   ContactHistory: { contactId: string };
-  ImportRecording: undefined;
+  ImportRecording: Pick<Call, 'contactId' | 'direction' | 'startedAt'> | undefined;
   Setup: undefined;
   ExcludedNumbers: undefined;
 };

@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+import type { Phone } from './Phone';
+
+export async function requestCode(page: Page, email: string) {
+  await page.getByLabel('Your email').fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByLabel('6-digit code').waitFor();
+}
+
+/** Signs in as a user does, starting from Welcome. */
+export async function signInWithMailedCode(phone: Phone) {
+  await requestCode(phone.page, phone.account.email);
+  await phone.page.getByLabel('6-digit code').fill(await phone.readCode());
+}
+
+/** Opens the row of the Settings tab whose name starts with `title`. */
+export async function openSetting(page: Page, title: string) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+/** Answers each sync with 401, as the server does once the session has expired. */
+export async function expireSession(phone: Phone) {
+  const error = { code: 'unauthorized', message: 'Please sign in again.', requestId: 'expired' };
+  await phone.page.route('**/api/sync*', (route) =>
+    route.fulfill({ status: 401, json: { error } }),
+  );
+  await phone.bringToForeground();
+  await phone.page.getByLabel('Your email').waitFor();
+  await phone.page.unroute('**/api/sync*');
+}
+
+/** Makes Today throw while it renders, by giving its calls an invalid date until the process restarts. */
+export async function crashToday(phone: Phone) {
+  await phone.closeApp();
+  await phone.page.evaluate(async () => {
+    const { calls } = await window.device.loadServices();
+    const { listCalls } = calls;
+    calls.listCalls = async (filter) =>
+      (await listCalls(filter)).map((call) => ({ ...call, startedAt: 'invalid' }));
+  });
+  await phone.openApp();
+}
