@@ -1,5 +1,11 @@
 // These packages are published as ES modules or with JSX, so Babel has to transform them.
-const untranspiledPackages = ['react-native', '@react-native', '@react-navigation', 'uuid'];
+const untranspiledPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@notifee',
+  'uuid',
+];
 
 module.exports = {
   preset: '@react-native/jest-preset',
