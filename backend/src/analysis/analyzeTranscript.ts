@@ -3,8 +3,8 @@ import { findAgreements } from './extraction/conversation/agreements.js';
 import { classifyMentions } from './extraction/conversation/mentionRoles.js';
 import { trackNegotiations } from './extraction/conversation/negotiations.js';
 import { findOutcomes } from './extraction/conversation/outcomes.js';
-import { createEventItems } from './extraction/items/events.js';
-import { createTaskItem, findTasks } from './extraction/items/tasks.js';
+import { createEventItems } from './extraction/events/events.js';
+import { createTaskItem, findTasks } from './extraction/tasks/tasks.js';
 import { findSlotMentions } from './extraction/mentions/slotMentions.js';
 import { summarizeCall } from './summary/summarizeCall.js';
 import type { Analysis, CallContext, TranscriptSegment } from './types.js';
@@ -17,8 +17,7 @@ export function analyzeTranscript(segments: TranscriptSegment[], context: CallCo
   const deadlines = new Set(tasks.flatMap((task) => task.deadlines));
   const mentions = classifyMentions(
     slots.filter((slot) => !deadlines.has(slot)),
-    call.clauses,
-    call.start.date,
+    call,
   );
   const agreements = findAgreements(trackNegotiations(call.clauses, mentions), call);
   const items = [

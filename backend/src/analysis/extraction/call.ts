@@ -1,7 +1,9 @@
 import type { CallContext, ExistingEvent, TranscriptSegment } from '../types.js';
-import { toLocalDateTime, type LocalDateTime } from './mentions/calendar.js';
+import type { SlotMention } from './mentions/slotMentions.js';
+import { NOON, toLocalDateTime, type LocalDateTime } from './mentions/calendar.js';
 import { findTopics, type Topic } from './mentions/topics.js';
 import { splitClauses, type Clause } from './text/clauses.js';
+import { isPersonName } from './text/partsOfSpeech.js';
 import { getMeanConfidence } from './text/tokens.js';
 
 export type ScheduledEvent = ExistingEvent & LocalDateTime;
@@ -33,4 +35,23 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
     topics: findTopics(clauses),
     confidence: getMeanConfidence(clauses.flatMap(({ tokens }) => tokens)),
   };
+}
+
+/** True when `slot` names the day or time of `event`, and nothing else. */
+export function refersToEvent(
+  { day, time }: Pick<SlotMention, 'day' | 'time'>,
+  event: ScheduledEvent,
+): boolean {
+  return (
+    (!day || day.date === event.date) &&
+    (!time || time.minuteOfHalfDay === event.minuteOfDay % NOON)
+  );
+}
+
+/** Shortens "Dana Reyes" to "Dana", and keeps a business name whole. */
+export function getShortName(contactName: string): string {
+  const [firstName = '', ...otherNames] = contactName.trim().split(/\s+/);
+  return otherNames.length === 1 && isPersonName(firstName.toLowerCase())
+    ? firstName
+    : contactName.trim();
 }

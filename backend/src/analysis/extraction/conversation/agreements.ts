@@ -41,6 +41,7 @@ function selectProposal({ proposals }: Negotiation): Proposal | undefined {
 function hasMeetingIntent(proposal: Proposal, call: Call): boolean {
   const context = selectTurns(call.clauses, proposal.lastClause, -Infinity, 2);
   return (
+    call.scheduledEvents.length > 0 ||
     containsPhrase(context, MEETING_INTENT) ||
     context.some((clause) => findActivities(clause).length > 0)
   );

@@ -56,7 +56,14 @@ export function classifyRelation(
     previous.time !== undefined &&
     !previous.lastClause.isQuestion &&
     previous.lastClause.turnIndex < clause.turnIndex;
-  if (!isAgreed(previous) && !(isStatedFact && (hasAddition || hasNewActivity) && !isCorrected)) {
+  if (
+    !isAgreed(previous) &&
+    !(
+      isStatedFact &&
+      ((hasAddition && !/^then /.test(clause.text)) || hasNewActivity) &&
+      !isCorrected
+    )
+  ) {
     const isEnumerated =
       previous.time &&
       mention.day &&

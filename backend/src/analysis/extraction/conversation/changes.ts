@@ -1,6 +1,5 @@
-import type { Call, ScheduledEvent } from '../call.js';
-import { NOON } from '../mentions/calendar.js';
-import { MOVE_VERB, type SlotMention } from '../mentions/slotMentions.js';
+import { refersToEvent, type Call, type ScheduledEvent } from '../call.js';
+import { MOVE_VERB } from '../mentions/slotMentions.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
 import { getContentStems } from '../text/nounPhrases.js';
 import { compilePhrases } from '../text/phrases.js';
@@ -18,8 +17,8 @@ export interface ChangeRequest {
 
 const CANCELLATION = compilePhrases(`
   cancel, cancell?(?:ed|ing), call(?:ed|ing)? (?:\\S+ ){0,3}off, pull(?:ing)? out, (?:scratch|scrap|skip|scrub|drop|forget) (?:it|that one|the|our|\\w+day|tomorrow)(?! (?:off|in|round|over|by)),
-  (?:take|taken|cross|crossed|knock) (?:\\S+ ){1,2}(?:off|out of) (?:the|your|my), (?:take|taken|cross|crossed) (?:it|that|you|me) (?:off|out)$,
-  not (?:be )?(?:attending|attend|needing|bother), (?:best|better) not come, count (?:me|us) out, back(?:ing)? out, withdraw\\w*, give (?:it|\\w+day) a miss, (?:give|free|release) (?:up )?(?:my|the|our|your) (?:slot|spot|table), no longer (?:required|needed|interested|want|available), (?:will not|no longer|do not) (?:be )?need(?:ing)? (?:you|the|it|that|to come), no need (?:for you )?to come,
+  (?:take|taken|cross|crossed|remove|removed) (?:\\S+ ){1,2}(?:off|out of|from) (?:the|your|my) (?:diary|calendar|schedule|books?|list|system), (?:take|taken|cross|crossed) (?:it|that|you|me) (?:off|out)$,
+  not (?:be )?(?:attending|attend|needing|bother), (?:best|better) not come, count (?:me|us) out, back(?:ing)? out, withdraw\\w*, give (?:it|\\w+day) a miss, (?:give|free|release) (?:up )?(?:my|the|our|your) (?:slot|spot|table), no longer (?:required|needed|interested|want|available), (?:will not|no longer|do not) (?:be )?need(?:ing)? (?:you|me|us|the (?:appointment|table|visit|booking)|to come), no need (?:for you )?to come,
   not (?:be )?(?:going ahead|coming|happening), rain ?check, (?:\\w+day|tomorrow|tonight|it|meeting) is off, bail, do not (?:bother )?com(?:e|ing)
 `);
 
@@ -29,12 +28,12 @@ const NON_CANCELLATION = compilePhrases(`
 `);
 
 const RETENTION = compilePhrases(`
-  (?:keep|leave) (?:it|that|things|the \\w+|\\w+day)(?: \\w+)? (?:as|where|at|for(?! now)|on|then), (?:let's|will|just|better) keep, stick (?:with|to), no change, as planned, still on, stays
+  (?:keep|leave) (?:it|that|things|the \\w+|\\w+day)(?: \\w+)? (?:as|where|at|for(?! now)|on|then), (?:let's|will|just|better) keep, (?:stick|stay) (?:with|to), no change, unchanged, not affected, leave me (?:on|in|down), as planned, still on, stays
 `);
 
 const MOVE = compilePhrases(`
   instead, make it (?:\\d\\S*|one|half|quarter|\\w+day|later|earlier), (?:different|another|new|other) (?:time|day|date), (?:bit|any|come|little|hour|anything|something) (?:later|earlier|sooner),
-  running (?:\\w+ ){0,4}(?:late|behind), (?:meant|supposed|due) to, delayed, held up
+  running (?:\\w+ ){0,4}(?:late|behind), (?:meant|supposed|due) to, delayed, held up, (?:release|free up) (?:the|your|\\w+day), wait(?:ing)? list, cancellation list, rather than
 `);
 
 const NON_MOVE = compilePhrases(
@@ -42,18 +41,9 @@ const NON_MOVE = compilePhrases(
 );
 
 const ABSENCE = compilePhrases(`
-  (?:can not|not going to|will not|not be able to|unable to|not able to) (?:be able to )?(?:make|do|come|attend|get there|be there), (?:does|will) not work, no good, double booked, clash\\w*, something (?:\\w+ )?(?:come|came) up, going to (?:have to )?miss
+  (?:can not|not going to|will not|not be able to|unable to|not able to) (?:be able to )?(?:make|do|come|attend|get there|be there), (?:went|gone|going) with (?:another|someone|somebody|a different), found (?:someone|somebody), sit \\S+ out, no (?!problem|worries|dramas|it|that|not|sorry)\\w+ (?:on )?(?:\\w+day|tomorrow|tonight), fell through,
+  will not be (?:round|in|coming|able|over), postpon\\w+, on hold, (?:does|will) not work, no good, double booked, clash\\w*, something (?:\\w+ )?(?:come|came) up, going to (?:have to )?miss
 `);
-
-export function refersToEvent(
-  { day, time }: Pick<SlotMention, 'day' | 'time'>,
-  event: ScheduledEvent,
-): boolean {
-  return (
-    (!day || day.date === event.date) &&
-    (!time || time.minuteOfHalfDay === event.minuteOfDay % NOON)
-  );
-}
 
 /** Counts the evidence in `clauses` that the speakers mean `event`: its day, time and title. */
 export function countReferences(
@@ -101,6 +91,7 @@ function classifyChange(
 ): ChangeRequest['kind'] | undefined {
   const { text } = clause;
   if (CANCELLATION.test(text) && !NON_CANCELLATION.test(text)) return 'cancel';
+  if (/postpon|on hold/.test(text) && !/might|may /.test(text)) return 'absence';
   if ((MOVE_VERB.test(text) || MOVE.test(text)) && !NON_MOVE.test(text)) return 'move';
   const ownMentions = mentions.filter((mention) => mention.clause === clause);
   const isAboutEvent = (mention: ClassifiedMention) =>
@@ -120,18 +111,19 @@ export function findChangeRequests(mentions: ClassifiedMention[], call: Call): C
   });
 }
 
-/** True when the speakers decide, after `request`, to leave its event as it is. */
-export function isRetracted(
-  request: ChangeRequest,
+/** True when the speakers decide, from clause `firstIndex` on, to leave `event` as it is. */
+export function isKept(
+  event: ScheduledEvent,
+  firstIndex: number,
   mentions: ClassifiedMention[],
   call: Call,
 ): boolean {
   return call.clauses
-    .slice(request.clause.index + 1)
+    .slice(firstIndex)
     .some(
       (clause) =>
         RETENTION.test(clause.text) &&
         !clause.isQuestion &&
-        findTarget(clause, mentions, call)?.event === request.event,
+        findTarget(clause, mentions, call)?.event === event,
     );
 }

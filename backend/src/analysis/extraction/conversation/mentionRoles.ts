@@ -1,3 +1,4 @@
+import { refersToEvent, type Call } from '../call.js';
 import type { LocalDate } from '../mentions/calendar.js';
 import { MOVE_VERB, type SlotMention } from '../mentions/slotMentions.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
@@ -34,6 +35,8 @@ interface MentionContext {
   /** The text of the questions in the previous turn. */
   question: string;
   today: LocalDate;
+  /** The mention names the day or time of an event that is already scheduled. */
+  isScheduled: boolean;
 }
 
 const SCHEDULING = compilePhrases(`
@@ -46,7 +49,7 @@ const SCHEDULING = compilePhrases(`
 const SUGGESTION = compilePhrases(`
   (?:how|what) about, how (?:is|does|would), let's, shall we, say, make (?:it|that), instead, try, prefer,
   (?:can|could|would|will|should) (?:i|we|you|he|she|they), (?:can|could) (?:\\w+ )?(?:do|come|make|get|fit|see|be|look|take|offer|squeeze|have),
-  (?:would|will) (?:like|love|be|work|suit|do|take|come|have|go), want, hoping, works?, suits?, sounds?, free, any good,
+  (?:would|will) (?:like|love|be|work|suit|do|take|come|have|go), want, hoping, works?, suits?, sounds?, free, any good, (?:same|usual) time, looks \\w+, \\w+ it (?:on|in),
   (?:is|be) (?:\\w+ )?(?:good|fine|great|perfect|better|best|okay|all right|ideal), it is$, then$, come, earliest, soonest,
   (?:i|we) (?:have|have got|do have)(?: an?)?$, there is(?: an?)?$, anything, talk, speak, (?:call|ring|phone) (?:you|me), give (?:you|me) a (?:call|ring|bell|buzz), (?:they|he|she) (?:have|has)(?: got)?(?: an?)?$, any chance,
   pick (?:you|me|it|him|her|them) up, drop (?:it |him |her |them )?off, bring (?:it|him|her|them|the \\w+|your \\w+), starts?, starting
@@ -62,6 +65,11 @@ const OPENING_HOURS = compilePhrases(`
   (?:we|they|it|office|shop|store|branch|kitchen) (?:are |is |will be )?(?:only |usually |also )?(?:opens?|closes?|shuts?),
   (?:opening|office|business|branch|our|the) hours, open (?:from|till|at|between), we are (?:here|there|in|around) (?:till|from), weekdays, \\w+day (?:to|through|thru) \\w+day,
   every (?:day|morning|night|week), (?:usually|normally) \\w+
+`);
+
+const DEADLINE_OR_HOURS_QUESTION = compilePhrases(`
+  cut off, deadline, (?:when|what time) (?:do|does|are|is) (?:\\w+ ){1,2}(?:open|close|shut|due|expire|need), by when, (?:your|the) (?:\\w+ )?hours,
+  when did, when was, what time (?:did|was), date of birth
 `);
 
 const RECORD_DATE = compilePhrases(`
@@ -153,13 +161,17 @@ function namesOtherCommitment(text: string): boolean {
   return isContentWord({ text: firstWord }) && !/ed$/.test(firstWord) && !VACANCY.test(thing);
 }
 
-function isRefused({ before, after, statement, mention }: MentionContext): boolean {
+function isRefused({ before, after, statement, mention, isScheduled }: MentionContext): boolean {
   if (/(?:^| )(?<!why )not(?: on| at| this)?$/.test(before)) return true;
   if (UNAVAILABLE_AFTER.test(after)) return true;
   if (OFFER_INTRODUCTION.test(before) || /availab|free/.test(after)) return false;
   const scope = statement === mention.clause.text ? before : after;
   const opening = after.split(' ').slice(0, 3).join(' ');
-  return UNAVAILABLE.test(scope) || UNAVAILABLE.test(opening) || namesOtherCommitment(scope);
+  return (
+    UNAVAILABLE.test(scope) ||
+    UNAVAILABLE.test(opening) ||
+    (!isScheduled && namesOtherCommitment(scope))
+  );
 }
 
 function isBound({ before, mention }: MentionContext): boolean {
@@ -191,7 +203,8 @@ function countContentWords(text: string): number {
 
 function isProposed({ before, after, mention }: MentionContext): boolean {
   const isElliptical =
-    countContentWords(`${before} ${after}`) <= (mention.day && mention.time ? 2 : 0);
+    countContentWords(`${before} ${after}`) <=
+    (mention.time && (mention.day || mention.clause.isQuestion) ? 2 : 0);
   return (
     isElliptical ||
     [before, after].some(
@@ -205,6 +218,7 @@ const ROLE_RULES: [MentionRole, (context: MentionContext) => boolean][] = [
   ['incidental', ({ statement, mention }) => !mention.time && COURTESY.test(statement)],
   ['incidental', ({ statement }) => OPENING_HOURS.test(statement)],
   ['incidental', ({ statement }) => RECORD_DATE.test(statement) && !SCHEDULING.test(statement)],
+  ['incidental', ({ question }) => DEADLINE_OR_HOURS_QUESTION.test(question)],
   ['superseded', isSuperseded],
   ['arrival', isArrival],
   ['ending', isEnding],
@@ -221,7 +235,7 @@ function createContext(
   index: number,
   mention: SlotMention,
   nextClause: Clause | undefined,
-): Omit<MentionContext, 'question' | 'today'> {
+): Omit<MentionContext, 'question' | 'today' | 'isScheduled'> {
   const { clause } = mention;
   const previous = mentions[index - 1];
   const next = mentions[index + 1];
@@ -243,17 +257,25 @@ function createContext(
     : { mention, before, after, statement: clause.text };
 }
 
-export function classifyMentions(
-  mentions: SlotMention[],
-  clauses: Clause[],
-  today: LocalDate,
-): ClassifiedMention[] {
+export function classifyMentions(mentions: SlotMention[], call: Call): ClassifiedMention[] {
+  const {
+    clauses,
+    start: { date: today },
+  } = call;
   return mentions.map((mention, index) => {
+    const isScheduled =
+      mention.time !== undefined &&
+      call.scheduledEvents.some((event) => refersToEvent(mention, event));
     const nextClause = clauses[mention.clause.index + 1];
     const question =
       selectTurns(clauses, mention.clause, -1, -1).findLast(({ isQuestion }) => isQuestion)?.text ??
       '';
-    const context = { ...createContext(mentions, index, mention, nextClause), question, today };
+    const context = {
+      ...createContext(mentions, index, mention, nextClause),
+      question,
+      today,
+      isScheduled,
+    };
     const [role] = ROLE_RULES.find(([, applies]) => applies(context)) ?? ['neutral'];
     return { ...mention, role };
   });

@@ -31,9 +31,22 @@ export interface ResolvedTime {
   isGuess: boolean;
 }
 
+const DAY_WORD = compilePhrases('\\w+day, tomorrow, tonight, this (?:morning|afternoon|evening)');
+
+/** The "night" of "I'm back Friday night" says nothing about a time on Saturday. */
+function isAboutOtherDay({ text }: Clause, agreedDayWord: string | undefined): boolean {
+  const dayWord = DAY_WORD.exec(text)?.[0];
+  return dayWord !== undefined && dayWord !== agreedDayWord;
+}
+
 function findCue(clauses: Clause[], clause: Clause): Meridiem | undefined {
+  const dayWords = selectTurns(clauses, clause, -8, 0)
+    .filter(({ index }) => index <= clause.index)
+    .map(({ text }) => DAY_WORD.exec(text)?.[0])
+    .findLast(Boolean);
   const getDistance = (other: Clause) => Math.abs(other.index - clause.index);
   return selectTurns(clauses, clause, -8, 3)
+    .filter((other) => !isAboutOtherDay(other, dayWords))
     .sort((left, right) => getDistance(left) - getDistance(right))
     .map(({ text }) => MERIDIEM_CUES.filter(([, pattern]) => pattern.test(text)))
     .find((cues) => cues.length === 1)?.[0]?.[0];

@@ -1,14 +1,8 @@
-import type { Call, ScheduledEvent } from '../call.js';
+import { refersToEvent, type Call, type ScheduledEvent } from '../call.js';
 import { containsPhrase } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { Agreement } from './agreements.js';
-import {
-  countReferences,
-  findChangeRequests,
-  isRetracted,
-  refersToEvent,
-  type ChangeRequest,
-} from './changes.js';
+import { countReferences, findChangeRequests, isKept, type ChangeRequest } from './changes.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 
 /** What the call means for the calendar. */
@@ -88,6 +82,7 @@ function linkAgreement(agreement: Agreement, agreements: Agreement[], evidence: 
   if (repeatedEvent) return { kind: 'repeat', agreement, event: repeatedEvent, isDoubtful };
 
   const isReaffirmed = (event: ScheduledEvent) =>
+    isKept(event, 0, evidence.mentions, evidence.call) ||
     agreements.some(
       (other) =>
         refersToEvent(other, event) &&
@@ -111,7 +106,7 @@ function findCancellation(
   const request =
     ownRequests.find(({ kind }) => kind === 'cancel') ??
     ownRequests.find(({ kind }) => kind === 'absence');
-  if (!request || isRetracted(request, mentions, call)) return undefined;
+  if (!request || isKept(event, request.clause.index + 1, mentions, call)) return undefined;
   const isDoubtful = request.kind === 'absence' || ownRequests.every((other) => other.isDoubtful);
   return { kind: 'cancellation', request, event, isDoubtful };
 }

@@ -102,7 +102,10 @@ function createActivity(
   const isErrandObject = tokens
     .slice(Math.max((start ?? noun.start) - 3, 0), noun.start)
     .some(({ text }) => /^(?:send|email|text|post|mail|bring|sign|pay|print)$/.test(text));
-  if (isErrandObject || /^(?:fee|card|report|results?|history|charge|cost)$/.test(next?.text ?? ''))
+  if (
+    isErrandObject ||
+    /^(?:off|fee|card|report|results?|history|charge|cost)$/.test(next?.text ?? '')
+  )
     return [];
   const isModifier =
     next &&

@@ -76,7 +76,7 @@ const WEAK_TIME_INTRODUCTION = compileSuffixes(`
 
 /** Words that can follow a time and are neither function words nor units. */
 const TIME_CONTINUATION = compilePrefixes(`
-  works?, suits?, sounds?, today, tomorrow, tonight, next, \\w+day, same, see, say, beauty, done, sold,
+  works?, suits?, sounds?, rather, suit, give, send, bring, remember, thanks, today, tomorrow, tonight, next, \\w+day, same, see, say, beauty, done, sold,
   latest, onwards, start, slot, appointment, available, free, open, like, meet, come, let's, wait, go,
   morning, afternoon, evening, night, deal, grand, super, nice, exactly, works, got
 `);
@@ -92,6 +92,10 @@ const QUANTITY_INTRODUCTION = compileSuffixes(`
   (?:table|party|reservation|booking|room|sold|tickets?|seats?) (?:for|of), (?:that|this|which|the|a|an|no),
   number(?: is)?, (?:price|rate|fee|cost|rent|total|balance|code|age) (?:is|of|was), (?:priced|valued|listed|look|looking) at
 `);
+
+const APPROVAL = compilePrefixes(
+  '(?:is|would be|sounds) (?:fine|good|great|perfect|better), works, suits, it is$',
+);
 
 const NUMBER_TOKEN = /^(?:\d|one$|oh$|hundred$|thousand$|point$)/;
 
@@ -163,10 +167,15 @@ function isTimeInContext(match: PhraseMatch, { tokens }: Clause, context: TimeCo
   if (
     match.text === 'one' &&
     previous &&
-    !/^(?:say|around|till|between|from|by)$/.test(previous.text)
+    !/^(?:say|around|till|between|from|by|then|maybe)$/.test(previous.text)
   )
     return false;
-  if (precedesDay || isKnown) return true;
+  if (
+    precedesDay ||
+    isKnown ||
+    (APPROVAL.test(followingText) && minuteOfHalfDay % 5 === 0 && context.knownTimes.size > 0)
+  )
+    return true;
   const startsPhrase = tokens.slice(0, match.start).every((token) => isFunctionWord(token.text));
   const isWeaklyIntroduced =
     WEAK_TIME_INTRODUCTION.test(precedingText) || previous?.punctuation === ',';

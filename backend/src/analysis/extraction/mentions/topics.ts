@@ -63,6 +63,10 @@ const WEIGHTS = {
 };
 const MAX_COUNTED_REPETITIONS = 3;
 
+export function isGenericNoun(word: string): boolean {
+  return GENERIC_STEMS.has(getStem(word));
+}
+
 function countStems(clauses: Clause[]): Map<string, number> {
   const counts = new Map<string, number>();
   for (const stem of clauses.flatMap(({ tokens }) => getContentStems(tokens))) {
@@ -91,7 +95,7 @@ function createTopic(
   const [opener, ...words] = tokens;
   const stems = getContentStems(tokens);
   const headStem = stems.at(-1);
-  if (!opener || !headStem || GENERIC_STEMS.has(headStem)) return [];
+  if (!opener || /^\d/.test(opener.text) || !headStem || GENERIC_STEMS.has(headStem)) return [];
   if (tokens.some(({ confidence }) => confidence < MIN_WORD_CONFIDENCE)) return [];
   if (
     words.length === 1 &&

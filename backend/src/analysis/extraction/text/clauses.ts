@@ -33,7 +33,7 @@ const CLAUSE_OPENING = compilePrefixes(`
 const CLAUSE_CONTINUATION = compileSuffixes(`
   and, but, so, or, because, if, unless, when, although, can, could, would, will, shall, should, may,
   do, did, am, are, have, what time, what day, which, where, what, how, about, any chance, see, thank,
-  (?:can|could|would|will) you, make sure, think, afraid, maybe, perhaps, (?:can|could) we, is, (?:what|which|how) \\w+, by, am, so, really, very, let's, can i, unless
+  (?:can|could|would|will) you, make sure, think, afraid, maybe, perhaps, (?:can|could) we, is, (?:what|which|how) \\w+, by, let, need, till, am, so, really, very, let's, can i, unless
 `);
 
 const QUESTION = compilePrefixes(

@@ -35,7 +35,10 @@ export function findNounPhrases({ tokens }: Clause): Span[] {
     const previous = tokens[index - 1];
     const isOwner = POSSESSIVE.test(token.text) && isContentWord(token);
     const continuesPhrase = previous && (opensNounPhrase(previous) || isContentWord(previous));
-    return opensNounPhrase(token) || (isOwner && !continuesPhrase) ? [index] : [];
+    const isCount =
+      /^[2-9]$/.test(token.text) &&
+      /s$/.test(tokens[findRunEnd(tokens, index + 1) - 1]?.text ?? '');
+    return opensNounPhrase(token) || ((isOwner || isCount) && !continuesPhrase) ? [index] : [];
   });
   if (starts.length === 0) return [];
 

@@ -41,8 +41,10 @@ export function restoreSpelling(tokens: Token[]): Token[] {
 /** Formats tokens as the user reads them, with inner punctuation and without the final one. */
 export function formatTokens(tokens: Token[]): string {
   return tokens
-    .map(({ source, punctuation }, index) => {
-      const word = source === '' ? '' : ` ${source}`;
+    .map(({ text, source, punctuation }, index) => {
+      const isCutContraction =
+        index === tokens.length - 1 && source.endsWith("'s") && !text.endsWith("'s");
+      const word = source === '' ? '' : ` ${isCutContraction ? source.slice(0, -2) : source}`;
       return index < tokens.length - 1 ? word + punctuation : word;
     })
     .join('')

@@ -30,6 +30,7 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/^(that|what|there)s$/, '$1 is'],
   [/^(it|that|he|she|there|here|what|who|how|when|where|name|\w+day|tomorrow|tonight)'s$/, '$1 is'],
   [/^(morning|afternoon|evening|noon|o'clock|[ap]m|\d[\w:]*)'s$/, '$1 is'],
+  [/^(one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirty|noon)ish$/, '$1 ish'],
   [/^lets$/, "let's"],
   [/^gonna$/, 'going to'],
   [/^wanna$/, 'want to'],
@@ -110,10 +111,17 @@ function mergeCompounds(tokens: Token[]): Token[] {
   return mergedTokens;
 }
 
-/** The "'s" of "she's got" stands for "has". */
-function resolveAuxiliary(token: Token, index: number, tokens: Token[]): Token {
-  const isPerfect = /^(?:got|been|had)$/.test(tokens[index + 1]?.text ?? '');
-  return token.text === 'is' && isPerfect ? { ...token, text: 'has' } : token;
+const PREDICATE_OPENING =
+  /^(?:not|due|been|got|gone|come|still|just|already|going|coming|really|all|an?|the|no|fine|good|better|full|\w+ed)$/;
+
+/** Expands the "'s" of "the boiler's not working" and "she's got" to the verb that it stands for. */
+function expandAuxiliary(token: Token, index: number, tokens: Token[]): Token[] {
+  const nextWord = token.punctuation === '' ? (tokens[index + 1]?.text ?? '') : '';
+  const verb = { ...token, text: /^(?:got|been|had)$/.test(nextWord) ? 'has' : 'is', source: '' };
+  if (token.text === 'is' && token.source === '') return [verb];
+  const isContraction =
+    token.text.endsWith("'s") && token.text !== "let's" && PREDICATE_OPENING.test(nextWord);
+  return isContraction ? [{ ...token, text: token.text.slice(0, -2) }, verb] : [token];
 }
 
 function convertNumberWord(token: Token): Token {
@@ -125,7 +133,7 @@ function convertNumberWord(token: Token): Token {
 export function tokenizeSegment(segment: TranscriptSegment): Token[] {
   const words = segment.words ?? [{ text: segment.text, confidence: 1 }];
   const tokens = words.flatMap(splitWord).filter((token) => !FILLERS.has(token.text));
-  const normalizedTokens = mergeCompounds(tokens).map(convertNumberWord).map(resolveAuxiliary);
+  const normalizedTokens = mergeCompounds(tokens).map(convertNumberWord).flatMap(expandAuxiliary);
   return /\p{Lu}/u.test(segment.text) ? normalizedTokens : restoreSpelling(normalizedTokens);
 }
 
@@ -139,4 +147,8 @@ export function sliceTokens(tokens: Token[], { start, end }: Span): Token[] {
 
 export function getMeanConfidence(tokens: Token[]): number {
   return tokens.reduce((sum, token) => sum + token.confidence, 0) / Math.max(tokens.length, 1);
+}
+
+export function replaceText(token: Token, text: string): Token {
+  return { ...token, text, source: text };
 }

@@ -1,8 +1,7 @@
-import type { Call } from '../call.js';
+import { getShortName, type Call } from '../call.js';
 import type { Clause } from '../text/clauses.js';
 import { capitalize } from '../text/spelling.js';
 import { isContentWord } from '../text/nounPhrases.js';
-import { isPersonName } from '../text/partsOfSpeech.js';
 import { compilePhrases, findMatches } from '../text/phrases.js';
 import type { Topic } from '../mentions/topics.js';
 import { joinTokens, sliceTokens, type Token } from '../text/tokens.js';
@@ -30,14 +29,6 @@ function findClearPhrase(clauses: Clause[], pattern: RegExp): Token[] | undefine
     .find((tokens) =>
       tokens.every((token) => isContentWord(token) && token.confidence >= MIN_CONFIDENCE),
     );
-}
-
-/** Shortens "Dana Reyes" to "Dana", and keeps a business name whole. */
-export function getShortName(contactName: string): string {
-  const [firstName = '', ...otherNames] = contactName.trim().split(/\s+/);
-  return otherNames.length === 1 && isPersonName(firstName.toLowerCase())
-    ? firstName
-    : contactName.trim();
 }
 
 /** Names the activity that `clauses` arrange, preferring one said in `anchors`. */

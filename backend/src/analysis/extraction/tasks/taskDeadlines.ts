@@ -1,3 +1,4 @@
+import { shiftDate, type LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import { containsPhrase, type Clause } from '../text/clauses.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
@@ -14,16 +15,25 @@ const DEADLINE_QUESTION = compilePhrases(
 );
 const FRONTED_DAY = compilePrefixes('(?:(?:and|so|then) )?(?:(?:on|by|first thing) )?\\S+$');
 
+const IMMEDIATELY = compilePhrases(`
+  now, (?:right|straight) away, within the hour, right after (?:this|we), as soon as (?:we|i) (?:hang|get off|am off),
+  in (?:a few|a couple of|\\d+|an|half an|a|the next(?: \\S+)?) (?:minutes?|hours?|moment|sec|second|bit), (?:by|before) \\d\\d?$
+`);
+const NEXT_MORNING = compilePhrases('in the morning, first thing');
+const BEFORE_THEN = compilePhrases('(?:before|by) then');
+
 const MAX_CLAUSE_DISTANCE = 5;
 const MAX_TURN_DISTANCE = 2;
 
 export function isBounded({ clause, start }: SlotMention): boolean {
-  return /(?:^| )(?:by|before)(?: \S+)?$/.test(joinTokens(clause.tokens.slice(0, start)));
+  return /(?:^| )(?:by|before|due)(?: \S+)?$/.test(joinTokens(clause.tokens.slice(0, start)));
 }
 
 /** "Take pictures and send them tomorrow" gives both verbs one deadline. */
 function isSharedDeadline(mention: SlotMention, { clause, end }: TaskPhrase): boolean {
-  return mention.start >= end && / (?:it|them)\b/.test(joinTokens(clause.tokens.slice(end)));
+  return (
+    mention.start >= end && / (?:it|them|back to you)\b/.test(joinTokens(clause.tokens.slice(end)))
+  );
 }
 
 function isFrontedDeadline({ clause }: SlotMention, phrase: TaskPhrase): boolean {
@@ -44,6 +54,19 @@ function isLaterDeadline(mention: SlotMention, phrase: TaskPhrase, clauses: Clau
     (isElliptical && isBounded(mention)) ||
     containsPhrase(clauses.slice(phrase.clause.index, clause.index), DEADLINE_QUESTION)
   );
+}
+
+/** Resolves the deadlines that name no day: "right away", "in the morning" and "before then". */
+export function findImpliedDueDate(
+  clause: Clause,
+  mentions: SlotMention[],
+  today: LocalDate,
+): LocalDate | undefined {
+  if (IMMEDIATELY.test(clause.text)) return today;
+  if (NEXT_MORNING.test(clause.text)) return shiftDate(today, 1);
+  if (!BEFORE_THEN.test(clause.text)) return undefined;
+  return mentions.findLast((mention) => mention.day && mention.clause.index < clause.index)?.day
+    ?.date;
 }
 
 export function findDeadline(

@@ -14,7 +14,7 @@ import type { SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
 import { createEventTitle } from './eventTitles.js';
 import { findLocations, selectLocation, type Location } from './locations.js';
-import { createQuote } from './quotes.js';
+import { createQuote } from '../text/quotes.js';
 
 type AgreedOutcome = Exclude<Outcome, { kind: 'cancellation' }>;
 

@@ -1,7 +1,7 @@
-import { selectSentence, type Clause } from '../text/clauses.js';
-import { capitalize, formatTokens } from '../text/spelling.js';
-import type { Span } from '../text/phrases.js';
-import type { Token } from '../text/tokens.js';
+import { selectSentence, type Clause } from './clauses.js';
+import { capitalize, formatTokens } from './spelling.js';
+import type { Span } from './phrases.js';
+import type { Token } from './tokens.js';
 
 const MAX_QUOTE_WORDS = 24;
 
