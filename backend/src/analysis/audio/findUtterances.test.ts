@@ -10,7 +10,9 @@ const LOUD = 1e6;
 
 /** Each run is a power and its number of frames. */
 function findInRuns(...runs: [number, number][]) {
-  const speech = runs.flatMap(([power, frameCount]) => Array(frameCount).fill(power));
+  const speech = Float32Array.from(
+    runs.flatMap(([power, frameCount]) => Array(frameCount).fill(power)),
+  );
   return findUtterances({ speech, highBand: speech });
 }
 

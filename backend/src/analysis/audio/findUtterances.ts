@@ -10,6 +10,8 @@ const MIN_RUN_FRAMES = 0.15 * FRAMES_PER_SEC;
 const PADDING_FRAMES = 0.2 * FRAMES_PER_SEC;
 const MAX_UTTERANCE_FRAMES = 15 * FRAMES_PER_SEC;
 
+/** Keeps the level of digital silence finite. */
+const SILENCE_POWER = 0.1;
 const MIN_WIDEBAND_DB = -30;
 
 /** Frame indexes; `endFrame` is exclusive. */
@@ -27,9 +29,7 @@ export interface Utterance extends FrameRange {
 
 /** Splits a recording at its pauses. Silence and steady noise yield no utterances. */
 export function findUtterances(powers: FramePowers): Utterance[] {
-  const levels = powers.speech.map((_, frame) =>
-    toDecibels(averagePower(powers.speech, { startFrame: frame - 1, endFrame: frame + 2 })),
-  );
+  const levels = measureLevels(powers.speech);
   return findActiveRuns(levels)
     .filter(({ startFrame, endFrame }) => endFrame - startFrame >= MIN_RUN_FRAMES)
     .map(({ startFrame, endFrame }) => ({
@@ -40,8 +40,17 @@ export function findUtterances(powers: FramePowers): Utterance[] {
     .map((range) => ({ ...range, bandwidth: classifyBandwidth(range, powers) }));
 }
 
-function findActiveRuns(levels: number[]): FrameRange[] {
-  const sortedLevels = Float64Array.from(levels).sort();
+/** In decibels, smoothed over 3 frames. A plain loop allocates nothing per frame. */
+function measureLevels(powers: Float32Array): Float32Array {
+  const levels = new Float32Array(powers.length);
+  for (let frame = 0; frame < powers.length; frame++) {
+    levels[frame] = measureLevel(powers, frame - 1, frame + 2);
+  }
+  return levels;
+}
+
+function findActiveRuns(levels: Float32Array): FrameRange[] {
+  const sortedLevels = levels.toSorted();
   const getPercentile = (fraction: number) =>
     sortedLevels[Math.floor(fraction * levels.length)] ?? 0;
   const threshold = Math.max(
@@ -50,17 +59,17 @@ function findActiveRuns(levels: number[]): FrameRange[] {
   );
 
   const runs: FrameRange[] = [];
-  levels.forEach((level, frame) => {
-    if (level <= threshold) return;
+  for (let frame = 0; frame < levels.length; frame++) {
+    if (levels[frame]! <= threshold) continue;
     const lastRun = runs.at(-1);
     if (lastRun && frame - lastRun.endFrame <= MAX_GAP_FRAMES) lastRun.endFrame = frame + 1;
     else runs.push({ startFrame: frame, endFrame: frame + 1 });
-  });
+  }
   return runs;
 }
 
 /** Bounds the recognizer's time and memory per utterance, by cutting at the quietest 100 ms. */
-function splitLongRange({ startFrame, endFrame }: FrameRange, powers: number[]): FrameRange[] {
+function splitLongRange({ startFrame, endFrame }: FrameRange, powers: Float32Array): FrameRange[] {
   const ranges: FrameRange[] = [];
   let remainderStart = startFrame;
   while (endFrame - remainderStart > MAX_UTTERANCE_FRAMES) {
@@ -74,28 +83,25 @@ function splitLongRange({ startFrame, endFrame }: FrameRange, powers: number[]):
   return [...ranges, { startFrame: remainderStart, endFrame }];
 }
 
-function findQuietestFrame(powers: number[], { startFrame, endFrame }: FrameRange): number {
-  let quietest = { frame: startFrame, power: Infinity };
+function findQuietestFrame(powers: Float32Array, { startFrame, endFrame }: FrameRange): number {
+  let quietest = { frame: startFrame, level: Infinity };
   for (let frame = startFrame; frame < endFrame; frame++) {
-    const power = averagePower(powers, { startFrame: frame - 5, endFrame: frame + 5 });
-    if (power < quietest.power) quietest = { frame, power };
+    const level = measureLevel(powers, frame - 5, frame + 5);
+    if (level < quietest.level) quietest = { frame, level };
   }
   return quietest.frame;
 }
 
-function classifyBandwidth(range: FrameRange, powers: FramePowers): Bandwidth {
+function classifyBandwidth({ startFrame, endFrame }: FrameRange, powers: FramePowers): Bandwidth {
   const highBandDb =
-    toDecibels(averagePower(powers.highBand, range)) -
-    toDecibels(averagePower(powers.speech, range));
+    measureLevel(powers.highBand, startFrame, endFrame) -
+    measureLevel(powers.speech, startFrame, endFrame);
   return highBandDb >= MIN_WIDEBAND_DB ? 'wideband' : 'narrowband';
 }
 
-function averagePower(powers: number[], { startFrame, endFrame }: FrameRange): number {
-  const values = powers.slice(Math.max(0, startFrame), endFrame);
-  return values.reduce((sum, power) => sum + power, 0) / values.length;
-}
-
-/** The offset keeps digital silence finite. */
-function toDecibels(power: number): number {
-  return 10 * Math.log10(power + 0.1);
+/** The mean power in decibels. Frames outside the recording count as silence. */
+function measureLevel(powers: Float32Array, startFrame: number, endFrame: number): number {
+  let sum = 0;
+  for (let frame = startFrame; frame < endFrame; frame++) sum += powers[frame] ?? 0;
+  return 10 * Math.log10(sum / (endFrame - startFrame) + SILENCE_POWER);
 }

@@ -4,6 +4,7 @@ import { BYTES_PER_SAMPLE, SAMPLE_RATE, WAV_HEADER_BYTES } from './decodeAudio.j
 export const FRAMES_PER_SEC = 100;
 
 const SAMPLES_PER_FRAME = SAMPLE_RATE / FRAMES_PER_SEC;
+const BYTES_PER_FRAME = SAMPLES_PER_FRAME * BYTES_PER_SAMPLE;
 const FRAMES_PER_READ = 10 * FRAMES_PER_SEC;
 const HIGH_BAND_CUTOFF_HZ = 5200;
 const HIGH_PASS_KERNEL = createHighPassKernel(HIGH_BAND_CUTOFF_HZ, 41);
@@ -13,47 +14,48 @@ const HIGH_BAND_STRIDE = 12;
 /** Mean squared sample values, with one element per 10 ms frame. */
 export interface FramePowers {
   /** Power of the first difference of the signal, which suppresses hum and rumble. */
-  speech: number[];
+  speech: Float32Array;
   /** Power above the telephone band. */
-  highBand: number[];
+  highBand: Float32Array;
 }
 
 /** Reads a file from `decodeAudio` in blocks, so memory use does not depend on the sample count. */
 export async function measureFrames(wavPath: string): Promise<FramePowers> {
-  const powers: FramePowers = { speech: [], highBand: [] };
-  const block = new Int16Array(FRAMES_PER_READ * SAMPLES_PER_FRAME);
   const file = await open(wavPath);
   try {
-    for (let position = WAV_HEADER_BYTES; ; position += block.byteLength) {
-      const { bytesRead } = await file.read(block, 0, block.byteLength, position);
-      if (bytesRead === 0) return powers;
-      const sampleCount = bytesRead / BYTES_PER_SAMPLE;
-      for (let end = SAMPLES_PER_FRAME; end <= sampleCount; end += SAMPLES_PER_FRAME) {
-        const frame = block.subarray(end - SAMPLES_PER_FRAME, end);
-        powers.speech.push(measureDifferencePower(frame));
-        powers.highBand.push(measureHighBandPower(frame));
+    const frameCount = Math.floor(((await file.stat()).size - WAV_HEADER_BYTES) / BYTES_PER_FRAME);
+    const powers = { speech: new Float32Array(frameCount), highBand: new Float32Array(frameCount) };
+    const block = new Int16Array(FRAMES_PER_READ * SAMPLES_PER_FRAME);
+    for (let frame = 0; frame < frameCount; frame++) {
+      const offset = (frame % FRAMES_PER_READ) * SAMPLES_PER_FRAME;
+      if (offset === 0) {
+        await file.read(block, 0, block.byteLength, WAV_HEADER_BYTES + frame * BYTES_PER_FRAME);
       }
+      powers.speech[frame] = measureDifferencePower(block, offset);
+      powers.highBand[frame] = measureHighBandPower(block, offset);
     }
+    return powers;
   } finally {
     await file.close();
   }
 }
 
-function measureDifferencePower(frame: Int16Array): number {
+function measureDifferencePower(samples: Int16Array, frameOffset: number): number {
   let sum = 0;
-  for (let index = 1; index < frame.length; index++) {
-    sum += (frame[index]! - frame[index - 1]!) ** 2;
+  for (let index = frameOffset + 1; index < frameOffset + SAMPLES_PER_FRAME; index++) {
+    sum += (samples[index]! - samples[index - 1]!) ** 2;
   }
-  return sum / (frame.length - 1);
+  return sum / (SAMPLES_PER_FRAME - 1);
 }
 
-function measureHighBandPower(frame: Int16Array): number {
+function measureHighBandPower(samples: Int16Array, frameOffset: number): number {
+  const lastStart = frameOffset + SAMPLES_PER_FRAME - HIGH_PASS_KERNEL.length;
   let sum = 0;
   let outputCount = 0;
-  for (let start = 0; start + HIGH_PASS_KERNEL.length <= frame.length; start += HIGH_BAND_STRIDE) {
+  for (let start = frameOffset; start <= lastStart; start += HIGH_BAND_STRIDE) {
     let output = 0;
     for (let tap = 0; tap < HIGH_PASS_KERNEL.length; tap++) {
-      output += HIGH_PASS_KERNEL[tap]! * frame[start + tap]!;
+      output += HIGH_PASS_KERNEL[tap]! * samples[start + tap]!;
     }
     sum += output ** 2;
     outputCount++;
