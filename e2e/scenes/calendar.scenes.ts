@@ -1,4 +1,5 @@
-import { clickButton, openTab } from '../support/recordScreens';
+import { openTab } from '../support/appSteps';
+import { clickButton } from '../support/recordScreens';
 import { expect, scene } from '../support/scenes';
 
 scene('calendar', async ({ page, phone, capture, scrollDown }) => {
@@ -33,8 +34,9 @@ scene('event editor', async ({ page, phone, capture, scrollDown }) => {
   await clickButton(page, /^Contact, /);
   await capture('contact-picker');
   await clickButton(page, 'New contact');
-  await page.getByLabel('Phone number').fill('555 01');
+  await page.getByLabel('Phone number').fill('+1 415 555');
   await clickButton(page, 'Add contact');
+  await expect(page.getByText(/^Enter one full number/)).toBeVisible();
   await capture('contact-picker-invalid-number');
   await page.keyboard.press('Escape');
 

@@ -1,8 +1,6 @@
-import { demoContacts } from '../../dev/seed/demoTexts';
-import { clickButton, openLatestCall, openTab } from '../support/recordScreens';
+import { openTab } from '../support/appSteps';
+import { clickButton, openDemoRecord } from '../support/recordScreens';
 import { expect, scene } from '../support/scenes';
-
-const { dana, priya, unnamed } = demoContacts;
 
 scene('calls', async ({ page, phone, capture, scrollDown }) => {
   await phone.signInAsDemo();
@@ -21,10 +19,15 @@ scene('calls', async ({ page, phone, capture, scrollDown }) => {
 
 scene('call detail', async ({ page, phone, capture, scrollDown }) => {
   await phone.signInAsDemo();
-  await openLatestCall(phone, dana.number);
+  await openDemoRecord(phone, 'calls', 'danaToday');
   await expect(page.getByText('Found in this call')).toBeVisible();
   await capture('call-detail');
 
+  await page
+    .getByText('Please confirm')
+    .last()
+    .evaluate((badge) => badge.scrollIntoView({ block: 'center' }));
+  await capture('call-detail-suggestion');
   await clickButton(page, /^Change the time of/);
   await scrollDown(300);
   await capture('call-detail-correction');
@@ -40,16 +43,19 @@ scene('call detail', async ({ page, phone, capture, scrollDown }) => {
 
 scene('calls without an analysis', async ({ page, phone, capture }) => {
   await phone.signInAsDemo();
-  await openLatestCall(phone, priya.number);
+  await openDemoRecord(phone, 'calls', 'priyaFailed');
   await expect(page.getByText('Analysis failed')).toBeVisible();
   await capture('call-detail-failed');
 
-  await openLatestCall(phone, unnamed.number);
+  await openDemoRecord(phone, 'calls', 'unnamedSkipped');
   await capture('call-detail-skipped');
 
   await phone.setAirplaneMode(true);
-  await phone.completeCall({ sample: 'tasks-only.m4a', number: dana.number, name: null });
-  await openLatestCall(phone, dana.number);
+  await phone.completeCall({ sample: 'tasks-only.m4a' });
+  await phone.openApp('ringnote://today');
+  await openTab(page, 'Calls');
+  await capture('calls-offline');
+  await clickButton(page, /Processing/);
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
   await capture('call-detail-offline');
 });
@@ -83,4 +89,10 @@ scene('import a recording', async ({ page, phone, capture, scrollDown }) => {
   await clickButton(page, /Two tasks, no appointment/);
   await scrollDown(200);
   await capture('import-recording-file');
+
+  // The upload stays in flight, so the call's screen shows its progress.
+  await page.route('**/api/calls/*/audio', () => {});
+  await clickButton(page, 'Analyze recording');
+  await expect(page.getByRole('heading', { name: /^(Uploading|Analyzing)$/ })).toBeVisible();
+  await capture('call-detail-processing');
 });

@@ -1,4 +1,5 @@
-import { breakDatabaseQueries, clickButton, openTab, swipeLeft } from '../support/recordScreens';
+import { openTab } from '../support/appSteps';
+import { breakDatabaseQueries, clickButton, swipeLeft } from '../support/recordScreens';
 import { expect, scene } from '../support/scenes';
 
 scene('tasks', async ({ page, phone, capture }) => {

@@ -1,9 +1,6 @@
 import type { Page } from '@playwright/test';
+import { getDemoId } from '../../dev/seed/demoRecords';
 import type { Phone } from './Phone';
-
-export async function openTab(page: Page, name: 'Today' | 'Calendar' | 'Tasks' | 'Calls') {
-  await page.getByRole('tab', { name, exact: true }).click();
-}
 
 /** Clicks the visible button with exactly this name, or with a name that matches the pattern. */
 export async function clickButton(page: Page, name: string | RegExp) {
@@ -23,14 +20,13 @@ export async function swipeLeft(page: Page, name: RegExp) {
   await page.mouse.up();
 }
 
-/** Opens the detail screen of the newest call with `phoneE164`. */
-export async function openLatestCall(phone: Phone, phoneE164: string) {
-  const callId = await phone.page.evaluate(async (phoneE164) => {
-    const services = await window.device.loadServices();
-    const calls = await services.calls.listCalls({ limit: 100 });
-    return calls.find((call) => call.contact?.phoneE164 === phoneE164)?.id;
-  }, phoneE164);
-  await phone.openApp(`ringnote://calls/${callId}`);
+/** `key` names a record of the demo week in dev/seed. */
+export async function openDemoRecord(
+  phone: Phone,
+  collection: 'calls' | 'events' | 'tasks',
+  key: string,
+) {
+  await phone.openApp(`ringnote://${collection}/${getDemoId(key)}`);
 }
 
 /** Makes every later SQL query of the app stay pending, or reject. */

@@ -5,7 +5,7 @@ import type { Contact } from '../../domain/records';
 import { useLocale } from '../../hooks/useLocale';
 import { spacing } from '../../theme';
 import { ContactAvatar } from '../ContactAvatar';
-import { BottomSheet, Button, Icon, IconTile, ListItem, QueryView, SearchField, Text } from '../ui';
+import { BottomSheet, Button, Icon, IconTile, ListItem, QueryView, Text, TextField } from '../ui';
 import { useContactName } from '../useContactName';
 import { usePagedQuery } from '../usePagedQuery';
 import { NewContactForm } from './NewContactForm';
@@ -50,7 +50,16 @@ function ContactPicker({ selectedId, onSelect }: ContactSelection) {
 
   return (
     <>
-      <SearchField label="Search name or number" value={searchText} onChangeText={setSearchText} />
+      <TextField
+        label="Search name or number"
+        isLabelHidden
+        placeholder="Name or number"
+        icon="magnify"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <View style={styles.list}>
         <ListItem
           title="New contact"

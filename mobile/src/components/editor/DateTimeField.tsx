@@ -12,6 +12,9 @@ import { combineDayAndTime } from './timeEdits';
 
 type PickerMode = DateTimePickerProps['mode'];
 
+/** Aligns the buttons of adjacent fields in columns. */
+const MIN_BUTTON_WIDTHS: Record<PickerMode, number> = { date: 124, time: 104 };
+
 interface DateTimeFieldProps {
   label: string;
   value: Instant | null;
@@ -57,7 +60,11 @@ export function DateTimeField(props: DateTimeFieldProps) {
       <Touchable
         aria-label={ariaLabel}
         onPress={openPicker}
-        style={[styles.button, error !== undefined && styles.invalidButton]}
+        style={[
+          styles.button,
+          { minWidth: MIN_BUTTON_WIDTHS[mode] },
+          error !== undefined && styles.invalidButton,
+        ]}
       >
         <Text weight="semibold" color={error ? 'error' : 'primaryText'}>
           {text}
@@ -104,7 +111,12 @@ export function DateTimeField(props: DateTimeFieldProps) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  field: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
+  field: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
+    gap: spacing.xs,
+  },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -116,9 +128,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   removeButton: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2, maxWidth: '100%' },
   button: {
+    alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceVariant,
   },

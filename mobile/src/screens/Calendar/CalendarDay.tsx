@@ -8,7 +8,7 @@ import { formatLongDate } from '../../domain/dateFormat';
 import type { CalendarEvent } from '../../domain/records';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
-import { type ColorName, createThemedStyles, radii, sizes, useTheme } from '../../theme';
+import { type ColorName, createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { countActiveEvents } from './eventsByDay';
 
 const MAX_DOT_COUNT = 3;
@@ -80,8 +80,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
-    paddingVertical: 4,
+    gap: 1,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
     borderRadius: radii.control,
   },
   today: { backgroundColor: colors.surfaceVariant },

@@ -69,7 +69,7 @@ function CallDetail({ call }: { call: WithContact<Call> }) {
         />
       )}
       <SummaryCard call={call} />
-      <SyncBanner />
+      {!notice && <SyncBanner />}
       <CallItemList call={call} />
       <CallActions callId={call.id} onRerun={canRerun ? analyzeAgain.run : undefined} />
     </ScrollScreen>

@@ -86,7 +86,8 @@ function describeSkip(call: CallState, { isNumberExcluded }: CallCircumstances):
     default:
       return {
         title: 'Skipped, no recording',
-        message: 'No recording of this call was found. Check that automatic call recording is on.',
+        message:
+          'No recording of this call was found. Check that your Phone app records calls automatically.',
         tone: 'neutral',
         icon: 'microphone-off',
         actions: ['setup', 'retry', 'import'],

@@ -28,7 +28,7 @@ export function CallsScreen() {
       icon="phone-in-talk"
       satelliteIcons={['calendar-outline', 'format-list-checks']}
       title="No calls analyzed yet"
-      message="Make a call and it will appear here. If your Phone app hides its recordings, import one."
+      message="Make a call and it will appear here."
     />
   );
 

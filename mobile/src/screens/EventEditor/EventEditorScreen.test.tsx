@@ -225,7 +225,7 @@ describe('actions', () => {
     const call = buildCall({ contactId: contact.id, summary: 'Booked a viewing.' });
     await openEvent({ sourceCallId: call.id }, { contacts: [contact], calls: [call] });
 
-    await pressButton(/From a call with Dana Reyes/);
+    await pressButton(/From an incoming call/);
 
     expect(await screen.findByRole('button', { name: 'Edit summary' })).toBeOnTheScreen();
   });

@@ -162,6 +162,6 @@ test('names the source call without linking to it on iOS', async () => {
 
   await openTask({ sourceCallId: call.id }, { calls: [call] }, { os: 'ios' });
 
-  expect(await screen.findByText(/^From a call/)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /From a call/ })).not.toBeOnTheScreen();
+  expect(await screen.findByText(/^From an incoming call/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /From an incoming call/ })).not.toBeOnTheScreen();
 });

@@ -53,6 +53,8 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface },
   swipedRow: {
+    // A tap on a swiped row closes it, and must not also open or complete the task.
+    pointerEvents: 'none',
     backgroundColor: colors.surfaceVariant,
     borderTopRightRadius: radii.control,
     borderBottomRightRadius: radii.control,
