@@ -13,91 +13,126 @@ export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | '
   isDoubtful: boolean;
 }
 
+interface Candidate {
+  proposal: Proposal;
+  negotiation: Negotiation;
+  call: Call;
+}
+
 const MEETING_INTENT = compilePhrases(`
-  book(?:ed|ing)?, (?:re)?schedul\\w+, reserv\\w+, meet, see (?:you|ya), come, coming, move, moved, push, (?:get|be) (?:here|there), (?:pick|collect|get) (?:it|them|you), free, available, (?:call|ring|phone) (?:you|me), give (?:you|me) a \\w+, be (?:more like|with you), running,
-  (?:pop|swing|stop|drop) (?:in|by|round|over), fit (?:you|me|us) in
+  book(?:ed|ing)?, (?:re)?schedul\\w+, reserv\\w+, meet, see (?:you|ya), come, coming, moved?, push, free, available,
+  (?:get|be) (?:here|there|with you), (?:pick|collect|get) (?:it|them|you), (?:call|ring|phone) (?:you|me),
+  give (?:you|me) a \\w+, (?:pop|swing|stop|drop) (?:in|by|round|over), fit (?:you|me|us) in
 `);
 
 /** After an unanswered proposal, these leave the decision to a later call. */
-const ANSWER_REQUEST = compilePhrases(`
-  let (?:me|us) know (?:if (?:that|it|either|any|you can make)|which|what|whether), (?:call|ring|text) (?:me|us) (?:back )?(?:to|and) (?:confirm|let), get back to (?:you|me), (?:will|to) let you know, (?:let me|will|have to|need to) (?:check|ask|talk|speak) (?:with|to|my)
+const DEFERRAL = compilePhrases(`
+  let (?:me|us) know (?:if (?:that|it|either|any|you can make)|which|what|whether), get back to (?:you|me),
+  (?:call|ring|text) (?:me|us) (?:back )?(?:to|and) (?:confirm|let), (?:will|to) let you know,
+  (?:let me|will|have to|need to) (?:check|ask|talk|speak) (?:with|to|my)
 `);
 
 const HEDGE = compilePhrases(`
-  tentative(?:ly)?, provisional(?:ly)?, pencil(?:l?ed)?, (?:will|to) (?:confirm|let you know|get back to you|double check) (?:later|tomorrow|tonight|by|closer|nearer|on|once|when),
-  (?:need|have|got) to (?:check|ask) (?:with )?(?:my|the|her|his), check with (?:my|the|her|his), not (?:100|a hundred|sure yet|certain), can not promise, no promises, might, depends, depending, weather permitting, subject to
+  tentative(?:ly)?, provisional(?:ly)?, pencil(?:l?ed)?, might, depends, depending, weather permitting, subject to,
+  (?:will|to) (?:confirm|let you know|get back to you|double check) (?:later|tomorrow|tonight|by|closer|nearer|on|once|when),
+  (?:need|have|got) to (?:check|ask) (?:with )?(?:my|the|her|his), check with (?:my|the|her|his),
+  not (?:100|a hundred|sure yet|certain), can not promise, no promises
 `);
 
+/** Returns the last proposal, or an earlier confirmed one that the last failed to replace. */
 function selectProposal({ proposals }: Negotiation): Proposal | undefined {
   const last = proposals.at(-1);
   if (last && isAgreed(last)) return last;
   const confirmed = proposals.findLast(({ status }) => status === 'confirmed');
   if (last?.status !== 'open') return confirmed;
-  const isUnanswered =
+  const isWeak =
     last.lastClause.isQuestion || last.mentions.every(({ role }) => role === 'neutral');
-  return isUnanswered && confirmed ? confirmed : last;
+  return isWeak && confirmed ? confirmed : last;
 }
 
-function hasMeetingIntent(proposal: Proposal, call: Call): boolean {
-  const context = selectTurns(call.clauses, proposal.lastClause, -Infinity, 2);
+function getHistory({ proposals }: Negotiation): ClassifiedMention[] {
+  return [...new Set(proposals.flatMap(({ mentions }) => mentions))];
+}
+
+function isComplete({ proposal }: Candidate): boolean {
+  return proposal.day !== undefined && proposal.time !== undefined;
+}
+
+function isUnproposed({ proposal, negotiation }: Candidate): boolean {
   return (
-    call.scheduledEvents.length > 0 ||
-    containsPhrase(context, MEETING_INTENT) ||
-    context.some((clause) => findActivities(clause).length > 0)
+    proposal.status !== 'confirmed' &&
+    getHistory(negotiation).every(({ role }) => role === 'neutral')
   );
 }
 
-function isHedged(proposal: Proposal, call: Call): boolean {
-  const context = selectTurns(call.clauses, proposal.lastClause, 0, 1);
-  return containsPhrase(context, HEDGE);
+function lacksMeetingIntent({ proposal, call }: Candidate): boolean {
+  if (call.scheduledEvents.length > 0) return false;
+  const context = selectTurns(call.clauses, proposal.lastClause, -Infinity, 2);
+  return (
+    !containsPhrase(context, MEETING_INTENT) &&
+    context.every((clause) => findActivities(clause).length === 0)
+  );
 }
 
 /** A statement needs no answer in a voicemail or a dictated note, where nobody can give one. */
-function isUnanswered({ status, lastClause, mentions }: Proposal, call: Call): boolean {
+function isUnanswered({ proposal: { status, lastClause, mentions }, call }: Candidate): boolean {
   if (status !== 'open') return false;
   const isLastTurn = call.clauses.at(-1)?.turnIndex === lastClause.turnIndex;
+  const isStatedInFull = mentions.some(({ day, time }) => day && time);
+  return mentions.some(({ clause }) => clause.isQuestion) || !(isLastTurn || isStatedInFull);
+}
+
+function isDeferred({ proposal, call }: Candidate): boolean {
   return (
-    mentions.some(({ clause }) => clause.isQuestion) ||
-    !(isLastTurn || mentions.some(({ day, time }) => day && time))
+    proposal.status === 'open' &&
+    containsPhrase(selectTurns(call.clauses, proposal.lastClause, 0, 2), DEFERRAL)
   );
 }
 
-function createAgreement(negotiation: Negotiation, call: Call): Agreement | undefined {
-  const proposal = selectProposal(negotiation);
-  if (!proposal) return undefined;
-  const isConfirmed = proposal.status === 'confirmed';
-  if (negotiation.isPossiblyRevised && !isConfirmed) return undefined;
-  const history = [...new Set(negotiation.proposals.flatMap(({ mentions }) => mentions))];
-  const isComplete = proposal.day !== undefined && proposal.time !== undefined;
-  const isProposed = history.some(({ role }) => role !== 'neutral');
-  if (!isProposed && !isConfirmed && !(isComplete && hasMeetingIntent(proposal, call)))
-    return undefined;
-  if (!isComplete && !hasMeetingIntent(proposal, call)) return undefined;
-  if (
-    !isComplete &&
-    proposal.status === 'open' &&
-    call.scheduledEvents.length === 0 &&
-    isUnanswered(proposal, call)
-  )
-    return undefined;
-
-  if (
-    proposal.status === 'open' &&
-    containsPhrase(call.clauses.slice(proposal.lastClause.index), ANSWER_REQUEST)
-  )
-    return undefined;
-
-  const isDoubtful =
-    isUnanswered(proposal, call) ||
-    isHedged(proposal, call) ||
-    negotiation.isPossiblyRevised ||
-    proposal.alternatives.length > 0 ||
-    (!isProposed && !isConfirmed) ||
-    (!proposal.time && !isConfirmed && call.scheduledEvents.length === 0) ||
-    proposal.day?.isAmbiguous === true;
-  return { ...proposal, history, isConfirmed, isDoubtful };
+function isHedged({ proposal, call }: Candidate): boolean {
+  return containsPhrase(selectTurns(call.clauses, proposal.lastClause, 0, 1), HEDGE);
 }
 
+/** Any of these means that the negotiation arranged nothing. */
+const REJECTION_RULES: ((candidate: Candidate) => boolean)[] = [
+  isDeferred,
+  ({ negotiation, proposal }) => negotiation.isPossiblyRevised && proposal.status !== 'confirmed',
+  (candidate) =>
+    isUnproposed(candidate) && (!isComplete(candidate) || lacksMeetingIntent(candidate)),
+  (candidate) => !isComplete(candidate) && lacksMeetingIntent(candidate),
+  (candidate) =>
+    !isComplete(candidate) &&
+    isUnanswered(candidate) &&
+    candidate.call.scheduledEvents.length === 0,
+];
+
+/** Any of these means that the user should confirm the appointment. */
+const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
+  isUnanswered,
+  isUnproposed,
+  isHedged,
+  ({ negotiation }) => negotiation.isPossiblyRevised,
+  ({ proposal }) => proposal.alternatives.length > 0,
+  ({ proposal }) => proposal.day?.isAmbiguous === true,
+  ({ proposal, call }) =>
+    !proposal.time && proposal.status !== 'confirmed' && call.scheduledEvents.length === 0,
+];
+
 export function findAgreements(negotiations: Negotiation[], call: Call): Agreement[] {
-  return negotiations.flatMap((negotiation) => createAgreement(negotiation, call) ?? []);
+  return negotiations.flatMap((negotiation) => {
+    const proposal = selectProposal(negotiation);
+    if (!proposal) return [];
+    const candidate = { proposal, negotiation, call };
+    if (REJECTION_RULES.some((applies) => applies(candidate))) return [];
+    const { day, time, endTime, mentions } = proposal;
+    return {
+      day,
+      time,
+      endTime,
+      mentions,
+      history: getHistory(negotiation),
+      isConfirmed: proposal.status === 'confirmed',
+      isDoubtful: DOUBT_RULES.some((applies) => applies(candidate)),
+    };
+  });
 }

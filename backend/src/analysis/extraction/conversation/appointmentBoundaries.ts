@@ -1,11 +1,14 @@
 import { findActivities } from '../mentions/activities.js';
 import { MOVE_VERB } from '../mentions/slotMentions.js';
 import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
-import { compilePhrases } from '../text/phrases.js';
+import { compilePhrases, compilePrefixes } from '../text/phrases.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 import { hasSameDay, isAgreed, type Proposal } from './proposals.js';
 
-/** How a new day or time relates to the proposal before it. */
+/**
+ * How a new day or time relates to the proposal before it. An `aside` is about something else, and
+ * `unclear` is a second appointment only if the first is confirmed or repeated.
+ */
 export type Relation = 'revision' | 'separate' | 'unclear' | 'aside';
 
 const CORRECTION = compilePhrases(`
@@ -16,19 +19,109 @@ const CORRECTION = compilePhrases(`
 `);
 
 const ADDITION = compilePhrases(`
-  as well(?! as), also (?:\\w+ ){0,3}(?:book|need|like|want|due|come|see|schedule|do|get|look), ^and i (?:\\w+ ){0,2}(?:wonder\\w*|need|like|want),
-  (?:another|other|second|separate|next|different) (?:one|appointment|visit|viewing|session|lesson|job|thing|booking|meeting|coat|fitting|dose|flat|house|property),
-  separate(?:ly)?, ^and (?:then|for|what about|how about), ^then (?!it|that|let's|see|how|what|maybe|\\w+day)\\w+, follow up, after that,
-  while (?:i|we|you) (?:have|am|are), one more (?!change|time)\\w+, come back, back (?:in|again) (?:on|for|to),
+  as well(?! as), also (?:\\w+ ){0,3}(?:book|need|like|want|due|come|see|schedule|do|get|look), separate(?:ly)?,
+  (?:another|other|second|separate|next|different) (?:one|appointment|visit|viewing|session|lesson|job|thing|booking|meeting|dose|flat|house|property),
+  ^and (?:then|for|what about|how about), ^and i (?:\\w+ ){0,2}(?:wonder\\w*|need|like|want), follow up, after that,
+  while (?:i|we|you) (?:have|am|are), one more (?!change|time)\\w+, come back, back (?:in|again) (?:on|for|to), right after,
   (?:2|3|both) (?:\\w+ )?(?:things|visits|appointments|viewings|sessions|lessons|dates|bookings|jobs)
 `);
+
+/** Opens the next step of a plan: "And Thursday at 5", "Then the install". */
+const SEQUENCE = compilePrefixes(
+  "and(?= )(?! (?:i|we|is|that|it|if))(?: \\S+), then (?!it|that|let's|see|how|what|maybe|\\w+day)\\w+",
+);
+
+const EXPLICIT_PROPOSAL = compilePhrases(`
+  let's, (?:how|what) about, see you, (?:can|could) do, make it, works, say, be (?:there|with you), come, meet,
+  book, you (?:in|down), instead
+`);
+
+interface Transition {
+  previous: Proposal;
+  mention: ClassifiedMention;
+  /** The clauses from the previous proposal to the mention. */
+  interlude: Clause[];
+  isCorrected: boolean;
+  /** The interlude announces a further appointment, in so many words or by naming its purpose. */
+  isAnnounced: boolean;
+  hasOtherDay: boolean;
+}
 
 function getActivityNames(clauses: Clause[]): string[] {
   return clauses
     .flatMap(findActivities)
-    .filter(({ score }) => score >= 2.5)
-    .map(({ name }) => name.split(' ').at(-1) ?? '');
+    .flatMap(({ name, isSpecific }) => (isSpecific ? name.split(' ').slice(-1) : []));
 }
+
+function describeTransition(
+  previous: Proposal,
+  mention: ClassifiedMention,
+  clauses: Clause[],
+): Transition {
+  const { clause } = mention;
+  const startIndex = Math.min(previous.lastClause.index + 1, clause.index);
+  const interlude = clauses.slice(startIndex, clause.index + 1);
+  const lead = interlude.filter(({ turnIndex }) => turnIndex >= clause.turnIndex - 2);
+  const history = selectTurns(clauses, previous.lastClause, -Infinity, 0).filter(
+    ({ index }) => index < startIndex,
+  );
+  const isCorrected = containsPhrase(lead, CORRECTION) || containsPhrase(lead, MOVE_VERB);
+  const hasOtherDay = mention.day !== undefined && !hasSameDay(previous, mention);
+  const earlierNames = getActivityNames(history);
+  const hasNewActivity = getActivityNames(lead).some((name) => !earlierNames.includes(name));
+  const isAnnounced =
+    (containsPhrase(interlude, ADDITION) && !MOVE_VERB.test(clause.text)) ||
+    (hasNewActivity && !isCorrected && (hasOtherDay || previous.status === 'confirmed'));
+  return { previous, mention, interlude, isCorrected, isAnnounced, hasOtherDay };
+}
+
+/** A time that was stated, not asked about, needs no acceptance before the talk moves on. */
+function isSettled({ previous, mention }: Transition): boolean {
+  if (previous.status === 'confirmed') return true;
+  const isOneOfSeveral = / or /.test(mention.clause.text) && previous.lastClause === mention.clause;
+  return (
+    previous.time !== undefined &&
+    (isAgreed(previous) || (!previous.lastClause.isQuestion && !isOneOfSeveral))
+  );
+}
+
+function isNextStep({
+  previous,
+  mention,
+  interlude,
+  isCorrected,
+  hasOtherDay,
+}: Transition): boolean {
+  const ownTurn = interlude.filter(({ turnIndex }) => turnIndex === mention.clause.turnIndex);
+  return isAgreed(previous) && hasOtherDay && !isCorrected && containsPhrase(ownTurn, SEQUENCE);
+}
+
+function isAside({ mention: { day, time, clause, start, end } }: Transition): boolean {
+  const isElliptical = clause.tokens.length <= end - start + 2;
+  return (
+    !(day && time) && !isElliptical && !clause.isQuestion && !EXPLICIT_PROPOSAL.test(clause.text)
+  );
+}
+
+/** The first rule that applies gives the relation. */
+const RELATION_RULES: [Relation, (transition: Transition) => boolean][] = [
+  ['revision', ({ previous }) => previous.status === 'refused' || !previous.day],
+  [
+    'separate',
+    (transition) =>
+      transition.isAnnounced &&
+      isSettled(transition) &&
+      (isAgreed(transition.previous) || !transition.isCorrected),
+  ],
+  ['separate', isNextStep],
+  [
+    'revision',
+    (transition) =>
+      transition.isCorrected || !isAgreed(transition.previous) || !isSettled(transition),
+  ],
+  ['aside', isAside],
+  ['unclear', ({ hasOtherDay }) => hasOtherDay],
+];
 
 /** Decides whether `mention` revises `previous` or arranges a further appointment. */
 export function classifyRelation(
@@ -36,64 +129,7 @@ export function classifyRelation(
   mention: ClassifiedMention,
   clauses: Clause[],
 ): Relation {
-  const { clause } = mention;
-  if (previous.status === 'refused' || !previous.day) return 'revision';
-  const interlude = clauses.slice(
-    Math.min(previous.lastClause.index + 1, clause.index),
-    clause.index + 1,
-  );
-  const lead = interlude.filter(({ turnIndex }) => turnIndex >= clause.turnIndex - 2);
-  const isCorrected = containsPhrase(lead, CORRECTION) || containsPhrase(lead, MOVE_VERB);
-  const earlierNames = getActivityNames(
-    selectTurns(clauses, previous.lastClause, -Infinity, 0).filter(
-      ({ index }) => index < (interlude[0]?.index ?? 0),
-    ),
-  );
-  const hasNewActivity = getActivityNames(lead).some((name) => !earlierNames.includes(name));
-  const hasAddition = containsPhrase(interlude, ADDITION);
-
-  const isStatedFact =
-    previous.time !== undefined &&
-    !previous.lastClause.isQuestion &&
-    previous.lastClause.turnIndex < clause.turnIndex;
-  if (
-    !isAgreed(previous) &&
-    !(
-      isStatedFact &&
-      ((hasAddition && !/^then /.test(clause.text)) || hasNewActivity) &&
-      !isCorrected
-    )
-  ) {
-    const isEnumerated =
-      previous.time &&
-      mention.day &&
-      mention.time &&
-      previous.lastClause.turnIndex === clause.turnIndex &&
-      !clause.isQuestion &&
-      !previous.lastClause.isQuestion;
-    return isEnumerated &&
-      !isCorrected &&
-      (hasNewActivity || hasAddition) &&
-      !/ or /.test(clause.text)
-      ? 'separate'
-      : 'revision';
-  }
-  const isSettled = previous.status === 'confirmed';
-  if (hasAddition && (previous.time || isSettled) && !MOVE_VERB.test(clause.text))
-    return 'separate';
-  const hasOtherDay = mention.day !== undefined && !hasSameDay(previous, mention);
-  if (hasOtherDay && !isCorrected && /^and /.test(clause.text)) return 'separate';
-  if (isCorrected || (!previous.time && !isSettled)) return 'revision';
-  if (hasNewActivity && (isSettled || hasOtherDay)) return 'separate';
-  const isPartial = !(mention.day && mention.time);
-  if (
-    isPartial &&
-    !clause.isQuestion &&
-    !/(?:let's|how about|what about|see you|can do|could do|make it|works|say|be there|be with you|come|meet|book|you (?:in|down)) /.test(
-      `${clause.text} `,
-    ) &&
-    clause.tokens.length > mention.end - mention.start + 2
-  )
-    return 'aside';
-  return hasOtherDay ? 'unclear' : 'revision';
+  const transition = describeTransition(previous, mention, clauses);
+  const [relation] = RELATION_RULES.find(([, applies]) => applies(transition)) ?? ['revision'];
+  return relation;
 }

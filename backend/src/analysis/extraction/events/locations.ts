@@ -86,6 +86,8 @@ function findAddresses(clause: Clause): Location[] {
       tokens[start - 1]?.punctuation === ''
     )
       start -= 1;
+    if (tokens[start]?.text === 'one' && /^(?:other|the|that)$/.test(tokens[start - 1]?.text ?? ''))
+      start += 1;
     const hasNumber = start < nameStart;
     const isIntroduced = /^(?:at|on|in|to|is)$/.test(tokens[start - 1]?.text ?? '');
     if (!isCased && !hasNumber && (AMBIGUOUS_STREET_TYPES.has(text) || !isIntroduced)) return [];

@@ -1,87 +1,127 @@
 import type { Clause } from '../text/clauses.js';
-import { formatTokens } from '../text/spelling.js';
 import { isContentWord } from '../text/nounPhrases.js';
-import { compilePhrases, createWordSet, findMatches, type Span } from '../text/phrases.js';
-import { getMeanConfidence, type Token } from '../text/tokens.js';
+import {
+  compilePhrases,
+  compilePrefixes,
+  compileSuffixes,
+  createWordSet,
+  findMatches,
+  type Span,
+} from '../text/phrases.js';
+import { formatTokens } from '../text/spelling.js';
+import { getMeanConfidence, joinTokens, type Token } from '../text/tokens.js';
 import { DETERMINERS } from '../text/vocabulary.js';
 
-interface Activity {
+/** What an appointment is for. */
+export interface Activity {
   name: string;
+  /** How well `name` serves as a title. */
   score: number;
+  /** False for names that fit any appointment, such as "meeting". */
+  isSpecific: boolean;
 }
 
+const SCORES = {
+  distinct: 3.5,
+  implied: 3,
+  common: 2.5,
+  weaklyImplied: 1.6,
+  generic: 1.3,
+  vague: 1,
+  modifier: 1.2,
+};
+
 /** Nouns that name an appointment wherever they occur. */
-const SPECIFIC_ACTIVITY = compilePhrases(`
-  viewing, showing(?= |$)(?! (?:up|me|you|a|the)), inspection, appraisal, valuation, consultation, interview, check ?up, check up, tune ?up, haircut, massage, facial, manicure, pedicure,
-  test drive, oil change, walk ?through, kickoff, (?<=(?:the|a) )kick off, consult, demo, audition, rehearsal, mri, x ray, ultrasound, vaccinations?, blood test, mot, installation, orientation, mediation,
-  deposition, open house, root canal, photo ?shoot, brunch, barbecue, induction, handover, tasting, grooming, physio, hygienist
+const DISTINCT_NOUN = compilePhrases(`
+  viewing, showing(?! (?:up|me|you|a|the)), inspection, appraisal, valuation, consultation, consult, interview,
+  check ?up, tune ?up, haircut, massage, facial, manicure, pedicure, test drive, oil change, walk ?through,
+  kickoff, (?<=(?:the|a) )kick off, demo, audition, rehearsal, mri, x ray, ultrasound, vaccinations?,
+  blood test, mot, installation, orientation, mediation, deposition, open house, root canal, photo ?shoot,
+  brunch, barbecue, induction, handover, tasting, grooming, physio, hygienist,
+  (?<!(?:after|before|at|my|in|during|starting|over|is|got|having|making|cooking) )(?:lunch|dinner|coffee|drinks)(?! (?:hour|break|time|service|rush))
 `);
 
 /** Nouns that name an appointment after a determiner or "for". */
-const COMMON_ACTIVITY = compilePhrases(`
-  service, repair, replacement, install, delivery, collection, pick ?up, drop ?off, fitting, cleaning, clean, filling, exam, examination, test, scan, physical, assessment, survey, review,
-  lesson, class, session, training, workshop, presentation, tour, closing, signing, hearing, treatment, trim, cut, colou?r, lunch, dinner, breakfast, coffee, drinks?, party, catch up, follow up,
-  check, estimate, measure, trial, game, match, practice, adjustment, screening, audit, briefing, shoot, removal, extraction, surgery, procedure
+const COMMON_NOUN = compilePhrases(`
+  service, repair, replacement, install, delivery, collection, pick ?up, drop ?off, fitting, cleaning, clean,
+  filling, exam, examination, test, scan, physical, assessment, survey, review, lesson, session, training,
+  workshop, presentation, tour, closing, signing, hearing, treatment, trim, cut, breakfast, drink, party(?! of),
+  catch up, follow up, estimate, measure, trial, adjustment, screening, audit, briefing, shoot, removal,
+  extraction, procedure, groom, golf, tennis, (?:skin|health|safety|eye) check
 `);
 
-const GENERIC_ACTIVITY = compilePhrases(
-  'appointment, meeting, visit, reservation, booking, (?<=(?:a|the|video|zoom|conference|phone|quick) )call',
+const GENERIC_NOUN = compilePhrases(
+  'appointment, meeting, visit, reservation, booking, (?<=(?:a|video|zoom|conference|phone|quick) )call',
 );
 
 /** Phrases that imply an activity without naming it. */
-const IMPLIED_ACTIVITIES: [RegExp, Activity][] = [
-  [compilePhrases('inspect'), { name: 'inspection', score: 3 }],
+const IMPLIED_ACTIVITIES: [name: string, score: number, phraseList: string][] = [
+  ['inspection', SCORES.implied, 'inspect'],
   [
-    compilePhrases(
-      '(?:to|and) view, (?:see|visit|show you|look at) (?:the|this|that) (?:flat|apartment|house|property|condo)',
-    ),
-    { name: 'viewing', score: 3 },
+    'viewing',
+    SCORES.implied,
+    '(?:to|and) view, (?:see|visit|show you|look at) (?:the|this|that) (?:flat|apartment|house|property|condo)',
   ],
-  [compilePhrases('(?:a|the|your) table, table for'), { name: 'table reservation', score: 2.5 }],
-  [compilePhrases('(?:we|and|to|can) measure'), { name: 'measuring visit', score: 2.5 }],
+  ['table reservation', SCORES.common, '(?:a|the|your) table, table for'],
+  ['measuring visit', SCORES.common, '(?:we|and|to|can) measure'],
+  ['delivery', SCORES.weaklyImplied, 'deliver'],
   [
-    compilePhrases(
-      '(?:call|ring|phone) (?:you|me|back), give (?:you|me) a (?:call|ring), (?:talk|speak) (?:to you )?(?:then|tomorrow|on)',
-    ),
-    { name: 'call', score: 1.2 },
+    'pickup',
+    SCORES.weaklyImplied,
+    'pick(?:ing)? (?:\\w+ ){0,2}up, collect (?:it|the|them), come (?:and )?get',
   ],
   [
-    compilePhrases('(?:pick|picking) (?:\\w+ ){0,2}up, collect (?:it|the|them), come (?:and )?get'),
-    { name: 'pickup', score: 1.6 },
+    'call',
+    SCORES.generic,
+    '(?:call|ring|phone) (?:you|me) (?:back )?(?:at|on|tomorrow|\\w+day), give (?:you|me) a (?:call|ring|bell) at',
   ],
-  [compilePhrases('deliver'), { name: 'delivery', score: 2 }],
+  ['meeting', SCORES.generic, 'meet, sit down, get together, regroup'],
   [
-    compilePhrases(
-      '(?:come|pop|swing|stop) (?:out|round|over|by), (?:look at|have a look|take a look), send (?:someone|somebody)',
-    ),
-    { name: 'visit', score: 1 },
+    'visit',
+    SCORES.vague,
+    '(?:come|pop|swing|stop|duck) (?:out|round|over|by), look at it, (?:send|have) (?:someone|somebody)',
   ],
-  [compilePhrases('meet, sit down, get together'), { name: 'meeting', score: 1.1 }],
 ];
+const IMPLIED_PATTERNS = IMPLIED_ACTIVITIES.map(([name, score, phraseList]) => ({
+  name,
+  score,
+  pattern: compilePhrases(phraseList),
+}));
 
-/** Modifiers that say nothing about what the appointment is for. */
-const EMPTY_MODIFIERS = createWordSet(`
-  quick little new free other same available separate different proper second short long nice big whole
-  conflicting earliest upcoming requested following usual regular full possible actual original existing
-`);
-
-const MIN_CONFIDENCE = 0.75;
 /** Nouns that read badly as a title on their own. */
-const ACTIVITY_NAMES = new Map([
+const TITLE_NAMES = new Map([
   ['cut', 'haircut'],
   ['trim', 'haircut'],
+  ['groom', 'grooming'],
+  ['consult', 'consultation'],
   ['hygienist', 'hygienist appointment'],
   ['physio', 'physio appointment'],
   ['estimate', 'visit for an estimate'],
   ['measure', 'measuring visit'],
+  ['booking', 'appointment'],
+  ['walk through', 'walkthrough'],
 ]);
 
+/** Modifiers that say nothing about what the appointment is for. */
+const EMPTY_MODIFIERS = createWordSet(`
+  quick little new free other same available separate different proper second short long nice big whole
+  conflicting earliest upcoming requested following usual regular full possible actual original existing minute hour
+`);
+
+/** In "send the estimate" and "the inspection fee", the noun names a document or a price. */
+const DOCUMENT_INTRODUCTION = compileSuffixes(
+  '(?:send|email|text|post|mail|bring|sign|pay|print|fee for)(?: \\S+){0,3}',
+);
+const DOCUMENT_CONTINUATION = compilePrefixes(
+  'off, fees?, card, report, results?, history, charge, costs?',
+);
+
+const MIN_CONFIDENCE = 0.75;
 const MAX_MODIFIERS = 2;
-const GENERIC_NAMES = createWordSet('appointment meeting visit reservation booking call');
 
 /** Returns the start of the noun's modifiers, or undefined when no determiner opens the phrase. */
 function findPhraseStart(tokens: Token[], nounStart: number): number | undefined {
-  for (let start = nounStart; start >= Math.max(nounStart - MAX_MODIFIERS, 0); start -= 1) {
+  for (let start = nounStart; start >= nounStart - MAX_MODIFIERS; start -= 1) {
     const previous = tokens[start - 1];
     if (!previous || (previous.punctuation !== '' && previous.punctuation !== '-'))
       return undefined;
@@ -91,54 +131,46 @@ function findPhraseStart(tokens: Token[], nounStart: number): number | undefined
   return undefined;
 }
 
-function createActivity(
-  { tokens }: Clause,
-  noun: Span,
-  score: number,
-  needsDeterminer: boolean,
-): Activity[] {
-  const start = findPhraseStart(tokens, noun.start);
+function isPhraseHead(tokens: Token[], noun: Span): boolean {
   const next = tokens[noun.end];
-  const isErrandObject = tokens
-    .slice(Math.max((start ?? noun.start) - 3, 0), noun.start)
-    .some(({ text }) => /^(?:send|email|text|post|mail|bring|sign|pay|print)$/.test(text));
-  if (
-    isErrandObject ||
-    /^(?:off|fee|card|report|results?|history|charge|cost)$/.test(next?.text ?? '')
-  )
-    return [];
-  const isModifier =
-    next &&
-    isContentWord(next) &&
-    !tokens[noun.end - 1]?.punctuation &&
-    !GENERIC_NAMES.has(next.text) &&
-    !/ed$|^set$/.test(next.text);
-  const isMeal =
-    /^(?:lunch|dinner|coffee|drinks)$/.test(tokens[noun.start]?.text ?? '') &&
-    !/^(?:after|before|at|my|in|during|starting|over|is|got|having|making|cooking)$/.test(
-      tokens[noun.start - 1]?.text ?? '',
-    );
-  if (needsDeterminer && ((start === undefined && !isMeal) || isModifier)) return [];
+  if (!next || !isContentWord(next) || tokens[noun.end - 1]?.punctuation !== '') return true;
+  return GENERIC_NOUN.test(next.text) || next.text.endsWith('ed');
+}
+
+function createActivity({ tokens }: Clause, noun: Span, score: number): Activity[] {
+  const start = findPhraseStart(tokens, noun.start);
+  const isDocument =
+    DOCUMENT_INTRODUCTION.test(joinTokens(tokens.slice(0, noun.start))) ||
+    DOCUMENT_CONTINUATION.test(joinTokens(tokens.slice(noun.end)));
+  const isNounPhrase = start !== undefined && isPhraseHead(tokens, noun);
+  if (isDocument || (score === SCORES.common && !isNounPhrase)) return [];
+
   const words = tokens
     .slice(start ?? noun.start, noun.end)
     .filter(({ text }) => !EMPTY_MODIFIERS.has(text));
   if (getMeanConfidence(words) < MIN_CONFIDENCE) return [];
   const hasModifier = words.length > noun.end - noun.start;
-  const name = formatTokens(words).replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase());
-  return [{ name: ACTIVITY_NAMES.get(name) ?? name, score: score + (hasModifier ? 1.2 : 0) }];
+  const name = hasModifier
+    ? formatTokens(words)
+    : formatTokens(words).replace(/^.(?=\p{Ll})/u, (letter) => letter.toLowerCase());
+  return [
+    {
+      name: TITLE_NAMES.get(name) ?? name,
+      score: score + (hasModifier ? SCORES.modifier : 0),
+      isSpecific: score >= SCORES.common,
+    },
+  ];
 }
 
 export function findActivities(clause: Clause): Activity[] {
-  const findNouns = (pattern: RegExp, score: number, needsDeterminer: boolean) =>
-    findMatches(clause.text, pattern).flatMap((noun) =>
-      createActivity(clause, noun, score, needsDeterminer),
-    );
+  const findNouns = (pattern: RegExp, score: number) =>
+    findMatches(clause.text, pattern).flatMap((noun) => createActivity(clause, noun, score));
   return [
-    ...findNouns(SPECIFIC_ACTIVITY, 3.5, false),
-    ...findNouns(COMMON_ACTIVITY, 2.5, true),
-    ...findNouns(GENERIC_ACTIVITY, 1.3, false),
-    ...IMPLIED_ACTIVITIES.filter(([pattern]) => pattern.test(clause.text)).map(
-      ([, activity]) => activity,
+    ...findNouns(DISTINCT_NOUN, SCORES.distinct),
+    ...findNouns(COMMON_NOUN, SCORES.common),
+    ...findNouns(GENERIC_NOUN, SCORES.generic),
+    ...IMPLIED_PATTERNS.filter(({ pattern }) => pattern.test(clause.text)).map(
+      ({ name, score }) => ({ name, score, isSpecific: score >= SCORES.common }),
     ),
   ];
 }

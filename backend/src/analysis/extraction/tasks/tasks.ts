@@ -144,7 +144,12 @@ function isSameTask(earlier: Task, later: Task): boolean {
   const sharesHead = earlierStems.includes(laterStems.at(-1) ?? '');
   if (
     sharedCount === 0 ||
-    !(hasSameVerb || sharesHead || (earlier.phrase.force === 'request' && sharedCount > 1))
+    !(
+      hasSameVerb ||
+      sharesHead ||
+      (earlier.phrase.force === 'request' && turnDistance === 1) ||
+      (earlier.phrase.force === 'request' && sharedCount > 1)
+    )
   )
     return false;
   const isSubset = sharedCount === Math.min(laterStems.length, earlierStems.length);

@@ -17,7 +17,7 @@ export interface Clause {
 const QUESTION_OPENING = `
   (?:can|could|would|will|shall|should|may|do|did|are) (?:i|you|we|he|she|they),
   have you, (?:does|would|will) (?:that|it|this) (?:not )?(?:work|suit|be|sound|help|do), is there,
-  is (?:that|it|this), how (?:about|is|does|much|many|long), what (?:about|time|day|date|is), any chance
+  is (?:that|it|this), (?:would|does) (?:\\d\\S*|\\w+day|tomorrow), how (?:about|is|does|much|many|long), what (?:about|time|day|date|is), any chance
 `;
 
 /** Unpunctuated speech is split before these phrases. */
