@@ -3,7 +3,9 @@ export const panelContainerId = 'device-panel';
 export function Workbench() {
   return (
     <div className="workbench">
-      <iframe className="workbench-phone" title="Phone" src="/" />
+      <div className="workbench-phone">
+        <iframe title="Phone" src="/" />
+      </div>
       <div id={panelContainerId} className="workbench-panel" />
     </div>
   );

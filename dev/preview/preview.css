@@ -93,14 +93,30 @@ textarea {
 }
 
 .workbench-phone {
+  position: relative;
   flex: none;
   width: 390px;
   height: min(844px, 100vh - 48px);
-  border: 0;
-  border-radius: 36px;
-  box-shadow:
-    0 0 0 8px light-dark(#1a1333, #35313f),
-    0 24px 60px rgb(20 12 40 / 35%);
+  padding: 12px;
+  border-radius: 40px;
+  box-shadow: 0 24px 60px rgb(20 12 40 / 35%);
+
+  iframe {
+    display: block;
+    width: 100%;
+    height: 100%;
+    border: 0;
+  }
+
+  /* The bezel covers the corners. Rounding the frame itself breaks the status bar's clip path. */
+  &::after {
+    position: absolute;
+    inset: 0;
+    border: 12px solid light-dark(#1a1333, #35313f);
+    border-radius: 40px;
+    content: '';
+    pointer-events: none;
+  }
 }
 
 .workbench-panel {

@@ -85,6 +85,6 @@ export async function createTemporaryDatabase() {
   await createDatabase(serverUrl, name);
   return {
     url: replaceDatabaseName(serverUrl, name),
-    stop: () => runQuery(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+    stop: () => runQuery(serverUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
 }

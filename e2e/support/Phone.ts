@@ -8,6 +8,8 @@ import type { PermissionName } from '../../mobile/src/platform';
 /** Every phone starts on Tuesday 12 May 2026 at 10:50 AM, local time, and its clock then runs. */
 export const startTime = new Date('2026-05-12T10:50:00-07:00');
 
+export const analysisTimeoutMs = 180_000;
+
 export interface CallOptions extends Partial<Omit<SimulatedCall, 'audio'>> {
   /** A file in dev/recordings, which also supplies the caller. Without it, there is no recording. */
   sample?: string;
@@ -58,12 +60,24 @@ export class Phone {
     return code;
   }
 
-  /** Resolves after the background work that the hang-up starts, which includes the analysis. */
+  /** Resolves after the background work that the hang-up starts. */
   async completeCall(options: CallOptions) {
     await this.page.evaluate(
       (call) => window.device.phone.completeCall(call),
       await this.loadCall(options),
     );
+  }
+
+  /** Completes the call in `sample`, and waits until its analysis is merged. */
+  async completeAnalyzedCall(sample: string) {
+    await this.completeCall({ sample });
+    await this.waitForAnalysis();
+  }
+
+  /** On a busy machine the server answers 202 first, and the app asks again later. */
+  async waitForAnalysis() {
+    const getLatestStatus = async () => (await this.listCalls())[0]?.status;
+    await expect.poll(getLatestStatus, { timeout: analysisTimeoutMs }).toBe('done');
   }
 
   async startRinging(options: CallOptions) {
@@ -75,6 +89,13 @@ export class Phone {
 
   async advanceClock({ minutes }: { minutes: number }) {
     await this.page.evaluate((ms) => window.device.phone.advanceClock(ms), minutes * 60_000);
+  }
+
+  async advanceClockTo(time: string) {
+    await this.page.evaluate((timeMs) => {
+      const { advanceClock, platform } = window.device.phone;
+      return advanceClock(timeMs - platform.clock.now().getTime());
+    }, Date.parse(time));
   }
 
   async setAirplaneMode(isOn: boolean) {
@@ -138,6 +159,30 @@ export class Phone {
     return this.page.evaluate(() => window.device.phone.requestLog);
   }
 
+  async listUploads() {
+    return (await this.listRequests()).filter((request) => request.endsWith('/audio'));
+  }
+
+  /** The calls in the app's database, newest first. */
+  listCalls() {
+    return this.page.evaluate(async () =>
+      (await window.device.loadServices()).calls.listCalls({ limit: 100 }),
+    );
+  }
+
+  async getLatestSummary() {
+    const [call] = await this.listCalls();
+    if (!call?.summary) throw new Error(`The latest call has no summary; status: ${call?.status}`);
+    return call.summary;
+  }
+
+  /** Waits until the app has pushed every local change, without prompting it to. */
+  async waitForSync() {
+    const countUnsyncedChanges = async () =>
+      (await window.device.loadServices()).account.countUnsyncedChanges();
+    await expect.poll(() => this.page.evaluate(countUnsyncedChanges)).toBe(0);
+  }
+
   private loadCall(options: CallOptions) {
     return this.page.evaluateHandle(async ({ sample, ...call }): Promise<SimulatedCall> => {
       const defaults = sample
@@ -147,7 +192,8 @@ export class Phone {
     }, options);
   }
 
+  /** In a wide window, the phone is in a frame. */
   private async waitForDevice() {
-    await this.page.waitForFunction(() => 'device' in window);
+    await this.page.waitForFunction(() => 'device' in (window.frames[0] ?? window));
   }
 }

@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import type { Page } from '@playwright/test';
 import { rootDirectory } from '../../dev/stack/paths';
 import { test } from './fixtures';
 
@@ -12,20 +13,20 @@ interface SceneFixtures {
 const outputDirectory = join(rootDirectory, '.cache/screenshots');
 const settleDelayMs = 400;
 
-export const screenshotOptions = {
-  animations: 'disabled',
-  style: '.panel-handle { display: none !important } * { outline: none !important }',
-} as const;
+export async function saveScreenshot(page: Page, path: string) {
+  // Playwright finishes CSS animations, but cannot detect those that JavaScript drives.
+  await page.waitForTimeout(settleDelayMs);
+  await page.screenshot({
+    path,
+    animations: 'disabled',
+    style: '.panel-handle { display: none !important } * { outline: none !important }',
+  });
+}
 
 /** A test that runs once for each of the light, dark and large-text projects. */
 export const scene = test.extend<SceneFixtures>({
   capture: ({ page }, use, { project }) =>
-    use(async (name) => {
-      // Playwright finishes CSS animations, but cannot detect those that JavaScript drives.
-      await page.waitForTimeout(settleDelayMs);
-      const path = join(outputDirectory, `${name}-${project.name}.png`);
-      await page.screenshot({ path, ...screenshotOptions });
-    }),
+    use((name) => saveScreenshot(page, join(outputDirectory, `${name}-${project.name}.png`))),
 
   scrollDown: ({ page, viewport }, use) =>
     use(async (distance = 10_000) => {

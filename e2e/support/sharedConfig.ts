@@ -9,7 +9,7 @@ export const sharedConfig: PlaywrightTestConfig = {
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  timeout: 180_000,
+  timeout: 300_000,
   expect: { timeout: 20_000 },
   use: {
     baseURL: process.env.PREVIEW_URL,

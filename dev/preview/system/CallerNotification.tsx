@@ -1,7 +1,6 @@
+import { formatCount } from '../../../mobile/src/domain/formatCount';
 import type { CallerContent } from '../../simulator/callerContent';
 import logoUrl from '../logo.svg';
-
-const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 function listLines({ body }: CallerContent): string[] {
   switch (body.kind) {

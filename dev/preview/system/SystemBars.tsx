@@ -4,7 +4,7 @@ import type { SimulatedPhone } from '../../simulator/createSimulatedPhone';
 import type { IconName } from '../shared/Icon';
 import { usePhone } from '../shared/usePhone';
 
-/** The bars are a clip path over a filter, so they contrast with whatever the app draws below. */
+/** The status text clips an inverting filter, so it contrasts with whatever is drawn below. */
 export function SystemBars({ phone }: { phone: SimulatedPhone }) {
   const { state, now } = usePhone(phone);
   const icons: IconName[] = state.isAirplaneMode ? ['airplane'] : ['wifi', 'signal'];
@@ -12,18 +12,20 @@ export function SystemBars({ phone }: { phone: SimulatedPhone }) {
   icons.push('battery-80');
 
   return (
-    <div aria-hidden className="system-bars">
-      <svg>
-        <clipPath id="system-bar-shapes">
-          <text x="28" y="28" className="status-time">
-            {format(now, state.locale.uses24HourClock ? 'HH:mm' : 'h:mm')}
-          </text>
-          <text x="100%" dx="-22" y="30" className="status-icons">
-            {String.fromCodePoint(...icons.map((name) => glyphs[name]))}
-          </text>
-          <rect className="navigation-handle" />
-        </clipPath>
-      </svg>
-    </div>
+    <>
+      <div aria-hidden className="status-bar">
+        <svg>
+          <clipPath id="status-bar-text">
+            <text x="28" y="28" className="status-time">
+              {format(now, state.locale.uses24HourClock ? 'HH:mm' : 'h:mm')}
+            </text>
+            <text x="100%" dx="-22" y="30" className="status-icons">
+              {String.fromCodePoint(...icons.map((name) => glyphs[name]))}
+            </text>
+          </clipPath>
+        </svg>
+      </div>
+      <div className="navigation-handle" />
+    </>
   );
 }

@@ -9,12 +9,17 @@
   line-height: 1.333;
 }
 
-.system-bars {
+.status-bar,
+.navigation-handle {
   position: fixed;
-  inset: 0;
   z-index: 10001;
   pointer-events: none;
-  clip-path: url(#system-bar-shapes);
+}
+
+.status-bar {
+  inset: 0 0 auto;
+  height: var(--statusBarHeight);
+  clip-path: url(#status-bar-text);
   backdrop-filter: grayscale(1) contrast(100) invert(0.95);
 
   svg {
@@ -34,11 +39,10 @@
 }
 
 .navigation-handle {
-  x: calc(50vw - 54px);
-  y: calc(100vh - 12px);
-  width: 108px;
+  inset: auto calc(50% - 54px) 8px;
   height: 4px;
-  rx: 2px;
+  border-radius: 2px;
+  background: #85808f;
 }
 
 .brand-header {
