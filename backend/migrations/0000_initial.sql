@@ -19,14 +19,14 @@ CREATE TABLE "rate_limits" (
 CREATE TABLE "records" (
 	"user_id" uuid NOT NULL,
 	"kind" "record_kind" NOT NULL,
-	"id" uuid NOT NULL,
+	"key_hash" "bytea" NOT NULL,
 	"version" bigint NOT NULL,
 	"updated_at_ms" bigint NOT NULL,
 	"deleted" boolean NOT NULL,
-	"encrypted_content" "bytea",
+	"encrypted_content" "bytea" NOT NULL,
 	"content_hash" "bytea" NOT NULL,
-	"contact_id" uuid,
-	CONSTRAINT "records_user_id_kind_id_pk" PRIMARY KEY("user_id","kind","id")
+	"contact_key_hash" "bytea",
+	CONSTRAINT "records_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -57,6 +57,6 @@ ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "analyses_expires_at_index" ON "analyses" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_user_id_version_index" ON "records" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "records_user_id_contact_id_index" ON "records" USING btree ("user_id","contact_id") WHERE "records"."kind" = 'event';--> statement-breakpoint
+CREATE INDEX "records_user_id_contact_key_hash_index" ON "records" USING btree ("user_id","contact_key_hash") WHERE "records"."contact_key_hash" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");

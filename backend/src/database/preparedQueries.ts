@@ -45,24 +45,24 @@ function prepareUpsertRecord(database: Database) {
     .values({
       userId: sql.placeholder('userId'),
       kind: sql.placeholder('kind'),
-      id: sql.placeholder('id'),
+      keyHash: sql.placeholder('keyHash'),
       // For a deleted user, the 0 lets the insert reach the foreign key check.
       version: sql`coalesce((select ${lockedUser.syncVersion} from ${lockedUser}), 0)`,
       updatedAtMs: sql`least(${updatedAtMs}, ${nowMs})`,
       deleted: sql.placeholder('deleted'),
       encryptedContent: sql.placeholder('encryptedContent'),
       contentHash: sql.placeholder('contentHash'),
-      contactId: sql.placeholder('contactId'),
+      contactKeyHash: sql.placeholder('contactKeyHash'),
     })
     .onConflictDoUpdate({
-      target: [records.userId, records.kind, records.id],
+      target: [records.userId, records.keyHash],
       set: {
         version: sql`excluded.version`,
         updatedAtMs: sql`least(${updatedAtMs}, greatest(${nowMs}, ${records.updatedAtMs} + 1))`,
         deleted: sql`excluded.deleted`,
         encryptedContent: sql`excluded.encrypted_content`,
         contentHash: sql`excluded.content_hash`,
-        contactId: sql`excluded.contact_id`,
+        contactKeyHash: sql`excluded.contact_key_hash`,
       },
       setWhere: sql`(${updatedAtMs}, excluded.deleted, excluded.content_hash)
         > (${records.updatedAtMs}, ${records.deleted}, ${records.contentHash})`,

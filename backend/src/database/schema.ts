@@ -76,22 +76,24 @@ export const records = pgTable(
   {
     userId: createUserIdColumn(),
     kind: recordKind('kind').notNull(),
-    id: uuid('id').notNull(),
+    /** Stands for the ID, which for a contact would reveal its phone number to a brute-force search. */
+    keyHash: bytea('key_hash').notNull(),
     version: bigint('version', { mode: 'number' }).notNull(),
     updatedAtMs: bigint('updated_at_ms', { mode: 'number' }).notNull(),
     deleted: boolean('deleted').notNull(),
-    /** Null in a tombstone. */
-    encryptedContent: bytea('encrypted_content'),
+    /** The ID and the content. A tombstone has only the ID. */
+    encryptedContent: bytea('encrypted_content').notNull(),
     /** Breaks ties between writes with the same `updatedAtMs`. */
     contentHash: bytea('content_hash').notNull(),
-    contactId: uuid('contact_id'),
+    /** For an event, the `keyHash` of its contact. */
+    contactKeyHash: bytea('contact_key_hash'),
   },
   (table) => [
-    primaryKey({ columns: [table.userId, table.kind, table.id] }),
+    primaryKey({ columns: [table.userId, table.keyHash] }),
     uniqueIndex().on(table.userId, table.version),
     index()
-      .on(table.userId, table.contactId)
-      .where(sql`${table.kind} = 'event'`),
+      .on(table.userId, table.contactKeyHash)
+      .where(sql`${table.contactKeyHash} is not null`),
   ],
 );
 

@@ -8,8 +8,11 @@ export interface RecordKey<Kind extends RecordKind = RecordKind> {
 }
 
 interface EncryptedRecord {
+  userId: string;
+  keyHash: Buffer;
   updatedAtMs: number;
-  encryptedContent: Buffer | null;
+  deleted: boolean;
+  encryptedContent: Buffer;
 }
 
 type Content<Kind extends RecordKind> = Omit<RecordsByKind[Kind], 'id' | 'updatedAt' | 'deleted'>;
@@ -54,40 +57,44 @@ const BLANK_CONTENT: { [Kind in RecordKind]: Content<Kind> } = {
   task: { ...BLANK_EVENT_AND_TASK_FIELDS, dueAt: null, done: false, doneAt: null },
 };
 
+export function hashRecordKey(cipher: Cipher, { userId, kind, id }: RecordKey): Buffer {
+  return cipher.hashText('record-key', `${userId}/${kind}/${id}`);
+}
+
 /** Returns the columns of `records`, except `version`. */
-export function encryptRecord<Kind extends RecordKind>(
-  cipher: Cipher,
-  key: RecordKey<Kind>,
-  input: RecordInput<Kind>,
-) {
-  const { updatedAt, deleted, ...fields }: RecordInput<RecordKind> = input;
-  const content: { contactId?: string | null } | null = deleted ? null : fields;
+export function encryptRecord(cipher: Cipher, key: RecordKey, input: RecordInput<RecordKind>) {
+  const { userId, kind, id } = key;
+  const { updatedAt, deleted, ...fields } = input;
+  const content: object & { contactId?: string | null } = deleted ? {} : fields;
+  const contactId = kind === 'event' ? content.contactId : null;
+  const keyHash = hashRecordKey(cipher, key);
   return {
-    ...key,
+    userId,
+    kind,
+    keyHash,
     updatedAtMs: Date.parse(updatedAt),
     deleted,
-    encryptedContent: content && cipher.encryptJson(content, formatRowKey(key)),
+    encryptedContent: cipher.encryptJson({ id, ...content }, formatRowKey(userId, keyHash)),
     contentHash: cipher.hashText('content', JSON.stringify(content)),
-    contactId: content?.contactId ?? null,
+    contactKeyHash: contactId
+      ? hashRecordKey(cipher, { userId, kind: 'contact', id: contactId })
+      : null,
   };
 }
 
 export function decryptRecord<Kind extends RecordKind>(
   cipher: Cipher,
-  key: RecordKey<Kind>,
-  { updatedAtMs, encryptedContent }: EncryptedRecord,
+  kind: Kind,
+  { userId, keyHash, updatedAtMs, deleted, encryptedContent }: EncryptedRecord,
 ): RecordsByKind[Kind] {
-  const content = encryptedContent
-    ? cipher.decryptJson<Content<Kind>>(encryptedContent, formatRowKey(key))
-    : BLANK_CONTENT[key.kind];
   return {
-    id: key.id,
+    ...(deleted ? BLANK_CONTENT[kind] : {}),
+    ...cipher.decryptJson<RecordsByKind[Kind]>(encryptedContent, formatRowKey(userId, keyHash)),
     updatedAt: new Date(updatedAtMs).toISOString(),
-    deleted: encryptedContent === null,
-    ...content,
-  } as RecordsByKind[Kind];
+    deleted,
+  };
 }
 
-function formatRowKey({ userId, kind, id }: RecordKey): string {
-  return `${userId}/${kind}/${id}`;
+function formatRowKey(userId: string, keyHash: Buffer): string {
+  return `${userId}/record/${keyHash.toString('hex')}`;
 }

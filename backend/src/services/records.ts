@@ -4,7 +4,8 @@ import type { RecordInput, RecordKind, RecordsByKind } from '../api/schemas/reco
 import { analyses, records } from '../database/schema.js';
 import type { Dependencies } from '../dependencies.js';
 import { ApiError } from '../errors.js';
-import { decryptRecord, encryptRecord, type RecordKey } from './recordCodec.js';
+import type { Cipher } from './cipher.js';
+import { decryptRecord, encryptRecord, hashRecordKey, type RecordKey } from './recordCodec.js';
 
 /** Returns the record that won: `input`, or the stored record if that is later. */
 export async function saveRecord<Kind extends RecordKind>(
@@ -17,7 +18,7 @@ export async function saveRecord<Kind extends RecordKind>(
   const nowMs = getCurrentTime().getTime();
   const [written] = await preparedQueries.upsertRecord.execute({ ...row, nowMs });
   const winner = written
-    ? decryptRecord(cipher, key, { ...row, ...written })
+    ? decryptRecord(cipher, key.kind, { ...row, ...written })
     : await findRecord(dependencies, key);
   if (!winner) throw new ApiError('account_deleted');
 
@@ -34,8 +35,8 @@ export async function findRecord<Kind extends RecordKind>(
   { database, cipher }: Dependencies,
   key: RecordKey<Kind>,
 ): Promise<RecordsByKind[Kind] | undefined> {
-  const [row] = await database.select().from(records).where(matchRecord(key));
-  return row && decryptRecord(cipher, key, row);
+  const [row] = await database.select().from(records).where(matchRecord(cipher, key));
+  return row && decryptRecord(cipher, key.kind, row);
 }
 
 export async function listContactEvents(
@@ -43,15 +44,14 @@ export async function listContactEvents(
   userId: string,
   contactId: string,
 ): Promise<RecordsByKind['event'][]> {
+  const contactKeyHash = hashRecordKey(cipher, { userId, kind: 'contact', id: contactId });
   const rows = await database
     .select()
     .from(records)
-    .where(
-      and(eq(records.userId, userId), eq(records.kind, 'event'), eq(records.contactId, contactId)),
-    );
-  return rows.map((row) => decryptRecord(cipher, { userId, kind: 'event', id: row.id }, row));
+    .where(and(eq(records.userId, userId), eq(records.contactKeyHash, contactKeyHash)));
+  return rows.map((row) => decryptRecord(cipher, 'event', row));
 }
 
-export function matchRecord({ userId, kind, id }: RecordKey) {
-  return and(eq(records.userId, userId), eq(records.kind, kind), eq(records.id, id));
+export function matchRecord(cipher: Cipher, key: RecordKey) {
+  return and(eq(records.userId, key.userId), eq(records.keyHash, hashRecordKey(cipher, key)));
 }

@@ -14,7 +14,7 @@ export async function getChanges(
   userId: string,
   since: number,
 ): Promise<SyncPage> {
-  const { userRow, rows, hasMore } = await runTransaction(
+  const { userRow, rows, cursor, hasMore } = await runTransaction(
     database,
     (transaction) => readPage(transaction, userId, since),
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
@@ -23,11 +23,11 @@ export async function getChanges(
   function decryptRecords<Kind extends RecordKind>(kind: Kind) {
     return rows
       .filter((row) => row.kind === kind)
-      .map((row) => decryptRecord(cipher, { userId, kind, id: row.id }, row));
+      .map((row) => decryptRecord(cipher, kind, { ...row, userId }));
   }
 
   return {
-    cursor: (hasMore && rows.at(-1)?.version) || userRow.syncVersion,
+    cursor,
     hasMore,
     user: decryptUser(cipher, userRow),
     contacts: decryptRecords('contact'),
@@ -41,24 +41,30 @@ async function readPage(transaction: QueryExecutor, userId: string, since: numbe
   const userRow = getUserRow(await selectUser(transaction, userId));
   const rows = since < userRow.syncVersion ? await selectPageRows(transaction, userId, since) : [];
   const lastVersion = rows.at(-1)?.version;
-  if (lastVersion === undefined) return { userRow, rows, hasMore: false };
+  if (lastVersion !== undefined && (await hasChanges(transaction, userId, lastVersion))) {
+    return { userRow, rows, cursor: lastVersion, hasMore: true };
+  }
+  return { userRow, rows, cursor: userRow.syncVersion, hasMore: false };
+}
 
-  const laterRows = await transaction
+async function hasChanges(transaction: QueryExecutor, userId: string, since: number) {
+  const rows = await transaction
     .select({ version: records.version })
     .from(records)
-    .where(matchChanges(userId, lastVersion))
+    .where(matchChanges(userId, since))
     .orderBy(records.version)
     .limit(1);
-  return { userRow, rows, hasMore: laterRows.length > 0 };
+  return rows.length > 0;
 }
 
 /** A page ends at `SYNC_PAGE_RECORD_COUNT`, or with the record that reaches `SYNC_PAGE_BYTES`. */
 function selectPageRows(transaction: QueryExecutor, userId: string, since: number) {
-  const byteCount = sql`coalesce(octet_length(${records.encryptedContent}), 0)`;
+  const byteCount = sql`octet_length(${records.encryptedContent})`;
   const candidates = transaction
     .select({
       kind: records.kind,
-      id: records.id,
+      keyHash: records.keyHash,
+      deleted: records.deleted,
       version: records.version,
       updatedAtMs: records.updatedAtMs,
       encryptedContent: records.encryptedContent,

@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { add, type Duration } from 'date-fns';
 import { test as baseTest } from 'vitest';
 
@@ -11,6 +7,7 @@ import { parseEnvironment, serverEnvironmentSchema } from '../environment.js';
 import { createLogger } from '../logger.js';
 import { startServer } from '../server.js';
 import { ApiClient, signInByMail } from './apiClient.js';
+import { createTemporaryDirectory } from './audioFiles.js';
 import { FakeTranscriber } from './fakeTranscriber.js';
 import { startMailServer } from './mailServer.js';
 import { START_TIME } from './recordBuilders.js';
@@ -20,6 +17,14 @@ import { buildEnvironment } from './testEnvironment.js';
 export const EMAIL = 'dana@example.com';
 
 const TEST_TIMINGS = { ...DEFAULT_TIMINGS, leaseRenewalIntervalMs: 50, shutdownGraceMs: 0 };
+
+class FakeClock {
+  time = new Date(START_TIME);
+
+  advance(duration: Duration): void {
+    this.time = add(this.time, duration);
+  }
+}
 
 interface InstanceOptions {
   variables?: Record<string, string>;
@@ -45,17 +50,8 @@ export const test = baseTest
     onTestFinished(mailServer.stop);
     return mailServer;
   })
-  .extend('temporaryDirectory', async ({ onTestFinished }) => {
-    const path = await mkdtemp(join(tmpdir(), 'ringnote-test-'));
-    onTestFinished(() => rm(path, { recursive: true, force: true }));
-    return path;
-  })
-  .extend('clock', () => ({
-    time: new Date(START_TIME),
-    advance(duration: Duration) {
-      this.time = add(this.time, duration);
-    },
-  }))
+  .extend('temporaryDirectory', () => createTemporaryDirectory())
+  .extend('clock', () => new FakeClock())
   .extend('transcriber', () => new FakeTranscriber())
   .extend('logLines', (): string[] => [])
   .extend(

@@ -30,9 +30,14 @@ export function defaultToNull<Field extends z.ZodType>(field: Field) {
   return field.nullable().default(null);
 }
 
+/** Lower case, so that the time zone database bounds its size. The `Intl` check is slow. */
+const validTimeZones = new Set<string>();
+
 function isTimeZone(timeZone: string): boolean {
+  if (validTimeZones.has(timeZone.toLowerCase())) return true;
   try {
     new Intl.DateTimeFormat('en', { timeZone });
+    validTimeZones.add(timeZone.toLowerCase());
     return true;
   } catch {
     return false;

@@ -21,7 +21,7 @@ export type AnalysisOutcome =
 export type AnalysisState = AnalysisOutcome | { status: 'running' };
 
 /** Replaces the call's earlier analysis, which also takes the lease from an earlier job. */
-export function acquireLease({ database, getCurrentTime }: Dependencies, job: AnalysisJob) {
+export function acquireLease({ database, cipher, getCurrentTime }: Dependencies, job: AnalysisJob) {
   const { userId, callId } = job;
   const row = {
     userId,
@@ -35,7 +35,7 @@ export function acquireLease({ database, getCurrentTime }: Dependencies, job: An
     getUserRow(await selectUser(transaction, userId).for('share'));
     const callCount = await transaction.$count(
       records,
-      and(matchRecord({ userId, kind: 'call', id: callId }), eq(records.deleted, false)),
+      and(matchRecord(cipher, { userId, kind: 'call', id: callId }), eq(records.deleted, false)),
     );
     if (callCount === 0) throw new ApiError('call_not_found');
     await transaction
