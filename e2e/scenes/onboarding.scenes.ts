@@ -3,12 +3,8 @@ import {
   noPermissionsGranted,
   type PhoneState,
 } from '../../dev/simulator/phoneState';
-import {
-  expireSession,
-  openSetting,
-  requestCode,
-  signInWithMailedCode,
-} from '../support/accountScreens';
+import { expireSession, openSetting, requestCode } from '../support/accountScreens';
+import { signInWithCode } from '../support/appSteps';
 import type { Phone } from '../support/Phone';
 import { expect, scene } from '../support/scenes';
 
@@ -48,7 +44,7 @@ scene('sign-in', async ({ page, phone, capture, scrollDown }) => {
 
 scene('first setup', async ({ page, phone, capture, scrollDown }) => {
   await launchWithTextScale(phone, { permissions: { ...allPermissionsGranted, overlay: false } });
-  await signInWithMailedCode(phone);
+  await signInWithCode(phone);
   await expect(page.getByText('3 of 4')).toBeVisible();
   await capture('setup');
 
@@ -80,7 +76,7 @@ scene('expired session and restoring', async ({ page, phone, capture }) => {
 
   await page.evaluate(async () => (await window.device.loadServices()).account.signOut());
   await page.route('**/api/sync*', () => {});
-  await signInWithMailedCode(phone);
+  await signInWithCode(phone);
   await expect(page.getByText('Welcome back')).toBeVisible();
   await capture('restoring');
 

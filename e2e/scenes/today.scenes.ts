@@ -7,7 +7,14 @@ scene('today', async ({ page, phone, capture, scrollDown, consoleErrors }) => {
   await expect(page.getByText('Tasks due')).toBeVisible();
   await capture('today');
 
-  await scrollDown(640);
+  await page
+    .getByText('Tasks due')
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await capture('today-tasks');
+
+  await page
+    .getByText('To confirm', { exact: true })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await capture('today-suggestion');
 
   await scrollDown();
@@ -22,11 +29,11 @@ scene('today', async ({ page, phone, capture, scrollDown, consoleErrors }) => {
 
   await page.unroute('**/api/sync*');
   await phone.setAirplaneMode(true);
+  await phone.completeCall({ sample: 'meeting-and-quote.m4a' });
   await phone.advanceClock({ minutes: 45 });
   await phone.bringToForeground();
   await capture('today-offline');
 
-  await phone.setAirplaneMode(false);
   await phone.advanceClock({ minutes: 8 * 60 });
   await phone.bringToForeground();
   await capture('today-evening');

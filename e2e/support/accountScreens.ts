@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { openTab } from './appSteps';
 import type { Phone } from './Phone';
 
 export async function requestCode(page: Page, email: string) {
@@ -7,15 +8,9 @@ export async function requestCode(page: Page, email: string) {
   await page.getByLabel('6-digit code').waitFor();
 }
 
-/** Signs in as a user does, starting from Welcome. */
-export async function signInWithMailedCode(phone: Phone) {
-  await requestCode(phone.page, phone.account.email);
-  await phone.page.getByLabel('6-digit code').fill(await phone.readCode());
-}
-
 /** Opens the row of the Settings tab whose name starts with `title`. */
 export async function openSetting(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
 }
 

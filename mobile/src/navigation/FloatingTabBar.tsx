@@ -1,14 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import {
-  GradientFill,
+  BackgroundFade,
   Icon,
   Text,
   Touchable,
   useTabBarLayout,
   type IconName,
 } from '../components/ui';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import type { TabParamList } from './routes';
 
 const tabIcons: Record<keyof TabParamList, { selected: IconName; unselected: IconName }> = {
@@ -50,7 +50,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
-  const { background } = useTheme().colors;
+
   const { bottom } = useTabBarLayout();
 
   function selectTab({ key, name }: (typeof state.routes)[number]) {
@@ -61,13 +61,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
 
   return (
     <View style={[styles.container, { paddingBottom: bottom }]}>
-      <GradientFill
-        direction="vertical"
-        stops={[
-          { offset: 0, color: background, opacity: 0 },
-          { offset: 0.3, color: background },
-        ]}
-      />
+      <BackgroundFade fadeFraction={0.2} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => (
           <TabButton
@@ -89,7 +83,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     right: 0,
     bottom: 0,
     alignItems: 'center',
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },

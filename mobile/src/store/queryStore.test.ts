@@ -43,6 +43,7 @@ test('a slow load does not overwrite the result of a later one', async () => {
 test('a failed load stores its error', async () => {
   const store = createQueryStore();
   const error = new Error('disk I/O error');
+  jest.spyOn(console, 'warn').mockImplementation();
 
   store.getState().watch('tasks', ['tasks'], () => Promise.reject(error));
   await flushPromises();

@@ -54,7 +54,10 @@ export function createQueryStore() {
       const loadNumber = ++query.loadCount;
       const result = await query.load().then(
         (data): QueryResult => ({ data }),
-        (error): QueryResult => ({ error }),
+        (error): QueryResult => {
+          console.warn(`Query ${key} failed`, error);
+          return { error };
+        },
       );
       const isLatestLoad = queries.get(key) === query && query.loadCount === loadNumber;
       if (isLatestLoad) set({ results: { ...get().results, [key]: result } });

@@ -20,6 +20,7 @@ interface BannerProps {
   onPress?(): void;
   /** Indicates what `onPress` does. */
   actionIcon?: IconName;
+  'aria-label'?: string;
 }
 
 export function Banner({
@@ -29,6 +30,7 @@ export function Banner({
   message,
   onPress,
   actionIcon = 'chevron-right',
+  ...controlProps
 }: BannerProps) {
   const { getToneColors, isLargeText } = useTheme();
   const styles = useStyles();
@@ -58,7 +60,7 @@ export function Banner({
     );
   }
   return (
-    <Touchable onPress={onPress} style={style}>
+    <Touchable onPress={onPress} style={style} {...controlProps}>
       {content}
       <Icon name={actionIcon} color={color} />
     </Touchable>

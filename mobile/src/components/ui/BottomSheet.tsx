@@ -7,7 +7,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, sizes, spacing, type Tone } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 import { IconTile, type IconName } from './Icon';
 import { Text } from './Text';
 import { ToastHost } from './Toast';
@@ -64,6 +64,7 @@ function SheetPanel({
   children,
 }: Omit<BottomSheetProps, 'isVisible'>) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const safeArea = useSafeAreaInsets();
   const offset = useSharedValue(ENTRANCE_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -81,20 +82,26 @@ function SheetPanel({
   return (
     <Animated.View
       onAccessibilityEscape={onClose}
-      style={[styles.panel, { marginTop: safeArea.top + spacing.lg }, offsetStyle]}
+      style={[
+        styles.panel,
+        { marginTop: safeArea.top + spacing.lg, paddingBottom: safeArea.bottom },
+        offsetStyle,
+      ]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.handleArea}>
           <View style={styles.handle} />
         </View>
       </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: safeArea.bottom + spacing.lg }]}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          {icon && <IconTile name={icon} tone={tone} shape="circle" size={64} />}
-          <Text role="heading" variant="title" align="center" style={styles.headerText}>
+          {icon && !isLargeText && <IconTile name={icon} tone={tone} shape="circle" size={64} />}
+          <Text
+            role="heading"
+            variant={isLargeText ? 'subtitle' : 'title'}
+            align="center"
+            style={styles.headerText}
+          >
             {title}
           </Text>
           {message ? (
@@ -127,7 +134,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   handleArea: { height: spacing.xxxl, paddingTop: spacing.md, alignItems: 'center' },
   handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   header: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   headerText: { alignSelf: 'stretch' },
 }));

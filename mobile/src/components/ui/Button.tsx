@@ -54,7 +54,7 @@ export function Button({
   style,
   ...props
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { foreground, background }: ButtonColors = disabled
     ? disabledColors
     : buttonColors[variant];
@@ -68,7 +68,7 @@ export function Button({
       {...props}
     >
       {isLoading && <Spinner size={20} color={foreground} />}
-      {icon && !isLoading && <Icon name={icon} size={22} color={foreground} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} size={22} color={foreground} />}
       <Text weight="bold" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>
@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import type { IconName } from './Icon';
@@ -15,11 +15,12 @@ interface EmptyStateProps extends IllustrationProps {
 }
 
 export function EmptyState({ title, message, action, children, ...illustration }: EmptyStateProps) {
+  const { isLargeText } = useTheme();
   return (
     <Entrance style={styles.container}>
       <Illustration {...illustration} />
       <View style={styles.texts}>
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant={isLargeText ? 'subtitle' : 'title'} align="center">
           {title}
         </Text>
         {message ? (

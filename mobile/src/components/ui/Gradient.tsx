@@ -9,7 +9,7 @@ interface GradientFillProps {
 }
 
 /** Fills its parent with a linear gradient. */
-export function GradientFill({ direction, stops }: GradientFillProps) {
+function GradientFill({ direction, stops }: GradientFillProps) {
   const gradientId = useId();
   return (
     <View aria-hidden style={useStyles().fill}>
@@ -30,6 +30,20 @@ export function GradientFill({ direction, stops }: GradientFillProps) {
         <Rect width="100" height="100" fill={`url(#${gradientId})`} />
       </Svg>
     </View>
+  );
+}
+
+/** Fills its parent with the screen's background, which fades in from the top over `fadeFraction`. */
+export function BackgroundFade({ fadeFraction }: { fadeFraction: number }) {
+  const { background } = useTheme().colors;
+  return (
+    <GradientFill
+      direction="vertical"
+      stops={[
+        { offset: 0, color: background, opacity: 0 },
+        { offset: fadeFraction, color: background },
+      ]}
+    />
   );
 }
 

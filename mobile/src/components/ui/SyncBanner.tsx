@@ -21,9 +21,10 @@ export function SyncBanner() {
     <Banner
       tone="error"
       icon="sync-alert"
-      title="Couldn’t sync. Tap to retry."
+      title="Couldn’t sync"
       message={errorMessage}
       actionIcon="refresh"
+      aria-label={`Couldn’t sync. ${errorMessage} Retry`}
       onPress={sync.syncNow}
     />
   );

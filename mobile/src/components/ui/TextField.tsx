@@ -39,6 +39,7 @@ export function TextField({
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -48,7 +49,7 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.box, isFocused && styles.focusedBox, !!error && styles.invalidBox]}>
-        {icon && <Icon name={icon} color="textSecondary" />}
+        {icon && !isLargeText && <Icon name={icon} color="textSecondary" />}
         <Input
           aria-label={label}
           style={[styles.input, props.multiline && styles.multilineInput, style]}

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
@@ -77,6 +77,7 @@ const toastConfig: ToastConfig = {
  * own, which passes a visible toast on to the next host when the sheet closes.
  */
 export function ToastHost() {
+  const styles = useStyles();
   const duration = useReducedMotion() ? 0 : 200;
   const visibleToast = useRef<ToastShowParams | null>(null);
 
@@ -88,21 +89,28 @@ export function ToastHost() {
   );
 
   return (
-    <Toast
-      config={toastConfig}
-      type="bar"
-      position="bottom"
-      bottomOffset={0}
-      keyboardOffset={0}
-      visibilityTime={VISIBILITY_MS}
-      animationConfig={{ type: 'timing', duration }}
-      onShow={(toast) => (visibleToast.current = toast)}
-      onHide={() => (visibleToast.current = null)}
-    />
+    // The library avoids the keyboard on iOS only.
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <View style={styles.area}>
+        <Toast
+          config={toastConfig}
+          type="bar"
+          position="bottom"
+          bottomOffset={0}
+          avoidKeyboard={false}
+          visibilityTime={VISIBILITY_MS}
+          animationConfig={{ type: 'timing', duration }}
+          onShow={(toast) => (visibleToast.current = toast)}
+          onHide={() => (visibleToast.current = null)}
+        />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, shadows, isLargeText }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  area: { flex: 1, pointerEvents: 'box-none' },
   container: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
@@ -113,7 +121,7 @@ const useStyles = createThemedStyles(({ colors, shadows, isLargeText }) => ({
     minHeight: sizes.floatingButton,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: isLargeText ? spacing.xs : spacing.sm,
+    gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderRadius: radii.toast,

@@ -9,7 +9,7 @@ export { ConfirmationSheet } from './ConfirmationSheet';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Entrance } from './Entrance';
 export { FloatingActionButton } from './FloatingActionButton';
-export { Gradient, GradientFill } from './Gradient';
+export { BackgroundFade, Gradient } from './Gradient';
 export { triggerHaptic } from './haptics';
 export { Icon, IconTile, type IconName } from './Icon';
 export { InfoCard } from './InfoCard';

@@ -74,9 +74,7 @@ function PrivacySection() {
         <SwitchItem
           leading={!isLargeText && <IconTile name="cellphone-lock" />}
           title="Show details on lock screen"
-          subtitle={
-            showsDetailsWhenLocked ? 'Anyone can read caller notes' : 'Name and counts only'
-          }
+          subtitle={showsDetailsWhenLocked ? 'Visible to anyone' : 'Name and counts only'}
           value={showsDetailsWhenLocked}
           onChange={(value) => updateSettings({ showsDetailsWhenLocked: value })}
         />

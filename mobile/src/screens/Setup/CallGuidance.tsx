@@ -66,7 +66,6 @@ function RecordingCard({ status, onImport }: RecordingCardProps) {
       paragraphs={[
         'Switch on automatic call recording in your Phone app’s settings. We’ll check it after your next call.',
       ]}
-      action={openDialer}
     />
   );
 }

@@ -76,7 +76,7 @@ export function NextEventCard({ event, hasOverlap }: NextEventCardProps) {
           </View>
           {hasCountdown && !isLargeText && <CountdownRing minutes={minutes} />}
         </View>
-        <Text variant="title" color="onGradient">
+        <Text variant={isLargeText ? 'subtitle' : 'title'} color="onGradient">
           {event.title}
         </Text>
         {detail && (

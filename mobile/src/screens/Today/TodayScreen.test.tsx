@@ -196,6 +196,7 @@ describe('problems', () => {
   });
 
   test('a failed read can be retried', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
     const app = await createTestApp();
     const listCalls = jest
       .spyOn(app.services.calls, 'listCalls')

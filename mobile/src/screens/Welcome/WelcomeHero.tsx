@@ -22,12 +22,12 @@ export function WelcomeHero({ title, message, isOverlapped }: WelcomeHeroProps) 
     >
       <LightStatusBar />
       <View style={[styles.brand, !isLargeText && styles.spacedBrand]}>
-        <Logo />
-        <Text variant="title" color="onGradient">
+        <Logo size={isLargeText ? 48 : 56} />
+        <Text variant={isLargeText ? 'subtitle' : 'title'} color="onGradient">
           Ringnote
         </Text>
       </View>
-      <Text role="heading" variant={isLargeText ? 'headline' : 'displaySmall'} color="onGradient">
+      <Text role="heading" variant={isLargeText ? 'title' : 'displaySmall'} color="onGradient">
         {title}
       </Text>
       <Text variant="paragraph" weight="medium" color="onGradient">

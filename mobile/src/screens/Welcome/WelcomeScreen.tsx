@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Entrance, Icon, Text } from '../../components/ui';
+import { Entrance, Gradient, Icon, Text } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { EmailForm } from './EmailForm';
@@ -24,8 +24,7 @@ const firstVisitTexts = {
 
 const expiredSessionTexts = {
   title: 'Please sign in again.',
-  message:
-    'Your session has ended. Your changes are safe on this phone and will sync once you’re back in.',
+  message: 'Your session has ended. Your changes are safe on this phone.',
 };
 
 export function WelcomeScreen() {
@@ -33,7 +32,9 @@ export function WelcomeScreen() {
   const session = useSession();
   const { isLargeText } = useTheme();
   const { height } = useWindowDimensions();
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const safeArea = useSafeAreaInsets();
+  const paddingBottom = safeArea.bottom + spacing.lg;
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollView = useRef<ScrollView>(null);
 
   const expiredEmail = session.status === 'expired' ? session.email : null;
@@ -51,6 +52,8 @@ export function WelcomeScreen() {
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.md)}
         onLayout={revealForm}
         onContentSizeChange={revealForm}
       >
@@ -80,6 +83,9 @@ export function WelcomeScreen() {
           </View>
         </View>
       </ScrollView>
+      {isScrolled && (
+        <Gradient circleRadii={[]} style={[styles.statusBarCover, { height: safeArea.top }]} />
+      )}
     </KeyboardAvoidingView>
   );
 }
@@ -87,6 +93,7 @@ export function WelcomeScreen() {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
+  statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0 },
   column: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

@@ -48,11 +48,13 @@ export function AppBar({
       )}
       <View style={styles.row}>
         {!isTab && leadingButton !== 'none' && (
-          <IconButton
-            {...leadingButtons[leadingButton]}
-            variant={isHero ? 'onGradient' : 'plain'}
-            onPress={() => navigation.goBack()}
-          />
+          <View style={isHero ? styles.filledButton : styles.plainButton}>
+            <IconButton
+              {...leadingButtons[leadingButton]}
+              variant={isHero ? 'onGradient' : 'plain'}
+              onPress={() => navigation.goBack()}
+            />
+          </View>
         )}
         <View style={styles.title}>
           {(isCollapsed || !isOverlay) && (
@@ -98,9 +100,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,
     pointerEvents: 'box-none',
   },
-  title: { flex: 1, paddingLeft: spacing.sm, pointerEvents: 'none' },
+  filledButton: { marginRight: spacing.xs },
+  // Aligns the icon, rather than its touch target, with the content.
+  plainButton: { marginLeft: -spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.xs, pointerEvents: 'none' },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../../hooks/useAction';
 import { useServices } from '../../../hooks/useServices';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
+import { BackgroundFade } from '../Gradient';
 import { SyncBanner } from '../SyncBanner';
 import { useToastInsets } from '../Toast';
 import { AppBar } from './AppBar';
@@ -41,7 +42,12 @@ export function ScreenFrame({ renderContent, ...screen }: ScreenFrameProps) {
 
   const paddingBottom = (footer ? 0 : bottomInset) + floatingButtonSpace + spacing.xl;
   const scrollProps: ScrollViewProps = {
-    contentContainerStyle: [styles.column, styles.content, { paddingBottom }],
+    contentContainerStyle: [
+      styles.column,
+      styles.content,
+      variant === 'stack' && !screen.heading && styles.contentBelowBar,
+      { paddingBottom },
+    ],
     keyboardShouldPersistTaps: 'handled',
     showsVerticalScrollIndicator: false,
     scrollEventThrottle: 32,
@@ -77,6 +83,9 @@ export function ScreenFrame({ renderContent, ...screen }: ScreenFrameProps) {
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
         >
+          <View style={styles.footerFade}>
+            <BackgroundFade fadeFraction={1} />
+          </View>
           {footer}
         </View>
       ) : null}
@@ -98,6 +107,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.xl,
   },
   content: { flexGrow: 1 },
-  footer: { gap: spacing.sm, paddingTop: spacing.md },
+  contentBelowBar: { paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.xs },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.xl,
+    left: 0,
+    right: 0,
+    height: spacing.xl,
+    pointerEvents: 'none',
+  },
   floatingButton: { position: 'absolute', right: spacing.xl },
 }));
