@@ -19,7 +19,7 @@ export function analyzeTranscript(segments: TranscriptSegment[], context: CallCo
     slots.filter((slot) => !deadlines.has(slot)),
     call,
   );
-  const agreements = findAgreements(trackNegotiations(call.clauses, mentions), call);
+  const agreements = findAgreements(trackNegotiations(call.clauses, mentions), mentions, call);
   const items = [
     ...createEventItems(findOutcomes(agreements, mentions, call), call),
     ...tasks.map((task) => createTaskItem(task, call)),

@@ -3,7 +3,13 @@ import { findActivities } from '../mentions/activities.js';
 import { containsPhrase, selectTurns } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { ClassifiedMention } from './mentionRoles.js';
-import { isAgreed, type Negotiation, type Proposal } from './proposals.js';
+import {
+  hasInheritedTime,
+  isAgreed,
+  isContradiction,
+  type Negotiation,
+  type Proposal,
+} from './proposals.js';
 
 /** The outcome of a negotiation that ended with a time to meet. */
 export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | 'mentions'> {
@@ -16,6 +22,8 @@ export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | '
 interface Candidate {
   proposal: Proposal;
   negotiation: Negotiation;
+  /** The call's mentions that are part of no negotiation and are not refusals. */
+  strayMentions: ClassifiedMention[];
   call: Call;
 }
 
@@ -93,6 +101,35 @@ function isHedged({ proposal, call }: Candidate): boolean {
   return containsPhrase(selectTurns(call.clauses, proposal.lastClause, 0, 1), HEDGE);
 }
 
+function getLaterMentions({ proposal, strayMentions }: Candidate): ClassifiedMention[] {
+  return strayMentions.filter(
+    ({ clause }) => clause.index >= (proposal.mentions[0]?.clause.index ?? 0),
+  );
+}
+
+/** A different time came up afterwards, and no rule could tell what it was for. */
+function isContradictedLater(candidate: Candidate): boolean {
+  const { proposal } = candidate;
+  return getLaterMentions(candidate).some(
+    (mention) =>
+      mention.clause.index > proposal.lastClause.index &&
+      mention.role !== 'incidental' &&
+      mention.time !== undefined &&
+      isContradiction(mention, proposal),
+  );
+}
+
+/** The appointment has only a day, although the speakers went on to name a time. */
+function lacksSpokenTime(candidate: Candidate): boolean {
+  return !candidate.proposal.time && getLaterMentions(candidate).some(({ time }) => time);
+}
+
+/** The day changed, and it is not clear which of several times went with it. */
+function hasUncertainInheritedTime({ proposal, negotiation }: Candidate): boolean {
+  const times = new Set(negotiation.proposals.flatMap(({ time }) => time?.minuteOfHalfDay ?? []));
+  return hasInheritedTime(proposal) && times.size > 1;
+}
+
 /** Any of these means that the negotiation arranged nothing. */
 const REJECTION_RULES: ((candidate: Candidate) => boolean)[] = [
   isDeferred,
@@ -111,6 +148,9 @@ const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
   isUnanswered,
   isUnproposed,
   isHedged,
+  isContradictedLater,
+  lacksSpokenTime,
+  hasUncertainInheritedTime,
   ({ negotiation }) => negotiation.isPossiblyRevised,
   ({ proposal }) => proposal.alternatives.length > 0,
   ({ proposal }) => proposal.day?.isAmbiguous === true,
@@ -118,11 +158,20 @@ const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
     !proposal.time && proposal.status !== 'confirmed' && call.scheduledEvents.length === 0,
 ];
 
-export function findAgreements(negotiations: Negotiation[], call: Call): Agreement[] {
+export function findAgreements(
+  negotiations: Negotiation[],
+  allMentions: ClassifiedMention[],
+  call: Call,
+): Agreement[] {
+  const trackedMentions = new Set(negotiations.flatMap(getHistory));
+  const strayMentions = allMentions.filter(
+    (mention) =>
+      !trackedMentions.has(mention) && /^(?:proposed|neutral|incidental)$/.test(mention.role),
+  );
   return negotiations.flatMap((negotiation) => {
     const proposal = selectProposal(negotiation);
     if (!proposal) return [];
-    const candidate = { proposal, negotiation, call };
+    const candidate = { proposal, negotiation, strayMentions, call };
     if (REJECTION_RULES.some((applies) => applies(candidate))) return [];
     const { day, time, endTime, mentions } = proposal;
     return {

@@ -38,7 +38,7 @@ export const OPENING_HOURS = compilePhrases(`
   (?:we|they|office|shop|store|branch|kitchen|doors) (?:are |is |will be )?(?:only |usually |also )?(?:opens?|closes?|shuts?),
   it (?:opens|closes|shuts), (?:opening|office|business|branch|our|the) hours, open (?:from|till|between),
   we are (?:here|there|in|around) (?:till|from), weekdays, \\w+day (?:to|through|thru) \\w+day,
-  every (?:day|morning|night|week), (?:usually|normally) \\w+
+  every (?:day|morning|night|week), (?:it|clinic|class) runs from, (?:usually|normally) \\w+
 `);
 
 /** Dates of documents, orders and journeys, at which nobody meets. */
@@ -74,7 +74,7 @@ export const OLD_TIME_INTRODUCTION = compileSuffixes(`
   originally.*, (?:i|we) (?:had|thought)(?: \\w+){0,3}
 `);
 
-export const NEGATION = compileSuffixes('(?<!why )not(?: on| at| this)?');
+export const NEGATION = compileSuffixes('(?<!why )not(?: on| at| this| the)?');
 
 /** Follows a day or time to say that it does not suit. */
 export const UNSUITABLE = compilePrefixes(`

@@ -86,7 +86,7 @@ function namesOtherCommitment(text: string): boolean {
 function isRefused({ mention, before, after, comment, call }: MentionContext): boolean {
   if (cues.NEGATION.test(before) || cues.UNSUITABLE.test(after)) return true;
   if (cues.OFFER_INTRODUCTION.test(before) || AVAILABILITY.test(after)) return false;
-  const nextWords = after.split(' ').slice(0, 3).join(' ');
+  const nextWords = after.startsWith('and ') ? '' : after.split(' ').slice(0, 3).join(' ');
   const isScheduled =
     mention.time && call.scheduledEvents.some((event) => refersToEvent(mention, event));
   return (

@@ -1,9 +1,12 @@
 import type { Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
-import { classifyRelation } from './appointmentBoundaries.js';
+import { classifyRelation, type Relation } from './appointmentBoundaries.js';
 import { classifyAct, type DialogueAct } from './dialogueActs.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 import {
+  extendProposal,
+  getCurrentProposal,
+  hasInheritedTime,
   hasSameDay,
   isAgreed,
   isContradiction,
@@ -11,15 +14,45 @@ import {
   type Negotiation,
   type Proposal,
 } from './proposals.js';
-import { isReplyTo, isSincereRefusal } from './replies.js';
+import { findChosenOption, getStatusAfterAct } from './replies.js';
 
-const FIRST_OPTION = compilePhrases(
-  'the (?:first|earlier|earliest|sooner|former), (?:first|earlier|morning) one, the morning',
-);
-const LAST_OPTION = compilePhrases(
-  'the (?:second|later|latter|last), (?:second|later|afternoon) one, the afternoon',
-);
 const OPTION_CONNECTIVE = compilePhrases('or, and, either, also, otherwise');
+const SAME_TIME = compilePhrases('same time');
+const NEGATION = compilePhrases('not');
+
+function isOfferedWith({ status, lastClause }: Proposal, { clause }: ClassifiedMention): boolean {
+  return (
+    status === 'open' &&
+    lastClause.turnIndex === clause.turnIndex &&
+    OPTION_CONNECTIVE.test(clause.text)
+  );
+}
+
+/** A day or time that is named in passing does not replace a complete proposal. */
+function isPassingRemark(mention: ClassifiedMention, proposal: Proposal): boolean {
+  const isPartial = !(mention.day && mention.time);
+  const isComplete = proposal.day && proposal.time && !(mention.time && hasInheritedTime(proposal));
+  const isUnmarked = mention.role === 'neutral' && !mention.clause.isQuestion;
+  return isUnmarked && isPartial && Boolean(isComplete) && proposal.status !== 'refused';
+}
+
+function createProposal(
+  mention: ClassifiedMention,
+  previous: Proposal | undefined,
+  relation: Relation,
+): Proposal {
+  const inheritsTime = relation !== 'separate' || SAME_TIME.test(mention.clause.text);
+  const isAlternative = previous && relation === 'revision' && isOfferedWith(previous, mention);
+  return {
+    day: mention.day ?? previous?.day,
+    time: mention.time ?? (inheritsTime ? previous?.time : undefined),
+    endTime: mention.endTime,
+    status: 'open',
+    mentions: [mention],
+    lastClause: mention.clause,
+    alternatives: isAlternative ? [...previous.alternatives, previous] : [],
+  };
+}
 
 /** Follows a call in order, and records what is proposed and how it is answered. */
 class ConversationTracker {
@@ -30,59 +63,95 @@ class ConversationTracker {
 
   constructor(private readonly clauses: Clause[]) {}
 
-  private get proposal(): Proposal | undefined {
-    return this.negotiation?.proposals.at(-1);
+  applyClause(clause: Clause, mentions: ClassifiedMention[]): void {
+    // The act of a clause that refuses a named slot is about that slot only.
+    const act = mentions.some(({ role }) => role === 'refused') ? undefined : classifyAct(clause);
+    // A refusal answers the previous proposal; an acceptance also covers the clause's own.
+    const isRefusal = act === 'decline' || act === 'fail' || act === 'object';
+    if (isRefusal) this.applyAct(act, clause);
+    const option = mentions.length === 0 ? findChosenOption(this.options, clause) : undefined;
+    if (option) this.acceptOption(option);
+    mentions.forEach((mention) => this.applyMention(mention));
+    if (act && !isRefusal) this.applyAct(act, clause);
   }
 
-  applyMention(mention: ClassifiedMention): void {
+  private get proposal(): Proposal | undefined {
+    return getCurrentProposal(this.negotiation);
+  }
+
+  private applyAct(act: DialogueAct, clause: Clause): void {
     const { proposal } = this;
+    if (proposal) proposal.status = getStatusAfterAct(proposal, act, clause, this.clauses);
+  }
+
+  private applyMention(mention: ClassifiedMention): void {
     switch (mention.role) {
+      case 'proposed':
+      case 'neutral':
+        return this.proposeSlot(mention);
       case 'refused':
       case 'superseded':
         return this.refuseSlot(mention);
-      case 'ending':
-        if (proposal) proposal.endTime = mention.time;
-        return;
       case 'arrival':
         return this.applyArrivalTime(mention);
-      case 'proposed':
-      case 'neutral':
-        if (proposal && !isContradiction(mention, proposal))
-          return this.extendProposal(proposal, mention);
-        if (!this.resumeProposal(mention)) this.addProposal(mention);
+      case 'ending':
+        if (this.proposal) this.proposal.endTime = mention.time;
+        return;
+      case 'incidental':
+        return;
     }
   }
 
-  applyAct(act: DialogueAct, clause: Clause): void {
+  private proposeSlot(mention: ClassifiedMention): void {
     const { proposal } = this;
-    if (!proposal) return;
-    const isReply = proposal.status !== 'confirmed' && isReplyTo(proposal, clause, this.clauses);
-    const isRecent = clause.turnIndex - proposal.lastClause.turnIndex <= 1;
-    if (act === 'book') proposal.status = 'confirmed';
-    if (act === 'fail') proposal.status = 'refused';
-    if (act === 'confirm' && proposal.status !== 'refused') proposal.status = 'confirmed';
-    if (act === 'withdraw' && proposal.status !== 'confirmed') proposal.status = 'refused';
-    if (act === 'object' && isRecent && proposal.status !== 'confirmed')
-      proposal.status = 'refused';
-    if (act === 'accept' && isReply && proposal.status === 'open') proposal.status = 'accepted';
-    if (act === 'decline' && isReply && isSincereRefusal(clause, this.clauses))
-      proposal.status = 'refused';
-  }
+    if (!proposal) return this.addProposal(mention, 'separate');
+    if (!isContradiction(mention, proposal)) return extendProposal(proposal, mention);
 
-  /** Applies "the first one" or "the later one" to the alternatives on offer. */
-  chooseAlternative(clause: Clause): void {
-    const option = FIRST_OPTION.test(clause.text)
-      ? this.options[0]
-      : LAST_OPTION.test(clause.text)
-        ? this.options.at(-1)
-        : undefined;
-    const offerTurnIndex = option?.mentions[0]?.clause.turnIndex ?? -Infinity;
-    if (option && clause.turnIndex - offerTurnIndex === 1) this.acceptOption(option);
+    const option = proposal.alternatives.find((other) =>
+      isRestatement(mention, { day: mention.day, ...other }),
+    );
+    if (option && mention.role === 'proposed') {
+      return this.acceptOption({
+        ...option,
+        mentions: [...option.mentions, mention],
+        lastClause: mention.clause,
+      });
+    }
+    if ((mention.day || isAgreed(proposal)) && this.resumeNegotiation(mention)) return;
+
+    const relation = classifyRelation(proposal, mention, this.clauses);
+    if (relation !== 'aside' && !isPassingRemark(mention, proposal))
+      this.addProposal(mention, relation);
   }
 
   private acceptOption(option: Proposal): void {
     const day = option.day ?? this.proposal?.day;
     this.negotiation?.proposals.push({ ...option, day, status: 'accepted', alternatives: [] });
+  }
+
+  /** Returns to an earlier appointment, when `mention` repeats it. */
+  private resumeNegotiation(mention: ClassifiedMention): boolean {
+    for (const negotiation of this.negotiations.toReversed()) {
+      const proposal = getCurrentProposal(negotiation);
+      if (!proposal || proposal.status === 'refused' || !isRestatement(mention, proposal)) continue;
+      this.negotiation = negotiation;
+      negotiation.isPossiblyRevised = false;
+      extendProposal(proposal, mention);
+      return true;
+    }
+    return false;
+  }
+
+  private addProposal(mention: ClassifiedMention, relation: Relation): void {
+    const proposal = createProposal(mention, this.proposal, relation);
+    if (proposal.alternatives.length > 0) this.options = [...proposal.alternatives, proposal];
+    if (this.negotiation && relation === 'revision') {
+      this.negotiation.proposals.push(proposal);
+      return;
+    }
+    if (this.negotiation) this.negotiation.isPossiblyRevised = relation === 'unclear';
+    this.negotiation = { proposals: [proposal], isPossiblyRevised: false };
+    this.negotiations.push(this.negotiation);
   }
 
   private refuseSlot(mention: ClassifiedMention): void {
@@ -91,17 +160,13 @@ class ConversationTracker {
     proposal.alternatives = proposal.alternatives.filter(
       (option) => !isRestatement(mention, option),
     );
-    if (
-      isContradiction(mention, proposal) ||
-      (!isRestatement(mention, proposal) && !hasSameDay(mention, proposal))
-    )
-      return;
-    if (
-      proposal.status === 'confirmed' &&
-      mention.role === 'refused' &&
-      !mention.clause.text.includes(' not ')
-    )
-      return;
+    const isAboutProposal =
+      !isContradiction(mention, proposal) &&
+      (isRestatement(mention, proposal) || hasSameDay(mention, proposal));
+    // "I have a lot on that day" does not undo a confirmed booking; "I can't do Friday" does.
+    const isExplicit = mention.role === 'superseded' || NEGATION.test(mention.clause.text);
+    if (!isAboutProposal || (proposal.status === 'confirmed' && !isExplicit)) return;
+
     proposal.status = 'refused';
     const option = proposal.alternatives.at(-1);
     if (option) this.negotiation?.proposals.push({ ...option, alternatives: [] });
@@ -110,109 +175,12 @@ class ConversationTracker {
   /** "Drop it off by 8:30" is the time of an appointment whose day has no time of its own. */
   private applyArrivalTime(mention: ClassifiedMention): void {
     const { proposal } = this;
-    if (!proposal || (mention.day && !hasSameDay(mention, proposal)))
-      return this.applyMention({ ...mention, role: 'proposed' });
-    if (proposal.mentions.some(({ time }) => time)) return;
-    proposal.time = mention.time;
-    proposal.mentions.push(mention);
-  }
-
-  private extendProposal(proposal: Proposal, mention: ClassifiedMention): void {
-    const isRestated = isRestatement(mention, proposal);
-    const isEcho = isRestated && proposal.lastClause.turnIndex !== mention.clause.turnIndex;
-    if (
-      mention.role === 'neutral' &&
-      (proposal.status === 'refused' || proposal.alternatives.length > 0) &&
-      isRestated
-    )
-      return;
-    if (proposal.status === 'refused') proposal.status = 'open';
-    else if (isEcho && proposal.status === 'open' && !mention.clause.isQuestion)
-      proposal.status = 'accepted';
-    else if (!isRestated && proposal.status === 'accepted') proposal.status = 'open';
-
-    if (isEcho)
-      proposal.alternatives = proposal.alternatives.filter((option) =>
-        isRestatement(mention, option),
-      );
-    if (!proposal.day || proposal.day.isAmbiguous) proposal.day = mention.day ?? proposal.day;
-    if (!proposal.time?.meridiem) proposal.time = mention.time ?? proposal.time;
-    proposal.endTime = mention.endTime ?? proposal.endTime;
-    proposal.mentions.push(mention);
-    proposal.lastClause = mention.clause;
-  }
-
-  /** Returns to an alternative on offer, or to an appointment that was agreed earlier. */
-  private resumeProposal(mention: ClassifiedMention): boolean {
-    const current = this.proposal;
-    const option = current?.alternatives.find(
-      (other) =>
-        !isContradiction(mention, other) &&
-        (other.day ? isRestatement(mention, other) : Boolean(mention.time)),
-    );
-    if (option && mention.role === 'proposed') {
-      this.acceptOption({
-        ...option,
-        mentions: [...option.mentions, mention],
-        lastClause: mention.clause,
-      });
-      return true;
+    if (!proposal || (mention.day && !hasSameDay(mention, proposal))) {
+      this.proposeSlot({ ...mention, role: 'proposed' });
+    } else if (!proposal.time || hasInheritedTime(proposal)) {
+      proposal.time = mention.time;
+      proposal.mentions.push(mention);
     }
-    const negotiation = this.negotiations.findLast(({ proposals }) => {
-      const proposal = proposals.at(-1);
-      return proposal && proposal.status !== 'refused' && isRestatement(mention, proposal);
-    });
-    const proposal = negotiation?.proposals.at(-1);
-    if (!current || !negotiation || !proposal || (!mention.day && !isAgreed(current))) return false;
-    this.negotiation = negotiation;
-    negotiation.isPossiblyRevised = false;
-    this.extendProposal(proposal, mention);
-    return true;
-  }
-
-  private addProposal(mention: ClassifiedMention): void {
-    const previous = this.proposal;
-    const isComplete = previous?.day && previous.time && previous.status !== 'refused';
-    const relation = previous ? classifyRelation(previous, mention, this.clauses) : 'separate';
-    if (relation === 'aside') return;
-    if (
-      mention.role === 'neutral' &&
-      isComplete &&
-      !(mention.day && mention.time) &&
-      !mention.clause.isQuestion
-    )
-      return;
-
-    if (relation !== 'revision' || !this.negotiation) {
-      if (this.negotiation) this.negotiation.isPossiblyRevised = relation === 'unclear';
-      this.negotiation = { proposals: [], isPossiblyRevised: false };
-      this.negotiations.push(this.negotiation);
-    }
-    const isAlternative =
-      previous && relation === 'revision' && this.isOfferedWith(previous, mention);
-    const proposal: Proposal = {
-      day: mention.day ?? previous?.day,
-      time:
-        mention.time ??
-        (relation === 'separate' && !/same time/.test(mention.clause.text)
-          ? undefined
-          : previous?.time),
-      endTime: mention.endTime,
-      status: 'open',
-      mentions: [mention],
-      lastClause: mention.clause,
-      alternatives: isAlternative ? [...previous.alternatives, previous] : [],
-    };
-    this.negotiation.proposals.push(proposal);
-    if (isAlternative) this.options = [...proposal.alternatives, proposal];
-  }
-
-  private isOfferedWith({ status, lastClause }: Proposal, { clause }: ClassifiedMention): boolean {
-    return (
-      status === 'open' &&
-      lastClause.turnIndex === clause.turnIndex &&
-      OPTION_CONNECTIVE.test(clause.text)
-    );
   }
 }
 
@@ -220,15 +188,10 @@ class ConversationTracker {
 export function trackNegotiations(clauses: Clause[], mentions: ClassifiedMention[]): Negotiation[] {
   const tracker = new ConversationTracker(clauses);
   for (const clause of clauses) {
-    const ownMentions = mentions.filter((mention) => mention.clause === clause);
-    const act = classifyAct(clause);
-    const isNegative = act === 'decline' || act === 'fail' || act === 'object';
-    const namesRefusedSlot = ownMentions.some(({ role }) => role === 'refused');
-    // A refusal answers the previous proposal; an acceptance also covers the clause's own.
-    if (isNegative && !namesRefusedSlot) tracker.applyAct(act, clause);
-    if (ownMentions.length === 0) tracker.chooseAlternative(clause);
-    ownMentions.forEach((mention) => tracker.applyMention(mention));
-    if (act && !isNegative && !namesRefusedSlot) tracker.applyAct(act, clause);
+    tracker.applyClause(
+      clause,
+      mentions.filter((mention) => mention.clause === clause),
+    );
   }
   return tracker.negotiations;
 }

@@ -48,3 +48,43 @@ export function isContradiction(mention: Slot, proposal: Slot): boolean {
   const hasOtherTime = mention.time && proposal.time && !hasSameTime(proposal, mention);
   return Boolean(hasOtherDay || hasOtherTime);
 }
+
+export function getCurrentProposal(negotiation: Negotiation | undefined): Proposal | undefined {
+  return negotiation?.proposals.at(-1);
+}
+
+/** True when the proposal's time was carried over from an earlier one and never said again. */
+export function hasInheritedTime({ time, mentions }: Proposal): boolean {
+  return time !== undefined && mentions.every((mention) => !mention.time);
+}
+
+function getStatusAfterMention(
+  { status, lastClause }: Proposal,
+  mention: ClassifiedMention,
+  isRestated: boolean,
+): ProposalStatus {
+  const isEcho = isRestated && lastClause.turnIndex !== mention.clause.turnIndex;
+  if (status === 'refused') return 'open';
+  if (status === 'open' && isEcho && !mention.clause.isQuestion) return 'accepted';
+  // A time that is added to an accepted day needs an answer of its own.
+  return status === 'accepted' && !isRestated ? 'open' : status;
+}
+
+/** Adds to `proposal` a mention that repeats or completes it. */
+export function extendProposal(proposal: Proposal, mention: ClassifiedMention): void {
+  const isRestated = isRestatement(mention, proposal);
+  const isUndecided = proposal.status === 'refused' || proposal.alternatives.length > 0;
+  if (mention.role === 'neutral' && isRestated && isUndecided) return;
+
+  proposal.status = getStatusAfterMention(proposal, mention, isRestated);
+  if (isRestated && proposal.lastClause.turnIndex !== mention.clause.turnIndex) {
+    proposal.alternatives = proposal.alternatives.filter((option) =>
+      isRestatement(mention, option),
+    );
+  }
+  if (!proposal.day || proposal.day.isAmbiguous) proposal.day = mention.day ?? proposal.day;
+  if (!proposal.time?.meridiem) proposal.time = mention.time ?? proposal.time;
+  proposal.endTime = mention.endTime ?? proposal.endTime;
+  proposal.mentions.push(mention);
+  proposal.lastClause = mention.clause;
+}

@@ -1,6 +1,7 @@
 import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
-import { compilePhrases, compilePrefixes } from '../text/phrases.js';
-import type { Proposal } from './proposals.js';
+import { compilePhrases } from '../text/phrases.js';
+import type { DialogueAct } from './dialogueActs.js';
+import type { Proposal, ProposalStatus } from './proposals.js';
 
 const BOOKING_QUESTION = compilePhrases(
   '(?:book|schedule|reserve|finali[sz]e|take|pencil) (?:it|that|this|you)',
@@ -19,10 +20,19 @@ const INVERTED_QUESTION = compilePhrases(`
 const APPROVAL = compilePhrases(
   '(?<!not )(?:fine|good|great|perfect|works|okay|right|correct|lovely)',
 );
-const OBJECTION = compilePrefixes('no good, no (?:\\w+ ){0,3}not');
+const POLITE_REFUSAL = compilePhrases(
+  'no good, not, thanks?, (?:am|are) (?:all )?(?:good|okay|fine|right)',
+);
+
+const FIRST_OPTION = compilePhrases(
+  'the (?:first|earlier|early|earliest|sooner|former|morning), (?:first|earlier|morning) one, sooner the better',
+);
+const LAST_OPTION = compilePhrases(
+  'the (?:second|later|late|latter|last|afternoon), (?:second|later|afternoon) one',
+);
 
 /** True when `clause` is in the turn that answers `proposal`, and not some other question. */
-export function isReplyTo(proposal: Proposal, clause: Clause, clauses: Clause[]): boolean {
+function isReplyTo(proposal: Proposal, clause: Clause, clauses: Clause[]): boolean {
   const { lastClause } = proposal;
   const questions = selectTurns(clauses, clause, -1, -1).filter(({ isQuestion }) => isQuestion);
   if (lastClause.turnIndex === clause.turnIndex) return false;
@@ -37,19 +47,48 @@ export function isReplyTo(proposal: Proposal, clause: Clause, clauses: Clause[])
 }
 
 /** False for the "no" of "No, that's fine", and for a "no" to "Is that too late?". */
-export function isSincereRefusal(clause: Clause, clauses: Clause[]): boolean {
+function isSincereRefusal(clause: Clause, clauses: Clause[]): boolean {
   const turn = selectTurns(clauses, clause, 0, 0);
   const position = turn.indexOf(clause);
-  if (position > 1) return false;
   const replyText = turn
     .slice(position, position + 2)
     .map(({ text }) => text)
     .join(' ');
-  if (OBJECTION.test(replyText)) return true;
-  if (/thank|(?:am|are) (?:all )?(?:good|okay|fine|right)/.test(replyText))
-    return !containsPhrase(selectTurns(clauses, clause, -1, -1), INVERTED_QUESTION);
-  return (
-    !APPROVAL.test(replyText) &&
-    !containsPhrase(selectTurns(clauses, clause, -1, -1), INVERTED_QUESTION)
-  );
+  if (position > 1 || containsPhrase(selectTurns(clauses, clause, -1, -1), INVERTED_QUESTION))
+    return false;
+  return POLITE_REFUSAL.test(replyText) || !APPROVAL.test(replyText);
+}
+
+/** Returns the status that `proposal` has after the dialogue act of `clause`. */
+export function getStatusAfterAct(
+  proposal: Proposal,
+  act: DialogueAct,
+  clause: Clause,
+  clauses: Clause[],
+): ProposalStatus {
+  const { status, lastClause } = proposal;
+  if (act === 'book') return 'confirmed';
+  if (act === 'fail') return 'refused';
+  if (status === 'confirmed' || status === 'refused') return status;
+  switch (act) {
+    case 'confirm':
+      return 'confirmed';
+    case 'withdraw':
+      return 'refused';
+    case 'object':
+      return clause.turnIndex - lastClause.turnIndex <= 1 ? 'refused' : status;
+    case 'accept':
+      return isReplyTo(proposal, clause, clauses) ? 'accepted' : status;
+    case 'decline':
+      return isReplyTo(proposal, clause, clauses) && isSincereRefusal(clause, clauses)
+        ? 'refused'
+        : status;
+  }
+}
+
+/** Resolves "the first one" and "the later one" among the options of the previous turn. */
+export function findChosenOption(options: Proposal[], clause: Clause): Proposal | undefined {
+  if (options[0]?.mentions[0]?.clause.turnIndex !== clause.turnIndex - 1) return undefined;
+  if (FIRST_OPTION.test(clause.text)) return options[0];
+  return LAST_OPTION.test(clause.text) ? options.at(-1) : undefined;
 }

@@ -62,7 +62,7 @@ const IMPLIED_ACTIVITIES: [name: string, score: number, phraseList: string][] = 
     SCORES.implied,
     '(?:to|and) view, (?:see|visit|show you|look at) (?:the|this|that) (?:flat|apartment|house|property|condo)',
   ],
-  ['table reservation', SCORES.common, '(?:a|the|your) table, table for'],
+  ['table reservation', SCORES.common, '(?<!round |around |on )(?:a|your) table, table for'],
   ['measuring visit', SCORES.common, '(?:we|and|to|can) measure'],
   ['delivery', SCORES.weaklyImplied, 'deliver'],
   [

@@ -14,6 +14,7 @@ export interface LocalDateTime {
   minuteOfDay: number;
 }
 
+export const FRIDAY = 5;
 export const MINUTES_PER_HOUR = 60;
 export const NOON = 12 * MINUTES_PER_HOUR;
 export const ALL_DAY_MINUTE = 9 * MINUTES_PER_HOUR;

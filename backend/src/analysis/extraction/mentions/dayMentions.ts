@@ -17,6 +17,7 @@ import {
   findNextWeekday,
   findWeekdayInWeek,
   formatLocalDate,
+  FRIDAY,
   getWeekday,
   shiftDate,
   type LocalDate,
@@ -26,6 +27,8 @@ export interface DayValue {
   date: LocalDate;
   /** The words have a second reading, as "next Friday" has on a Monday. */
   isAmbiguous?: boolean;
+  /** The day is counted from the call's date, as "tomorrow" is. */
+  isRelative?: boolean;
 }
 
 export type DayMention = DayValue & Span;
@@ -71,7 +74,7 @@ function countDays(count = 'a', unit = 'week'): number {
 function createOffsetRule(phraseList: string, dayCount: number): DayRule {
   return {
     pattern: compilePhrases(phraseList),
-    resolve: (_, { today }) => ({ date: shiftDate(today, dayCount) }),
+    resolve: (_, { today }) => ({ date: shiftDate(today, dayCount), isRelative: dayCount > 0 }),
   };
 }
 
@@ -96,7 +99,11 @@ const resolveWeekday: DayRule['resolve'] = (groups, { today, knownDates, focusDa
   const weekday = parseWeekday(groups.weekday);
   const knownDate = knownDates.findLast((date) => getWeekday(date) === weekday);
   const focusedDate = focusDate && findWeekdayInWeek(focusDate, weekday, 0);
-  return { date: focusedDate ?? knownDate ?? findNextWeekday(today, weekday) };
+  const date = focusedDate ?? knownDate ?? findNextWeekday(today, weekday);
+  // On a Tuesday, "Not Tuesday. Wednesday?" would have been "tomorrow" if it meant this week.
+  const isAfterNextWeeksDay =
+    date === shiftDate(today, 1) && !knownDate && knownDates.at(-1) === shiftDate(today, 7);
+  return isAfterNextWeeksDay ? { date: shiftDate(date, 7), isAmbiguous: true } : { date };
 };
 
 /** In priority order: a rule's match hides the overlapping matches of later rules. */
@@ -208,7 +215,9 @@ const DAY_RULES: DayRule[] = [
   {
     pattern: compilePhrases('(?:the )?end of (?:the |this |(?<next>next) )?week'),
     resolve: ({ next }, { today }) => ({
-      date: next ? findWeekdayInWeek(today, 5, 1) : findNextWeekday(shiftDate(today, -1), 5),
+      date: next
+        ? findWeekdayInWeek(today, FRIDAY, 1)
+        : findNextWeekday(shiftDate(today, -1), FRIDAY),
     }),
   },
   {

@@ -86,7 +86,12 @@ function groupMentions(clause: Clause, days: DayMention[], times: TimeMention[])
     const slot = slots.at(-1);
     if (slot?.time && part.time && !slot.endTime && isRange(clause, slot.time, part.time)) {
       Object.assign(slot, { endTime: part.time, end: part.end });
-    } else if (slot?.day && slot.day.date === part.day?.date && part.start - slot.end <= 2) {
+    } else if (
+      slot?.day &&
+      !slot.time &&
+      slot.day.date === part.day?.date &&
+      part.start - slot.end <= 2
+    ) {
       slot.end = part.end;
     } else if (slot && canCombine(slot, part)) {
       Object.assign(slot, part, { start: slot.start });
@@ -119,6 +124,20 @@ function findFocusDate(clause: Clause, { today, knownDates }: DayContext): Local
   return NEXT_WEEK.test(clause.text) ? shiftDate(today, 7) : undefined;
 }
 
+/** Finds "a week later" in a clause that moves the only scheduled event and names no other time. */
+function findMoveByDuration(
+  clause: Clause,
+  slots: SlotMention[],
+  starts: LocalDateTime[],
+): SlotMention[] {
+  const [start] = starts;
+  if (!start || starts.length > 1) return [];
+  const isMove = MOVE_VERB.test(clause.text) || RELATIVE_MOVE.test(clause.text);
+  if (!isMove || slots.some(({ day, time }) => time || day?.date !== start.date)) return [];
+  const { days, times } = findRelativeMentions(clause, start);
+  return groupMentions(clause, days, times);
+}
+
 /** Finds every day and time of the call. A bare weekday can refer to one of `scheduledStarts`. */
 export function findSlotMentions(
   clauses: Clause[],
@@ -127,7 +146,6 @@ export function findSlotMentions(
 ): SlotMention[] {
   const mentions: SlotMention[] = [];
   const knownTimes = new Set(scheduledStarts.map(({ minuteOfDay }) => minuteOfDay % NOON));
-  const movableStart = scheduledStarts.length === 1 ? scheduledStarts[0] : undefined;
   let knownDates = scheduledStarts
     .map(({ date }) => date)
     .filter((date) => date <= shiftDate(today, 7));
@@ -145,14 +163,8 @@ export function findSlotMentions(
       expectsTime: expectsTime(clauses, clause, mentions.at(-1)),
       knownTimes,
     });
-    const isRelativeMove =
-      movableStart &&
-      times.length === 0 &&
-      (MOVE_VERB.test(clause.text) || RELATIVE_MOVE.test(clause.text));
-    const relative = isRelativeMove ? findRelativeMentions(clause, movableStart) : undefined;
-    mentions.push(...groupMentions(clause, days, times));
-    if (relative && days.every(({ date }) => date === movableStart?.date))
-      mentions.push(...groupMentions(clause, relative.days, relative.times));
+    const slots = groupMentions(clause, days, times);
+    mentions.push(...slots, ...findMoveByDuration(clause, slots, scheduledStarts));
 
     const futureDates = days.map(({ date }) => date).filter((date) => date > today);
     knownDates = [...knownDates.filter((date) => !futureDates.includes(date)), ...futureDates];

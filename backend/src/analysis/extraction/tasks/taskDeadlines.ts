@@ -1,4 +1,4 @@
-import { shiftDate, type LocalDate } from '../mentions/calendar.js';
+import { findNextWeekday, FRIDAY, shiftDate, type LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import { containsPhrase, type Clause } from '../text/clauses.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
@@ -64,6 +64,7 @@ export function findImpliedDueDate(
 ): LocalDate | undefined {
   if (IMMEDIATELY.test(clause.text)) return today;
   if (NEXT_MORNING.test(clause.text)) return shiftDate(today, 1);
+  if (clause.text.includes('this week')) return findNextWeekday(shiftDate(today, -1), FRIDAY);
   if (!BEFORE_THEN.test(clause.text)) return undefined;
   return mentions.findLast((mention) => mention.day && mention.clause.index < clause.index)?.day
     ?.date;

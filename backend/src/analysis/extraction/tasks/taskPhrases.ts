@@ -96,7 +96,7 @@ const DEADLINE = compilePhrases(
 const TAG_QUESTION = compileSuffixes('(?:would|will|could|can) you, okay, yes, please, all right');
 const COPULA = compilePhrases('is, are, was, were');
 const STANDALONE_LIGHT_VERB = compilePrefixes(
-  'book, check, confirm, cancel, grab, tell, follow, circulate, add',
+  'book, check, confirm, cancel, grab, tell, follow, circulate, add, get (?:me|us)',
 );
 
 /** Marks a light verb's phrase as handing something over: "get you a quote", "have it done". */
@@ -126,7 +126,7 @@ function isImperative({ tokens, text, isQuestion }: Clause, index: number): bool
   const objectText = joinTokens(tokens.slice(index + 1));
   const hasDeadline = DEADLINE.test(objectText);
   if (OBJECT_OPENING.test(objectText))
-    return isErrand || hasDeadline || STANDALONE_LIGHT_VERB.test(verb.text);
+    return isErrand || hasDeadline || STANDALONE_LIGHT_VERB.test(`${verb.text} ${objectText}`);
   if (isErrand && /^(?:it|that) /.test(objectText)) return true;
   const hasBareObject =
     findRunEnd(tokens, index + 1) > index + 1 || objectText.startsWith('up with ');

@@ -1,13 +1,13 @@
 import type { AnalysisItem } from '../../types.js';
 import type { Call } from '../call.js';
-import { resolveMeridiem } from '../conversation/meridiem.js';
+import { resolveMeridiem } from '../mentions/meridiem.js';
 import { ALL_DAY_MINUTE, formatInstant, type LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
-import { getContentStems } from '../text/nounPhrases.js';
+import { getContentStems, isContentWord } from '../text/nounPhrases.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
 import { createQuote } from '../text/quotes.js';
-import { getMeanConfidence, joinTokens, type Token } from '../text/tokens.js';
+import { joinTokens, type Token } from '../text/tokens.js';
 import { ERRAND_VERBS } from '../text/vocabulary.js';
 import { findAntecedent } from './antecedents.js';
 import { findDeadline, findImpliedDueDate, isBounded } from './taskDeadlines.js';
@@ -19,6 +19,8 @@ export interface Task {
   phrase: TaskPhrase;
   titleTokens: Token[];
   isCallback: boolean;
+  /** The recognizer's confidence in the title, summed over the times that the task was said. */
+  support: number;
   dueDate?: LocalDate;
   /** The mentions that state the deadline, and so are not appointment times. */
   deadlines: SlotMention[];
@@ -52,8 +54,7 @@ const EXPLICIT_CALLBACK = compilePhrases('(?:call|ring|phone) (?:\\w+ )?back');
 
 /** A request and the promise that answers it are at most this many turns apart. */
 const MAX_REPLY_TURNS = 3;
-const MIN_TITLE_CONFIDENCE = 0.6;
-const MIN_AUTOMATIC_CONFIDENCE = 0.85;
+const MIN_SUPPORT = { suggested: 0.3, automatic: 0.7 };
 
 function getObjectStems(task: Task): string[] {
   return getContentStems(task.titleTokens.slice(1));
@@ -89,10 +90,16 @@ function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Ta
   const deadlineIndex = phrase.tokens.findIndex(
     (token) => token === deadline?.clause.tokens[deadline.start],
   );
+  const titleTokens = selectTitleTokens(
+    deadlineIndex > 0 ? phrase.tokens.slice(0, deadlineIndex) : phrase.tokens,
+  );
   return {
     phrase,
-    titleTokens: selectTitleTokens(
-      deadlineIndex > 0 ? phrase.tokens.slice(0, deadlineIndex) : phrase.tokens,
+    titleTokens,
+    support: Math.min(
+      ...titleTokens
+        .filter((token, index) => index === 0 || isContentWord(token))
+        .map(({ confidence }) => confidence),
     ),
     isCallback: CALLBACK.test(text),
     dueDate:
@@ -159,9 +166,10 @@ function isSameTask(earlier: Task, later: Task): boolean {
 }
 
 function mergeTasks(earlier: Task, later: Task): Task {
-  const isMoreSpecific = getObjectStems(later).length > getObjectStems(earlier).length;
+  const getQuality = (task: Task) => getObjectStems(task).length * task.support;
   return {
-    ...(isMoreSpecific ? later : earlier),
+    ...(getQuality(later) > getQuality(earlier) ? later : earlier),
+    support: earlier.support + (getObjectStems(later).length > 0 ? later.support : 0),
     dueDate: later.dueDate ?? earlier.dueDate,
     deadlines: [...earlier.deadlines, ...later.deadlines],
   };
@@ -169,7 +177,7 @@ function mergeTasks(earlier: Task, later: Task): Task {
 
 /** A task must say what to do: "I'll let you know" and "I'll do it" do not. */
 function isActionable(task: Task): boolean {
-  if (getMeanConfidence(task.titleTokens) < MIN_TITLE_CONFIDENCE) return false;
+  if (task.support < MIN_SUPPORT.suggested) return false;
   if (!task.isCallback) return getObjectStems(task).length > 0;
   return task.dueDate !== undefined || EXPLICIT_CALLBACK.test(task.phrase.clause.text);
 }
@@ -194,7 +202,10 @@ export function createTaskItem(task: Task, call: Call): AnalysisItem {
   const deadline = task.deadlines.at(-1);
   const time = deadline?.time && resolveMeridiem(deadline.time, deadline.clause, call.clauses);
   const minuteOfDay = time?.minuteOfDay ?? ALL_DAY_MINUTE;
-  const confidence = Math.min(getMeanConfidence(titleTokens), deadline?.day?.confidence ?? 1);
+  const deadlineSupport = task.deadlines.reduce(
+    (sum, { day }) => sum + (day?.confidence ?? 1),
+    deadline ? 0 : 1,
+  );
   return {
     kind: 'task',
     title: task.isCallback
@@ -204,7 +215,11 @@ export function createTaskItem(task: Task, call: Call): AnalysisItem {
       dueAt: formatInstant({ date: dueDate, minuteOfDay }, call.timeZone),
       allDay: !time,
     }),
-    needsConfirmation: confidence < MIN_AUTOMATIC_CONFIDENCE,
-    quote: createQuote(phrase.clause, phrase, call.clauses),
+    needsConfirmation: Math.min(task.support, deadlineSupport) < MIN_SUPPORT.automatic,
+    quote: createQuote(
+      phrase.clause,
+      { start: phrase.start, end: phrase.start + titleTokens.length },
+      call.clauses,
+    ),
   };
 }

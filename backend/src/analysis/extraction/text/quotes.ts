@@ -1,15 +1,26 @@
 import { selectSentence, type Clause } from './clauses.js';
-import { capitalize, formatTokens } from './spelling.js';
 import type { Span } from './phrases.js';
+import { capitalize, formatTokens } from './spelling.js';
 import type { Token } from './tokens.js';
+import { isFunctionWord } from './vocabulary.js';
 
-const MAX_QUOTE_WORDS = 24;
+const MAX_QUOTE_WORDS = 26;
 
 /** A word below this confidence is left out of a quote, with all the words beyond it. */
-const MIN_QUOTED_CONFIDENCE = 0.5;
+const MIN_CONFIDENCE = { functionWord: 0.25, contentWord: 0.5 };
 
-function isUnclear({ confidence }: Token): boolean {
-  return confidence < MIN_QUOTED_CONFIDENCE;
+function isUnclear({ text, confidence }: Token): boolean {
+  return (
+    confidence < (isFunctionWord(text) ? MIN_CONFIDENCE.functionWord : MIN_CONFIDENCE.contentWord)
+  );
+}
+
+/** Returns the leading clear tokens, without function words left dangling by the cut. */
+function takeClearTokens(tokens: Token[], maxCount: number): Token[] {
+  const cutIndex = tokens.findIndex((token, index) => index >= maxCount || isUnclear(token));
+  if (cutIndex < 0) return tokens;
+  const clearTokens = tokens.slice(0, cutIndex);
+  return clearTokens.slice(0, clearTokens.findLastIndex(({ text }) => !isFunctionWord(text)) + 1);
 }
 
 function formatSentence(tokens: Token[], isQuestion: boolean): string {
@@ -25,10 +36,12 @@ export function createQuote(clause: Clause, span: Span, clauses: Clause[]): stri
   }
 
   const { tokens } = clause;
-  const start = tokens.slice(0, span.start).findLastIndex(isUnclear) + 1;
-  const unclearIndex = tokens.findIndex((token, index) => index >= span.end && isUnclear(token));
-  const end = unclearIndex < 0 ? tokens.length : unclearIndex;
-  const windowStart = Math.max(start, Math.min(span.start, span.end + 4 - MAX_QUOTE_WORDS));
-  const excerpt = tokens.slice(windowStart, Math.min(end, windowStart + MAX_QUOTE_WORDS));
-  return formatSentence(excerpt, clause.isQuestion && windowStart === 0);
+  const core = tokens.slice(span.start, span.end).slice(0, MAX_QUOTE_WORDS);
+  const marginSize = (MAX_QUOTE_WORDS - core.length) / 2;
+  const lead = takeClearTokens(tokens.slice(0, span.start).reverse(), marginSize).reverse();
+  const tail = takeClearTokens(tokens.slice(span.end), marginSize);
+  return formatSentence(
+    [...lead, ...core, ...tail],
+    clause.isQuestion && lead.length === span.start,
+  );
 }

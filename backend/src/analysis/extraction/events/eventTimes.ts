@@ -1,0 +1,73 @@
+import type { Call, ScheduledEvent } from '../call.js';
+import type { Agreement } from '../conversation/agreements.js';
+import {
+  ALL_DAY_MINUTE,
+  MINUTES_PER_HOUR,
+  NOON,
+  shiftDate,
+  type LocalDateTime,
+} from '../mentions/calendar.js';
+import { FIRST_MORNING_HOUR, resolveMeridiem } from '../mentions/meridiem.js';
+import type { Meridiem } from '../mentions/timeMentions.js';
+import type { Clause } from '../text/clauses.js';
+
+export interface EventStart extends LocalDateTime {
+  isAllDay: boolean;
+  /** The day or the half of the day was assumed, not said. */
+  isAssumed: boolean;
+}
+
+const EVENING_START = 17 * MINUTES_PER_HOUR;
+
+/** Before this time, "Friday night" is on Saturday, and "tomorrow" can mean the coming day. */
+const NIGHT_END = 4 * MINUTES_PER_HOUR;
+
+/** A morning or evening event stays in its half of the day; an afternoon one can go either way. */
+function getUsualMeridiem({ minuteOfDay }: ScheduledEvent): Meridiem | undefined {
+  if (minuteOfDay < NOON) return 'am';
+  return minuteOfDay >= EVENING_START ? 'pm' : undefined;
+}
+
+export function hasPassed({ date, minuteOfDay }: LocalDateTime, call: Call): boolean {
+  return (
+    date < call.start.date || (date === call.start.date && minuteOfDay < call.start.minuteOfDay)
+  );
+}
+
+/** Completes the agreed day and time from `movedEvent`, or else from the time of the call. */
+export function resolveStart(
+  { day, time }: Agreement,
+  clause: Clause,
+  call: Call,
+  movedEvent?: ScheduledEvent,
+): EventStart {
+  const date = day?.date ?? movedEvent?.date ?? call.start.date;
+  const isDayAssumed = day
+    ? call.start.minuteOfDay < NIGHT_END && day.isRelative === true
+    : !movedEvent;
+  if (!time) {
+    const minuteOfDay = movedEvent?.minuteOfDay ?? ALL_DAY_MINUTE;
+    return { date, minuteOfDay, isAllDay: !movedEvent, isAssumed: isDayAssumed };
+  }
+
+  const fallback = movedEvent && getUsualMeridiem(movedEvent);
+  const { minuteOfDay, isDefault } = resolveMeridiem(time, clause, call.clauses, fallback);
+  const start = { date, minuteOfDay, isAllDay: false, isAssumed: isDayAssumed };
+  if (minuteOfDay < NIGHT_END && clause.text.includes('night'))
+    return { ...start, date: shiftDate(date, 1) };
+  if (!hasPassed(start, call)) {
+    const isSeven = Math.floor(minuteOfDay / MINUTES_PER_HOUR) === FIRST_MORNING_HOUR;
+    return { ...start, isAssumed: isDayAssumed || (isDefault && isSeven) };
+  }
+  if (isDefault && minuteOfDay < NOON) return { ...start, minuteOfDay: minuteOfDay + NOON };
+  return day ? start : { ...start, date: shiftDate(date, 1), isAssumed: true };
+}
+
+export function resolveEnd(
+  { time, endTime }: Agreement,
+  start: LocalDateTime,
+): LocalDateTime | undefined {
+  if (!time || !endTime) return undefined;
+  const duration = (endTime.minuteOfHalfDay - time.minuteOfHalfDay + NOON) % NOON;
+  return duration > 0 ? { date: start.date, minuteOfDay: start.minuteOfDay + duration } : undefined;
+}
