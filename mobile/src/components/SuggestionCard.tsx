@@ -8,12 +8,13 @@ import {
 import type { Call, CallItem, WithContact } from '../domain/records';
 import { getAllDayTime } from '../domain/schedule';
 import { useNow } from '../hooks/useNow';
+import { useTheme } from '../theme';
 import { CallerLink } from './callItem/CallerLink';
 import { CallItemCard } from './callItem/CallItemCard';
 import { SuggestionButtons } from './callItem/SuggestionButtons';
 import { TimeCorrectionFields } from './callItem/TimeCorrectionFields';
 import { InlineWarning } from './InlineWarning';
-import { IconButton } from './ui';
+import { Button, IconButton } from './ui';
 import { useOverlapMessage } from './useOverlapMessage';
 
 interface SuggestionCardProps {
@@ -47,12 +48,7 @@ export function SuggestionCard({ call, item, showsCaller = false }: SuggestionCa
   }
 
   const correctionButton = !isCancellation && !correction && (
-    <IconButton
-      icon="clock-edit-outline"
-      variant="tonal"
-      label={`Change the time of ${item.title}`}
-      onPress={startCorrection}
-    />
+    <CorrectionButton title={item.title} onPress={startCorrection} />
   );
 
   return (
@@ -68,5 +64,16 @@ export function SuggestionCard({ call, item, showsCaller = false }: SuggestionCa
       {warning && <InlineWarning message={warning} />}
       <SuggestionButtons item={item} correction={correction} />
     </CallItemCard>
+  );
+}
+
+function CorrectionButton({ title, onPress }: { title: string; onPress(): void }) {
+  const label = `Change the time of ${title}`;
+  const props = { icon: 'clock-edit-outline', variant: 'tonal', onPress } as const;
+
+  return useTheme().isLargeText ? (
+    <Button label="Change time" aria-label={label} size="compact" {...props} />
+  ) : (
+    <IconButton label={label} {...props} />
   );
 }

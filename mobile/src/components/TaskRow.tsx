@@ -20,9 +20,11 @@ interface TaskRowProps {
   task: WithContact<Task>;
   /** For one contact's tasks, which no heading groups by day: names the day, not the contact. */
   isInContactList?: boolean;
+  /** A tap on a swiped row closes the swipe, and must not also open the task. */
+  isSwiped?: boolean;
 }
 
-export function TaskRow({ task, isInContactList = false }: TaskRowProps) {
+export function TaskRow({ task, isInContactList = false, isSwiped = false }: TaskRowProps) {
   const navigation = useNavigation();
   const now = useNow();
   const locale = useLocale();
@@ -48,6 +50,7 @@ export function TaskRow({ task, isInContactList = false }: TaskRowProps) {
         </View>
         <Touchable
           aria-label={label.join(', ')}
+          disabled={isSwiped}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'delete' && deleteTask()

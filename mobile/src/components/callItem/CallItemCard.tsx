@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CallItem } from '../../domain/records';
-import { createThemedStyles, sizes, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { MetadataText } from '../MetadataText';
 import { Badge, Card, Icon, Text, Touchable } from '../ui';
 import { CallItemSchedule } from './CallItemSchedule';
@@ -12,7 +12,7 @@ const NOUN_LABELS = { event: 'Event', task: 'Task' };
 
 interface CallItemCardProps {
   item: CallItem;
-  /** A button beside the title and time. */
+  /** A button beside the title and time, or below them at large text sizes. */
   action?: ReactNode;
   /** Shown below the quote. */
   children?: ReactNode;
@@ -21,6 +21,7 @@ interface CallItemCardProps {
 /** Shows what the analysis found, the words that it came from, and its outcome. */
 export function CallItemCard({ item, action, children }: CallItemCardProps) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
 
   return (
     <Card padded style={styles.card}>
@@ -30,7 +31,9 @@ export function CallItemCard({ item, action, children }: CallItemCardProps) {
       </View>
       <View style={styles.body}>
         <View style={styles.details}>
-          <Text variant="subtitle">{item.title}</Text>
+          <Text variant={isLargeText ? 'body' : 'subtitle'} weight="bold">
+            {item.title}
+          </Text>
           <CallItemSchedule item={item} />
           <MetadataText>{explainOutcome(item)}</MetadataText>
         </View>
@@ -69,7 +72,7 @@ function TargetLink({ item }: { item: CallItem }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   card: { gap: spacing.sm },
   header: {
     flexDirection: 'row',
@@ -85,7 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginVertical: -spacing.sm,
     marginRight: -spacing.sm,
   },
-  body: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  details: { flex: 1 },
+  body: isLargeText ? { gap: spacing.sm } : { flexDirection: 'row', gap: spacing.sm },
+  details: isLargeText ? {} : { flex: 1 },
   quote: { borderLeftWidth: 3, borderLeftColor: colors.quoteBar, paddingLeft: spacing.md },
 }));

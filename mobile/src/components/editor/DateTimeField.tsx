@@ -110,7 +110,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   field: {
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
@@ -126,8 +126,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   label: { flexDirection: 'row', alignItems: 'center', minWidth: 76 },
   removeButton: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs + 2, maxWidth: '100%' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs + 2,
+    maxWidth: '100%',
+    flexGrow: isLargeText ? 1 : 0,
+  },
   button: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

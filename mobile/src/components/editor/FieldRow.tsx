@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
-import { FieldError, Icon, type IconName, Text } from '../ui';
+import { sizes, spacing, useTheme } from '../../theme';
+import { CardList, dividerInsets, FieldError, Icon, type IconName, Text } from '../ui';
 
 interface FieldRowProps {
   icon: IconName;
@@ -13,9 +13,11 @@ interface FieldRowProps {
 
 /** The layout of a labelled field inside a card. */
 export function FieldRow({ icon, label, error, showsChevron = false, children }: FieldRowProps) {
+  const { isLargeText } = useTheme();
+
   return (
     <View style={styles.row}>
-      <Icon name={icon} color="primary" />
+      {!isLargeText && <Icon name={icon} color="primary" />}
       <View style={styles.content}>
         <Text weight="regular" color="textSecondary">
           {label}
@@ -26,6 +28,12 @@ export function FieldRow({ icon, label, error, showsChevron = false, children }:
       {showsChevron && <Icon name="chevron-right" color="outline" />}
     </View>
   );
+}
+
+/** A card of `FieldRow`s, whose dividers start where their text does. */
+export function FieldCard({ children }: { children: ReactNode }) {
+  const dividerInset = useTheme().isLargeText ? dividerInsets.text : dividerInsets.icon;
+  return <CardList dividerInset={dividerInset}>{children}</CardList>;
 }
 
 const styles = StyleSheet.create({

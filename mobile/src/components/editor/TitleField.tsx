@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 import { FieldError, Input } from '../ui';
 
 interface TitleFieldProps {
@@ -11,11 +11,13 @@ interface TitleFieldProps {
 }
 
 export function TitleField({ value, placeholder, error, autoFocus, onChange }: TitleFieldProps) {
+  const { isLargeText } = useTheme();
+
   return (
     <View style={styles.field}>
       <Input
         aria-label="Title"
-        variant="title"
+        variant={isLargeText ? 'subtitle' : 'title'}
         multiline
         returnKeyType="done"
         submitBehavior="blurAndSubmit"

@@ -8,9 +8,10 @@ import { formatDayAndTime } from '../../domain/dateFormat';
 import type { Call, WithContact } from '../../domain/records';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 
 export function CallHeading({ call }: { call: WithContact<Call> }) {
+  const { isLargeText } = useTheme();
   const contactName = useContactName(call.contact);
   const time = formatDayAndTime(call.startedAt, useNow(), useLocale());
 
@@ -18,7 +19,7 @@ export function CallHeading({ call }: { call: WithContact<Call> }) {
     <View style={styles.row}>
       <ContactAvatar contact={call.contact} size={56} variant="onGradient" />
       <View style={styles.texts}>
-        <Text role="heading" variant="title" color="onGradient">
+        <Text role="heading" variant={isLargeText ? 'subtitle' : 'title'} color="onGradient">
           {contactName}
         </Text>
         <MetadataText color="onGradient">{time}</MetadataText>

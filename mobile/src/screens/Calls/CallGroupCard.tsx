@@ -11,7 +11,7 @@ import type { Call, Contact } from '../../domain/records';
 import { useLocale } from '../../hooks/useLocale';
 import { useNow } from '../../hooks/useNow';
 import type { CallGroup } from '../../services/types';
-import { sizes, spacing } from '../../theme';
+import { sizes, spacing, useTheme } from '../../theme';
 
 interface CallGroupCardProps {
   group: CallGroup;
@@ -34,11 +34,12 @@ export const CallGroupCard = memo(function CallGroupCard(props: CallGroupCardPro
 
 function ContactHeader({ contact }: { contact: Contact | null }) {
   const navigation = useNavigation();
+  const { isLargeText } = useTheme();
   const name = useContactName(contact);
   const content = (
     <>
       <ContactAvatar contact={contact} />
-      <Text variant="subtitle" style={styles.name}>
+      <Text variant={isLargeText ? 'body' : 'subtitle'} weight="bold" style={styles.name}>
         {name}
       </Text>
     </>
@@ -96,7 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   call: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   callFacts: {
     flexDirection: 'row',

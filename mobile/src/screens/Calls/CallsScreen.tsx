@@ -2,9 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, EmptyState, ListScreen, QueryView, SearchField } from '../../components/ui';
 import { usePagedQuery } from '../../components/usePagedQuery';
+import { useTheme } from '../../theme';
 import { CallGroupCard } from './CallGroupCard';
 
+const SEARCH_LABEL = 'Search name or number';
+
 export function CallsScreen() {
+  const { isLargeText } = useTheme();
   const navigation = useNavigation();
   const [typedText, setTypedText] = useState('');
   const searchText = typedText.trim();
@@ -27,7 +31,7 @@ export function CallsScreen() {
     <EmptyState
       icon="phone-in-talk"
       satelliteIcons={['calendar-outline', 'format-list-checks']}
-      title="No calls analyzed yet"
+      title="No calls analyzed yet."
       message="Make a call and it will appear here."
     />
   );
@@ -48,7 +52,12 @@ export function CallsScreen() {
         />
       }
       header={
-        <SearchField label="Search name or number" value={typedText} onChangeText={setTypedText} />
+        <SearchField
+          label={SEARCH_LABEL}
+          placeholder={isLargeText ? 'Search' : SEARCH_LABEL}
+          value={typedText}
+          onChangeText={setTypedText}
+        />
       }
       data={query.data}
       keyExtractor={({ contact, calls }) => contact?.id ?? calls.map((call) => call.id).join()}

@@ -8,12 +8,13 @@ import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { ContactNameSheet } from './ContactNameSheet';
 
 export function ContactHeading({ contact }: { contact: Contact }) {
   const { settings } = useServices();
   const { phoneRegion } = useLocale();
+  const { isLargeText } = useTheme();
   const name = useContactName(contact);
   const [isRenaming, setIsRenaming] = useState(false);
   const { displayName, phoneE164 } = contact;
@@ -28,7 +29,12 @@ export function ContactHeading({ contact }: { contact: Contact }) {
     <View style={styles.heading}>
       <View style={styles.identity}>
         <Avatar name={displayName} size={72} />
-        <Text role="heading" variant="title" align="center" style={styles.name}>
+        <Text
+          role="heading"
+          variant={isLargeText ? 'subtitle' : 'title'}
+          align="center"
+          style={styles.name}
+        >
           {name}
         </Text>
         {displayName !== null && (

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { TaskRow } from '../../components/TaskRow';
 import { Button, CardList, dividerInsets, ErrorState, Section } from '../../components/ui';
 import { type PagedQuery, usePagedQuery } from '../../components/usePagedQuery';
-import { UpcomingEventRow } from './UpcomingEventRow';
+import { useTheme } from '../../theme';
+import { DATE_TILE_DIVIDER_INSET, UpcomingEventRow } from './UpcomingEventRow';
 
 const PAGE_SIZE = 5;
 
 export function UpcomingEvents({ contactId }: { contactId: string }) {
+  const { isLargeText } = useTheme();
   const query = usePagedQuery({
     key: ['contactEvents', contactId],
     topics: ['events'],
@@ -18,7 +20,7 @@ export function UpcomingEvents({ contactId }: { contactId: string }) {
     <PagedSection
       title="Upcoming"
       query={query}
-      dividerInset={dividerInsets.tile}
+      dividerInset={isLargeText ? dividerInsets.text : DATE_TILE_DIVIDER_INSET}
       renderRow={(event) => <UpcomingEventRow key={event.id} event={event} />}
     />
   );

@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/useToday';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 
 const DATE_TILE_SIZE = 52;
+export const DATE_TILE_DIVIDER_INSET = spacing.lg + DATE_TILE_SIZE + spacing.md;
 
 export function UpcomingEventRow({ event }: { event: CalendarEvent }) {
   const navigation = useNavigation();

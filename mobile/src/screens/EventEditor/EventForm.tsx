@@ -1,11 +1,12 @@
 import { ContactField } from '../../components/editor/ContactField';
 import { EditorScreen } from '../../components/editor/EditorScreen';
+import { FieldCard } from '../../components/editor/FieldRow';
 import { NoteField } from '../../components/editor/NoteField';
 import { OptionalTextField } from '../../components/editor/OptionalTextField';
 import { SourceCallCard } from '../../components/editor/SourceCallCard';
 import { useEditor } from '../../components/editor/useEditor';
 import { REMINDER_OPTIONS } from '../../components/reminderOptions';
-import { Banner, CardList, dividerInsets, Section, SegmentedControl } from '../../components/ui';
+import { Banner, Section, SegmentedControl } from '../../components/ui';
 import { useOverlapMessage } from '../../components/useOverlapMessage';
 import type { CalendarEvent } from '../../domain/records';
 import { eventDraftSchema, getFieldErrors } from '../../domain/validation';
@@ -52,7 +53,7 @@ export function EventForm({ savedDraft, event, isDeleted = false }: EventFormPro
       {overlapMessage && (
         <Banner tone="warning" icon="calendar-alert-outline" title={overlapMessage} />
       )}
-      <CardList dividerInset={dividerInsets.icon}>
+      <FieldCard>
         <OptionalTextField
           icon="map-marker-outline"
           label="Location"
@@ -63,7 +64,7 @@ export function EventForm({ savedDraft, event, isDeleted = false }: EventFormPro
         />
         <ContactField contactId={draft.contactId} onChange={(contactId) => edit({ contactId })} />
         <NoteField value={draft.note} error={errors.note} onChange={(note) => edit({ note })} />
-      </CardList>
+      </FieldCard>
       <Section title="Remind me before">
         <SegmentedControl
           label="Remind me before"

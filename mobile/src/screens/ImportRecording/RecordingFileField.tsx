@@ -29,7 +29,7 @@ export function RecordingFileField({ file, error, onChange }: RecordingFileField
         <ListItem
           title={file?.name ?? 'Choose a file'}
           titleColor={file ? 'text' : 'primaryText'}
-          subtitle={file ? <FileDetails file={file} /> : 'Up to 60 min or 50 MB'}
+          subtitle={file ? <FileDetails file={file} /> : 'Up to 60 min or 50\u00a0MB'}
           leading={!isLargeText && <IconTile name={icon} tone={error ? 'error' : 'primary'} />}
           showsChevron
           onPress={pickFile.run}

@@ -3,11 +3,12 @@ import { DateTimeField } from '../../components/editor/DateTimeField';
 import { DayShortcuts } from '../../components/editor/DayShortcuts';
 import { EditorActions } from '../../components/editor/EditorActions';
 import { EditorScreen } from '../../components/editor/EditorScreen';
+import { FieldCard } from '../../components/editor/FieldRow';
 import { NoteField } from '../../components/editor/NoteField';
 import { SourceCallCard } from '../../components/editor/SourceCallCard';
 import { TitleField } from '../../components/editor/TitleField';
 import { useEditor } from '../../components/editor/useEditor';
-import { Banner, CardList, dividerInsets, SwitchItem } from '../../components/ui';
+import { Banner, CardList, SwitchItem } from '../../components/ui';
 import { useTaskActions } from '../../components/useTaskActions';
 import type { Instant, Task } from '../../domain/records';
 import { getFieldErrors, taskDraftSchema } from '../../domain/validation';
@@ -45,7 +46,7 @@ export function TaskForm({ savedDraft, task, isDeleted = false }: TaskFormProps)
       {task?.done && <Banner tone="success" icon="check" title="This task is done" />}
       <CardList>
         <TitleField
-          placeholder="What needs doing?"
+          placeholder="Task title"
           autoFocus={task === null}
           value={draft.title}
           error={errors.title}
@@ -73,10 +74,10 @@ export function TaskForm({ savedDraft, task, isDeleted = false }: TaskFormProps)
           />
         )}
       </CardList>
-      <CardList dividerInset={dividerInsets.icon}>
+      <FieldCard>
         <ContactField contactId={draft.contactId} onChange={(contactId) => edit({ contactId })} />
         <NoteField value={draft.note} error={errors.note} onChange={(note) => edit({ note })} />
-      </CardList>
+      </FieldCard>
       {task?.sourceCallId && <SourceCallCard callId={task.sourceCallId} />}
       {task && !isDeleted && <TaskActions task={task} onDeleted={editor.close} />}
     </EditorScreen>

@@ -44,7 +44,7 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow({
       onSwipeableClose={() => setIsSwiped(false)}
     >
       <View style={[styles.row, isSwiped && styles.swipedRow]}>
-        <TaskRow task={task} />
+        <TaskRow task={task} isSwiped={isSwiped} />
       </View>
     </Swipeable>
   );
@@ -53,8 +53,6 @@ export const SwipeableTaskRow = memo(function SwipeableTaskRow({
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { backgroundColor: colors.surface },
   swipedRow: {
-    // A tap on a swiped row closes it, and must not also open or complete the task.
-    pointerEvents: 'none',
     backgroundColor: colors.surfaceVariant,
     borderTopRightRadius: radii.control,
     borderBottomRightRadius: radii.control,
