@@ -5,6 +5,7 @@ import { SetupError } from './setupError';
 
 const startTimeoutMs = 120_000;
 const pollIntervalMs = 200;
+const exitGraceMs = 2000;
 
 export interface NodeCommand {
   nodeArguments: string[];
@@ -36,6 +37,8 @@ export async function startChildServer(name: string, healthUrl: string, command:
   const { child, exitCode } = spawnNode(command);
 
   async function stop() {
+    // Ctrl-C reaches the child directly, and tsx answers a second signal with SIGKILL.
+    await Promise.race([exitCode, setTimeout(exitGraceMs)]);
     child.kill();
     await exitCode;
   }
