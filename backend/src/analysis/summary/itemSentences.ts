@@ -35,16 +35,18 @@ function formatWhen(instant: string, isAllDay: boolean | undefined, timeZone: st
   return isAllDay ? dayText : `${dayText} at ${formatClockTime(minuteOfDay)}`;
 }
 
+function getEventVerb({ kind, refersToExisting, needsConfirmation }: AnalysisItem): string {
+  if (kind === 'event_cancel') return needsConfirmation ? 'possibly cancelled' : 'cancelled';
+  if (kind === 'event_update') return needsConfirmation ? 'possibly moved to' : 'moved to';
+  if (needsConfirmation) return 'possibly on';
+  return refersToExisting ? 'confirmed for' : 'set for';
+}
+
 function describeEvent(item: AnalysisItem, call: Call): string {
-  const qualifier = item.needsConfirmation ? 'possibly ' : '';
-  if (!item.startAt) return `${item.title} ${qualifier}cancelled`;
-  const verb =
-    item.kind === 'event_update' ? 'moved to' : item.refersToExisting ? 'confirmed for' : 'set for';
-  const when = formatWhen(item.startAt, item.allDay, call.timeZone);
-  const where = item.location && !item.title.includes(item.location) ? ` (${item.location})` : '';
-  return item.needsConfirmation
-    ? `${item.title} ${item.kind === 'event_update' ? 'possibly moved to' : 'possibly on'} ${when}${where}`
-    : `${item.title} ${verb} ${when}${where}`;
+  const { title, startAt, allDay, location } = item;
+  const when = startAt ? ` ${formatWhen(startAt, allDay, call.timeZone)}` : '';
+  const where = location && !title.includes(location) ? ` (${location})` : '';
+  return `${title} ${getEventVerb(item)}${when}${where}`;
 }
 
 function describeTask({ title, dueAt, allDay }: AnalysisItem, call: Call): string {

@@ -4,7 +4,7 @@ import { containsPhrase, selectSentence } from '../extraction/text/clauses.js';
 import { getContentStems } from '../extraction/text/nounPhrases.js';
 import { compilePhrases } from '../extraction/text/phrases.js';
 import { capitalize, formatTokens } from '../extraction/text/spelling.js';
-import { tokenizeSegment, type Token } from '../extraction/text/tokens.js';
+import { joinTokens, tokenizeSegment, type Token } from '../extraction/text/tokens.js';
 import { isCalendarWord } from '../extraction/text/vocabulary.js';
 import type { AnalysisItem } from '../types.js';
 import { describeEvents, describeTasks, joinList } from './itemSentences.js';
@@ -16,10 +16,16 @@ const WRONG_NUMBER = compilePhrases('wrong number');
 
 /** With items to report, only strong topics earn a sentence. */
 const TOPIC_LIMITS = {
-  withItems: { minScore: 1.9, maxCount: 2 },
-  withoutItems: { minScore: 1, maxCount: 3 },
+  withItems: { minScore: 1.1, maxCount: 2 },
+  withoutItems: { minScore: 0.5, maxCount: 3 },
 };
 
+const PLEASANTRY = compilePhrases(
+  'hi, hello, hey, this is, speaking, good (?:morning|afternoon|evening), thanks, thank you, bye, it is \\w+ from',
+);
+const ORDINAL = /^\d+(?:st|nd|rd|th)$/;
+const CONTENT_WORD_SCORE = 0.2;
+const MIN_KEY_SENTENCE_SCORE = 0.8;
 const KEY_SENTENCE_WORDS = { min: 5, max: 24 };
 const MIN_KEY_SENTENCE_CONFIDENCE = 0.8;
 
@@ -40,22 +46,33 @@ function isQuotable(sentence: Token[]): boolean {
   return (
     sentence.length >= KEY_SENTENCE_WORDS.min &&
     sentence.length <= KEY_SENTENCE_WORDS.max &&
-    /[.?!]/.test(sentence.at(-1)?.punctuation ?? '') &&
+    /[.!]/.test(sentence.at(-1)?.punctuation ?? '') &&
+    !PLEASANTRY.test(joinTokens(sentence)) &&
     sentence.every(
-      ({ text, confidence }) => confidence >= MIN_KEY_SENTENCE_CONFIDENCE && !isCalendarWord(text),
+      ({ text, confidence }) =>
+        confidence >= MIN_KEY_SENTENCE_CONFIDENCE && !isCalendarWord(text) && !ORDINAL.test(text),
     )
   );
 }
 
-/** Quotes the sentence that introduces the strongest topic. */
-function quoteKeySentence(topics: Topic[], call: Call): string {
-  const sentence = topics
-    .slice(0, 2)
-    .map(({ clause }) => selectSentence(call.clauses, clause))
-    .find(isQuotable);
-  return sentence
-    ? `“${capitalize(formatTokens(sentence))}${sentence.at(-1)?.punctuation.charAt(0)}”`
-    : '';
+/** Quotes the statement that says the most about the call's topics. */
+function quoteKeySentence({ clauses, topics }: Call): string {
+  const getScore = (sentence: Token[]) => {
+    const stems = getContentStems(sentence);
+    const mentionedTopics = topics.filter((topic) => stems.includes(topic.stems.at(-1) ?? ''));
+    return mentionedTopics.reduce(
+      (sum, { score }) => sum + score,
+      stems.length * CONTENT_WORD_SCORE,
+    );
+  };
+  const [sentence] = clauses
+    .filter((clause) => clause.sentenceIndex !== clauses[clause.index - 1]?.sentenceIndex)
+    .map((clause) => selectSentence(clauses, clause))
+    .filter(isQuotable)
+    .map((tokens) => ({ tokens, score: getScore(tokens) }))
+    .filter(({ score }) => score >= MIN_KEY_SENTENCE_SCORE)
+    .sort((left, right) => right.score - left.score);
+  return sentence ? `“${capitalize(formatTokens(sentence.tokens))}.”` : '';
 }
 
 function describeItems(items: AnalysisItem[], call: Call): string[] {
@@ -69,7 +86,7 @@ function describeConversation(call: Call): string[] {
   if (containsPhrase(call.clauses, WRONG_NUMBER)) return ['Wrong number.'];
   return [
     describeTopics(call.topics, TOPIC_LIMITS.withoutItems),
-    quoteKeySentence(call.topics, call) || NO_ITEMS_SENTENCE,
+    quoteKeySentence(call) || NO_ITEMS_SENTENCE,
   ];
 }
 

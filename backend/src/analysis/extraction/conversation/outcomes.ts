@@ -2,7 +2,7 @@ import { refersToEvent, type Call, type ScheduledEvent } from '../call.js';
 import { containsPhrase } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { Agreement } from './agreements.js';
-import { countReferences, findChangeRequests, isKept, type ChangeRequest } from './changes.js';
+import { rankEvents, findChangeRequests, isKept, type ChangeRequest } from './changes.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 
 /** What the call means for the calendar. */
@@ -63,15 +63,18 @@ function findImpliedMove(
   const clauses = call.clauses.slice(0, getClauseRange(agreement)[1] + 1);
   if (containsPhrase(clauses, SEPARATE_APPOINTMENT)) return undefined;
   const isDisrupted = containsPhrase(clauses, DISRUPTION);
-  const [best, second] = events
-    .map((event) => ({ event, count: countReferences(event, clauses, mentions) }))
-    .sort((left, right) => right.count - left.count);
-  if (!best || (best.count === 0 && !(isDisrupted && !second))) return undefined;
+  const best = rankEvents(events, clauses, mentions);
+  if (!best || (best.lead === 0 && !isDisrupted)) return undefined;
   const isRuledOut = mentions.some(
     (mention) => mention.role === 'refused' && refersToEvent(mention, best.event),
   );
-  const isClear = best.count > (second?.count ?? 0) && (isDisrupted || isRuledOut);
-  return { event: best.event, isDoubtful: !isClear };
+  const isRevised = agreement.history.some(
+    (mention) => mention.time && refersToEvent(mention, best.event),
+  );
+  return {
+    event: best.event,
+    isDoubtful: best.lead === 0 || !(isDisrupted || isRuledOut || isRevised),
+  };
 }
 
 function linkAgreement(agreement: Agreement, agreements: Agreement[], evidence: Evidence): Outcome {
@@ -79,7 +82,15 @@ function linkAgreement(agreement: Agreement, agreements: Agreement[], evidence: 
   const repeatedEvent = evidence.call.scheduledEvents.find((event) =>
     refersToEvent(agreement, event),
   );
-  if (repeatedEvent) return { kind: 'repeat', agreement, event: repeatedEvent, isDoubtful };
+  if (repeatedEvent) {
+    const isRepeatedInFull = agreement.day !== undefined && agreement.time !== undefined;
+    return {
+      kind: 'repeat',
+      agreement,
+      event: repeatedEvent,
+      isDoubtful: isDoubtful && !isRepeatedInFull,
+    };
+  }
 
   const isReaffirmed = (event: ScheduledEvent) =>
     isKept(event, 0, evidence.mentions, evidence.call) ||

@@ -8,7 +8,7 @@ import {
   type LocalDateTime,
 } from '../mentions/calendar.js';
 import { FIRST_MORNING_HOUR, resolveMeridiem } from '../mentions/meridiem.js';
-import type { Meridiem } from '../mentions/timeMentions.js';
+import type { ClockTime, Meridiem } from '../mentions/timeMentions.js';
 import type { Clause } from '../text/clauses.js';
 
 export interface EventStart extends LocalDateTime {
@@ -17,15 +17,20 @@ export interface EventStart extends LocalDateTime {
   isAssumed: boolean;
 }
 
-const EVENING_START = 17 * MINUTES_PER_HOUR;
+const MAX_USUAL_MOVE = 3 * MINUTES_PER_HOUR;
 
 /** Before this time, "Friday night" is on Saturday, and "tomorrow" can mean the coming day. */
 const NIGHT_END = 4 * MINUTES_PER_HOUR;
 
-/** A morning or evening event stays in its half of the day; an afternoon one can go either way. */
-function getUsualMeridiem({ minuteOfDay }: ScheduledEvent): Meridiem | undefined {
-  if (minuteOfDay < NOON) return 'am';
-  return minuteOfDay >= EVENING_START ? 'pm' : undefined;
+/** Returns the reading of `time` that is close to the old time of `event`, if there is one. */
+function findNearbyMeridiem(
+  { minuteOfHalfDay }: ClockTime,
+  event: ScheduledEvent,
+): Meridiem | undefined {
+  const isNearby = (minuteOfDay: number) =>
+    Math.abs(minuteOfDay - event.minuteOfDay) <= MAX_USUAL_MOVE;
+  if (isNearby(minuteOfHalfDay)) return 'am';
+  return isNearby(minuteOfHalfDay + NOON) ? 'pm' : undefined;
 }
 
 export function hasPassed({ date, minuteOfDay }: LocalDateTime, call: Call): boolean {
@@ -50,7 +55,7 @@ export function resolveStart(
     return { date, minuteOfDay, isAllDay: !movedEvent, isAssumed: isDayAssumed };
   }
 
-  const fallback = movedEvent && getUsualMeridiem(movedEvent);
+  const fallback = movedEvent && findNearbyMeridiem(time, movedEvent);
   const { minuteOfDay, isDefault } = resolveMeridiem(time, clause, call.clauses, fallback);
   const start = { date, minuteOfDay, isAllDay: false, isAssumed: isDayAssumed };
   if (minuteOfDay < NIGHT_END && clause.text.includes('night'))

@@ -1,55 +1,58 @@
+import { isGenericNoun } from '../mentions/topics.js';
 import type { Clause } from '../text/clauses.js';
-import { capitalize, formatTokens } from '../text/spelling.js';
-import { findRunEnd, isContentWord } from '../text/nounPhrases.js';
-import { isPastTenseVerb } from '../text/partsOfSpeech.js';
+import { findRunEnd, isCapitalized } from '../text/nounPhrases.js';
 import {
   compilePhrases,
+  compilePrefixes,
   compileSuffixes,
   createWordSet,
-  findMatches,
-  type Span,
 } from '../text/phrases.js';
-import { getMeanConfidence, joinTokens, sliceTokens, type Token } from '../text/tokens.js';
-import { STREET_TYPE } from '../text/vocabulary.js';
+import { capitalize, formatName, formatTokens } from '../text/spelling.js';
+import { getMeanConfidence, joinTokens, type Token } from '../text/tokens.js';
+import { HONORIFIC } from '../text/vocabulary.js';
+import { findAddresses } from './addresses.js';
 
-export interface Location {
+interface Place {
   name: string;
-  clause: Clause;
+  tokens: Token[];
   /** How exactly `name` identifies the place: an address ranks above "the office". */
   specificity: number;
 }
 
+export type Location = Place & { clause: Clause };
+
+const SPECIFICITY = { address: 4, namedVenue: 3, street: 2.5, venue: 1.5, lowerCaseName: 0.3 };
+
 const VENUES = createWordSet(`
-  cafe office offices warehouse depot restaurant clinic surgery practice hospital shop store showroom
-  studio salon gym pool school college university campus library church hall centre center hotel lobby
-  reception pub bar bistro diner bakery station airport terminal park branch bank plant factory yard
-  site garage workshop dealership location building apartments venue club courthouse gallery museum
-  theatre theater cinema mall market marina farm nursery company headquarters house room entrance gate
-  ground field stadium lab pharmacy tavern grill inn lounge kitchen property flat unit beach dock
+  cafe office offices warehouse depot restaurant clinic surgery hospital shop store showroom studio salon
+  gym pool school college university campus library church hall centre center hotel lobby reception pub
+  bar bistro diner bakery station airport terminal park branch bank plant factory yard site garage
+  workshop dealership apartments club courthouse gallery museum theatre theater cinema mall market marina
+  farm nursery headquarters house entrance gate stadium lab pharmacy tavern grill inn lounge property
+  flat beach dock boardroom
 `);
 
-/** Alone, these do not tell the user where to go. */
+/** These name a place only with a modifier: "the Lakewood location". */
 const VAGUE_VENUES = createWordSet(
-  'location building venue company room kitchen unit ground field practice',
+  'location building venue company room kitchen unit ground field practice annex',
 );
 
-const PLACE_INTRODUCTION = compileSuffixes(`
-  (?<!(?:look|looking|good|bad|i am|was|work|works|me|is \\w+) )at, outside, (?:come|go|over|round|down|up|it|get|head|visit|straight|out) (?:in)?to,
-  (?:meet|be|is|are|you|\\S*\\d\\S*|[ap]m|o'clock|\\w+day) in, in front of, visit, (?:view|viewing|see)
-`);
 const VENUE_DETERMINERS = createWordSet('the our my your their his her that');
-const STREET = compilePhrases(STREET_TYPE);
-
-/** Street types that are also common words, and so need a house number or a capital letter. */
-const AMBIGUOUS_STREET_TYPES = createWordSet(
-  'drive court close place way row square circle trail parade',
+const NAME_INTRODUCTION = compileSuffixes(`
+  (?<!(?:look|looking|good|bad|i am|was|work|works|me|is \\w+) )at, outside, in front of,
+  (?:come|go|over|round|down|up|it|get|head|visit|straight|out) (?:in)?to
+`);
+const VENUE_INTRODUCTION = compileSuffixes(
+  "(?:meet|be|is|are|you|\\S*\\d\\S*|[ap]m|o'clock|\\w+day) in, visit, view, viewing, see",
 );
+const TIME_SUFFIX = compileSuffixes("\\S*\\d, [ap]m, o'clock");
+const PERSON = compilePrefixes(HONORIFIC);
 
 /** Clauses that name a place where the appointment is not. */
 const OTHER_PLACE = compilePhrases(`
-  (?:send|mail|post|ship|email|forward) .* to, used to, (?:was|were) (?:at|in|on|outside), this is, speaking, calling from, (?:thanks|thank you) for calling, welcome to
+  (?:send|mail|post|ship|email|forward) .* to, used to, (?:was|were) (?:at|in|on|outside), this is, speaking,
+  calling from, for calling, welcome to
 `);
-
 const WHERE_QUESTION = compilePhrases(
   'where, whereabouts, (?:which|what) (?:branch|office|location|place|venue|restaurant)',
 );
@@ -57,102 +60,54 @@ const WHERE_QUESTION = compilePhrases(
 const MIN_CONFIDENCE = 0.6;
 const MAX_NAME_WORDS = 5;
 
-function isCapitalized(token: Token | undefined): boolean {
-  return token !== undefined && /^\p{Lu}/u.test(token.source) && isContentWord(token);
+/** Reads a venue ("our Leeds office") or, where `allowsName`, any name ("the Red Kite"). */
+function readPlace(tokens: Token[], allowsName: boolean): Place | undefined {
+  const start = VENUE_DETERMINERS.has(tokens[0]?.text ?? '') ? 1 : 0;
+  const run = tokens.slice(start, findRunEnd(tokens, start)).slice(0, MAX_NAME_WORDS);
+  const article = tokens[0]?.text === 'the' ? 'The ' : '';
+  const venueLength =
+    run.findLastIndex(
+      ({ text }, index) => VENUES.has(text) || (index > 0 && VAGUE_VENUES.has(text)),
+    ) + 1;
+  const lowerCaseIndex = run.findIndex((token) => !isCapitalized(token));
+  const name = lowerCaseIndex < 0 ? run : run.slice(0, lowerCaseIndex);
+
+  if (name.length > 0 && name.length >= venueLength && (allowsName || venueLength > 0)) {
+    if (PERSON.test(joinTokens(name))) return undefined;
+    return {
+      name: article + formatTokens(name),
+      tokens: name,
+      specificity: SPECIFICITY.namedVenue,
+    };
+  }
+  const venue = run.slice(0, venueLength);
+  if (venueLength === 1)
+    return { name: formatTokens(venue), tokens: venue, specificity: SPECIFICITY.venue };
+  if (venueLength > 1)
+    return {
+      name: capitalize(formatTokens(venue)),
+      tokens: venue,
+      specificity: SPECIFICITY.namedVenue,
+    };
+
+  const isUnpunctuatedName =
+    allowsName && article && run.length === 2 && tokens.at(-1)?.punctuation === '';
+  return isUnpunctuatedName && !run.some(({ text }) => isGenericNoun(text))
+    ? { name: article + formatName(run), tokens: run, specificity: SPECIFICITY.lowerCaseName }
+    : undefined;
 }
 
-function formatName(tokens: Token[]): string {
-  return formatTokens(tokens).split(' ').map(capitalize).join(' ');
-}
-
-function findAddresses(clause: Clause): Location[] {
-  const { tokens } = clause;
-  return findMatches(clause.text, STREET).flatMap(({ start: typeIndex, text }) => {
-    const isCased = isCapitalized(tokens[typeIndex]);
-    const isNameWord = (token: Token | undefined) =>
-      token?.punctuation === '' &&
-      (isCased
-        ? isCapitalized(token)
-        : (isContentWord(token) && !isPastTenseVerb(token.text)) ||
-          /^\d+(?:st|nd|rd|th)$/.test(token.text));
-    let nameStart = typeIndex;
-    while (typeIndex - nameStart < (isCased ? 3 : 2) && isNameWord(tokens[nameStart - 1]))
-      nameStart -= 1;
-    if (nameStart === typeIndex) return [];
-
-    let start = nameStart;
-    while (
-      /^(?:\d+|one|hundred|thousand)$/.test(tokens[start - 1]?.text ?? '') &&
-      tokens[start - 1]?.punctuation === ''
-    )
-      start -= 1;
-    if (tokens[start]?.text === 'one' && /^(?:other|the|that)$/.test(tokens[start - 1]?.text ?? ''))
-      start += 1;
-    const hasNumber = start < nameStart;
-    const isIntroduced = /^(?:at|on|in|to|is)$/.test(tokens[start - 1]?.text ?? '');
-    if (!isCased && !hasNumber && (AMBIGUOUS_STREET_TYPES.has(text) || !isIntroduced)) return [];
-    if (
-      !hasNumber &&
-      isContentWord(tokens[typeIndex + 1] ?? { text: '' }) &&
-      isCapitalized(tokens[typeIndex + 1]) &&
-      !tokens[typeIndex]?.punctuation
-    )
-      return [];
-    const name = [
-      formatHouseNumber(tokens.slice(start, nameStart)),
-      formatName(tokens.slice(nameStart, typeIndex + 1)),
-    ]
-      .join(' ')
-      .trim();
-    return getMeanConfidence(tokens.slice(start, typeIndex + 1)) < MIN_CONFIDENCE
-      ? []
-      : [{ name, clause, specificity: hasNumber ? 4 : 2.5 }];
-  });
-}
-
-/** Joins spoken digit groups: "4 18" and "4 hundred 18" are both 418. */
-function formatHouseNumber(tokens: Token[]): string {
-  const groups = tokens.map(({ text }) => (text === 'one' ? '1' : text));
-  if (groups.every((group) => /^\d+$/.test(group))) return groups.join('');
-  const scales = new Map([
-    ['hundred', 100],
-    ['thousand', 1000],
-  ]);
-  const values = groups.map(
-    (group, index) => (Number(group) || 0) * (scales.get(groups[index + 1] ?? '') ?? 1),
-  );
-  return String(values.reduce((sum, value) => sum + value, 0) || '');
-}
-
-/** Returns the venue or proper name that starts at `start`. */
-function findVenueSpan(tokens: Token[], start: number): Span | undefined {
-  const words = tokens.slice(start, Math.min(findRunEnd(tokens, start), start + MAX_NAME_WORDS));
-  const venueLength = words.findLastIndex(({ text }) => VENUES.has(text)) + 1;
-  const lowerCaseIndex = words.findIndex((token) => !isCapitalized(token));
-  const nameLength = lowerCaseIndex < 0 ? words.length : lowerCaseIndex;
-  const length = Math.max(venueLength, nameLength);
-  return length > 0 ? { start, end: start + length } : undefined;
-}
-
-function findVenues(clause: Clause, answersWhere: boolean): Location[] {
-  const { tokens } = clause;
-  return tokens.flatMap((token, index) => {
-    const precedingText = joinTokens(tokens.slice(Math.max(index - 3, 0), index));
-    const followsTime = /(?:\d|[ap]m|o'clock)$/.test(precedingText) && index === tokens.length - 1;
-    const startsAnswer = answersWhere && index === 0;
-    if (!followsTime && !startsAnswer && !PLACE_INTRODUCTION.test(precedingText)) return [];
-    const span = findVenueSpan(tokens, VENUE_DETERMINERS.has(token.text) ? index + 1 : index);
-    if (!span) return [];
-    const words = sliceTokens(tokens, span);
-    const hasVenue = words.some(({ text }) => VENUES.has(text));
-    const isName = words.every(isCapitalized);
-    if (!hasVenue && !/(?:at|outside|to)$/.test(precedingText)) return [];
-    if (!hasVenue && token.text !== 'the' && /^(?:mr|mrs|ms|dr)$/.test(words[0]?.text ?? ''))
-      return [];
-    if (words.length === 1 && VAGUE_VENUES.has(words[0]?.text ?? '')) return [];
-    if (getMeanConfidence(words) < MIN_CONFIDENCE) return [];
-    const name = `${isName && token.text === 'the' ? 'The ' : ''}${formatTokens(words)}`;
-    return [{ name, clause, specificity: words.length > 1 || isName ? 3 : 1.5 }];
+function findVenues({ tokens }: Clause, answersWhere: boolean): Place[] {
+  return tokens.flatMap((_, index) => {
+    const lead = joinTokens(tokens.slice(Math.max(index - 3, 0), index));
+    const allowsName = NAME_INTRODUCTION.test(lead);
+    const isLastAfterTime = index === tokens.length - 1 && TIME_SUFFIX.test(lead);
+    const isIntroduced =
+      allowsName ||
+      isLastAfterTime ||
+      VENUE_INTRODUCTION.test(lead) ||
+      (answersWhere && index === 0);
+    return (isIntroduced && readPlace(tokens.slice(index), allowsName)) || [];
   });
 }
 
@@ -160,15 +115,23 @@ function findVenues(clause: Clause, answersWhere: boolean): Location[] {
 export function findLocations(clauses: Clause[]): Location[] {
   return clauses
     .filter(({ text }) => !OTHER_PLACE.test(text))
-    .flatMap((clause) => [
-      ...findAddresses(clause),
-      ...findVenues(clause, WHERE_QUESTION.test(clauses[clause.index - 1]?.text ?? '')),
-    ]);
+    .flatMap((clause) => {
+      const answersWhere = WHERE_QUESTION.test(clauses[clause.index - 1]?.text ?? '');
+      const addresses = findAddresses(clause).map(({ hasHouseNumber, ...address }) => ({
+        ...address,
+        specificity: hasHouseNumber ? SPECIFICITY.address : SPECIFICITY.street,
+      }));
+      return [...addresses, ...findVenues(clause, answersWhere)].map((place) => ({
+        ...place,
+        clause,
+      }));
+    })
+    .filter(({ tokens }) => getMeanConfidence(tokens) >= MIN_CONFIDENCE);
 }
 
-/** Each turn between a place and an appointment's mentions lowers the place's score by this. */
-const TURN_PENALTY = 0.4;
-const MAX_TURN_PENALTY = 2;
+/** Each turn between a place and an appointment's mentions lowers the place's score. */
+const TURN_PENALTY = { perTurn: 0.4, max: 2 };
+const SAME_CLAUSE_BONUS = 1;
 
 /** Chooses the most specific place that was named near `anchors`. */
 export function selectLocation(locations: Location[], anchors: Clause[]): string | undefined {
@@ -176,8 +139,8 @@ export function selectLocation(locations: Location[], anchors: Clause[]): string
     const turnDistance = Math.min(
       ...anchors.map(({ turnIndex }) => Math.abs(turnIndex - clause.turnIndex)),
     );
-    const sameClauseBonus = anchors.includes(clause) ? 1 : 0;
-    return specificity + sameClauseBonus - Math.min(turnDistance * TURN_PENALTY, MAX_TURN_PENALTY);
+    const penalty = Math.min(turnDistance * TURN_PENALTY.perTurn, TURN_PENALTY.max);
+    return specificity - penalty + (anchors.includes(clause) ? SAME_CLAUSE_BONUS : 0);
   };
   return locations
     .filter((location) => getScore(location) > 0)

@@ -37,13 +37,13 @@ const DISTINCT_NOUN = compilePhrases(`
   check ?up, tune ?up, haircut, massage, facial, manicure, pedicure, test drive, oil change, walk ?through,
   kickoff, (?<=(?:the|a) )kick off, demo, audition, rehearsal, mri, x ray, ultrasound, vaccinations?,
   blood test, mot, installation, orientation, mediation, deposition, open house, root canal, photo ?shoot,
-  brunch, barbecue, induction, handover, tasting, grooming, physio, hygienist,
-  (?<!(?:after|before|at|my|in|during|starting|over|is|got|having|making|cooking) )(?:lunch|dinner|coffee|drinks)(?! (?:hour|break|time|service|rush))
+  brunch, induction, handover, tastings?, grooming, physio, hygienist,
+  (?<!(?:after|before|at|my|in|during|starting|over|is|got|having|making|cooking) )(?:lunch|dinner|coffee|(?<=(?:for|grab|get) )drinks)(?! (?:hour|break|time|service|rush))
 `);
 
 /** Nouns that name an appointment after a determiner or "for". */
 const COMMON_NOUN = compilePhrases(`
-  service, repair, replacement, install, delivery, collection, pick ?up, drop ?off, fitting, cleaning, clean,
+  (?<=(?:a|car|boiler|annual|full|first) )service, barbecue, repair, replacement, install, delivery, collection, pick ?up, drop ?off, fitting, cleaning, clean,
   filling, exam, examination, test, scan, physical, assessment, survey, review, lesson, session, training,
   workshop, presentation, tour, closing, signing, hearing, treatment, trim, cut, breakfast, drink, party(?! of),
   catch up, follow up, estimate, measure, trial, adjustment, screening, audit, briefing, shoot, removal,
@@ -94,6 +94,8 @@ const TITLE_NAMES = new Map([
   ['trim', 'haircut'],
   ['groom', 'grooming'],
   ['consult', 'consultation'],
+  ['tastings', 'tasting'],
+  ['vaccinations', 'vaccination'],
   ['hygienist', 'hygienist appointment'],
   ['physio', 'physio appointment'],
   ['estimate', 'visit for an estimate'],

@@ -28,19 +28,24 @@ function includeComplement(span: Span, spans: Span[], tokens: Token[]): Span {
     : span;
 }
 
+function dropFinalPunctuation(token: Token): Token {
+  return token.punctuation === '-' ? token : { ...token, punctuation: '' };
+}
+
 function findCandidates(clause: Clause, endIndex: number): Antecedent[] {
   const { tokens } = clause;
   const spans = findNounPhrases(clause).filter(({ end }) => end <= endIndex);
   return spans.flatMap((span) => {
     const head = tokens[span.end - 1]?.text ?? '';
-    const isDeliverable = DELIVERABLE.test(head);
+    const isDuration = /^\d/.test(tokens[span.start]?.text ?? '') && isGenericNoun(head);
+    const isDeliverable = DELIVERABLE.test(head) && !isDuration;
     if (!isDeliverable && isGenericNoun(head)) return [];
     const isRequested =
       isDeliverable || NEED_INTRODUCTION.test(joinTokens(tokens.slice(0, span.start)));
     return {
       clause,
       isRequested,
-      tokens: sliceTokens(tokens, includeComplement(span, spans, tokens)),
+      tokens: sliceTokens(tokens, includeComplement(span, spans, tokens)).map(dropFinalPunctuation),
     };
   });
 }

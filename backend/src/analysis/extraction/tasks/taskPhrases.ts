@@ -74,7 +74,7 @@ const LEAD_INS: [TaskForce, RegExp][] = [
 
 /** Promises of delivery without a verb of sending: "you'll have it", "it'll be with you". */
 const IMPLIED_DELIVERY = compilePrefixes(`
-  you will (?:have|get) (?=it|them|that|the|an?)\\w+, (?:it|that|they) will (?:be|go) (?:with you|out|in the (?:post|mail)|in your inbox)
+  you will (?:have|get) (?:it|them|that), you will have .* by, (?:it|that|they) will (?:be|go) (?:with you|out|in the (?:post|mail)|in your inbox)
 `);
 
 const HYPOTHESIS = compilePrefixes(
@@ -93,6 +93,7 @@ const IMPERATIVE_INTRODUCTION = compileSuffixes(
 const DEADLINE = compilePhrases(
   'by, before, today, tomorrow, tonight, (?:on|this|next) \\w+day, this (?:morning|afternoon|evening|week), in \\d+ (?:days|weeks)',
 );
+const APPENDED_REQUEST = compilePrefixes('(?:send|email|text|forward) (?:me|us) \\w+');
 const TAG_QUESTION = compileSuffixes('(?:would|will|could|can) you, okay, yes, please, all right');
 const COPULA = compilePhrases('is, are, was, were');
 const STANDALONE_LIGHT_VERB = compilePrefixes(
@@ -105,6 +106,11 @@ const HANDOVER = compilePhrases(
 );
 const HANDOVER_VERB = compilePrefixes(
   'get, have, put, pop, run, pull, draw, work, take, look, check, find',
+);
+
+/** As requests, these are usually answered within the call. */
+const VAGUE_REQUEST = compilePrefixes(
+  'look, confirm, give, make, find, check, get(?! (?:me|us)), change, move, set, tell me',
 );
 
 /** An obligation with these verbs is an excuse: "I have to pick up the kids". */
@@ -149,6 +155,8 @@ function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskFo
       LIST_VERBS.has(tokens[index]?.text ?? '') && /^\p{Lu}/u.test(tokens[index + 1]?.source ?? '');
     if (hasObject || hasName) return previous.force;
   }
+  if (precedingText.endsWith(' and') && APPENDED_REQUEST.test(joinTokens(tokens.slice(index))))
+    return 'imperative';
   return isImperative(clause, index) ? 'imperative' : undefined;
 }
 
@@ -180,8 +188,7 @@ function namesTask({ tokens, force }: TaskPhrase): boolean {
       if (verb === 'have') return HANDOVER.test(text) || text.startsWith('have a look at ');
       return verb === 'do' ? hasObject(tokens) : LIGHT_VERBS.has(verb) || isOpenClassVerb;
     case 'request':
-      if (/^(?:look at|confirm|give|make) /.test(text))
-        return hasDeadline || DELIVERABLE.test(text);
+      if (VAGUE_REQUEST.test(text)) return hasDeadline || DELIVERABLE.test(text);
       return LIGHT_VERBS.has(verb) || (isOpenClassVerb && (hasDeadline || DELIVERABLE.test(text)));
     case 'offer':
       return (

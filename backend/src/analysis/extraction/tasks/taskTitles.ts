@@ -11,6 +11,7 @@ import {
   DISCOURSE_WORDS,
   isCalendarWord,
   PREPOSITIONS,
+  RELATIONS,
 } from '../text/vocabulary.js';
 import { NON_TASK_VERBS } from './taskVocabulary.js';
 
@@ -95,7 +96,13 @@ function dropDanglingWords(tokens: Token[]): Token[] {
 /** Transcripts have no speaker labels, so "my" and "your" both become "the". */
 function neutralizeDeterminer(token: Token, index: number, tokens: Token[]): Token {
   const next = tokens[index + 1];
-  if (!DETERMINERS.has(token.text) || !next || PREPOSITIONS.has(next.text)) return token;
+  if (
+    !DETERMINERS.has(token.text) ||
+    !next ||
+    PREPOSITIONS.has(next.text) ||
+    RELATIONS.has(next.text.replace(/'s$/, ''))
+  )
+    return token;
   return replaceText(token, DEICTIC_DETERMINERS.has(token.text) ? 'the' : token.text);
 }
 

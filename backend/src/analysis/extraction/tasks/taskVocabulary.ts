@@ -22,7 +22,7 @@ export const NON_TASK_VERBS = createWordSet(`
   miss spell repeat start begin use feel mean bet admit guess believe imagine understand live survive
   manage pass consider remember forget enjoy appreciate receive notice show explain suggest recommend
   offer fit squeeze pencil arrive stop swing head visit join connect continue sit stand expect watch
-  lose end note search categorize summarize describe thank scratch skip knock stick shuffle
+  lose end note search categorize summarize describe thank scratch skip knock stick shuffle prefer
 `);
 
 /** Things that people send, sign, pay or fetch for each other. */
@@ -59,7 +59,9 @@ const IN_CALL_ACTION = `
   (?:get|take|have|give|grab|confirm|check|verify|ask|leave|put|read|tell|find|provide) (?:me |us )?(?:\\S+ ){0,2}(?:name|number|postcode|address|date of birth|spelling|message|question|email$),
   (?:check|look at|look in|grab|get|pull up|open|bring up|find|look up) (?:the|my|our|your|his|her|a) (?:\\w+ )?(?:diary|calendar|book|schedule|system|availability|pen|screen|record|account|file|details),
   (?:have|take) a (?:\\w+ )?(?:look(?! at (?:the|your))|seat|think|moment|minute|second|note|day|one|weekend|chat|word$),
-  tell (?:you|me|us), ask (?:you|what|who|why|how|when|where|if|for), give (?:you|me) (?:that|it|this)
+  tell (?:you|me|us), ask (?:you|what|who|why|how|when|where|if|for), give (?:you|me) (?:that|it|this),
+  (?:phone|order|file|invoice) number, (?:email|post) (?:address|code), check (?:to see|if|whether|out|that$),
+  get (?:it|that|this|you) (?:\\w+ )?(?:booked|(?:re)?scheduled|set up|confirmed|reserved|in$)
 `;
 
 const IDIOM = `

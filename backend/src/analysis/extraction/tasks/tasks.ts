@@ -178,7 +178,10 @@ function mergeTasks(earlier: Task, later: Task): Task {
 /** A task must say what to do: "I'll let you know" and "I'll do it" do not. */
 function isActionable(task: Task): boolean {
   if (task.support < MIN_SUPPORT.suggested) return false;
-  if (!task.isCallback) return getObjectStems(task).length > 0;
+  const hasVagueObject =
+    /^(?:it|that|one|something)$/.test(task.titleTokens[1]?.text ?? '') &&
+    !ERRAND_VERBS.has(task.titleTokens[0]?.text ?? '');
+  if (!task.isCallback) return getObjectStems(task).length > 0 && !hasVagueObject;
   return task.dueDate !== undefined || EXPLICIT_CALLBACK.test(task.phrase.clause.text);
 }
 

@@ -1,5 +1,5 @@
 import type { TranscriptSegment } from '../../types.js';
-import { compilePrefixes, compileSuffixes, createWordSet } from './phrases.js';
+import { compilePrefixes, compileSuffixes, createWordSet, joinPhrases } from './phrases.js';
 import { joinTokens, tokenizeSegment, type Token } from './tokens.js';
 import { AUXILIARIES, DETERMINERS, HONORIFIC, PREPOSITIONS, ERRAND_VERBS } from './vocabulary.js';
 
@@ -14,30 +14,29 @@ export interface Clause {
   isQuestion: boolean;
 }
 
-const QUESTION_OPENING = `
-  (?:can|could|would|will|shall|should|may|do|did|are) (?:i|you|we|he|she|they),
-  have you, (?:does|would|will) (?:that|it|this) (?:not )?(?:work|suit|be|sound|help|do), is there,
-  is (?:that|it|this), (?:would|does) (?:\\d\\S*|\\w+day|tomorrow), how (?:about|is|does|much|many|long), what (?:about|time|day|date|is), any chance
-`;
+const QUESTION_OPENING = joinPhrases(`
+  (?:can|could|would|will|shall|should|may|do|did|are) (?:i|you|we|he|she|they), have you, is there, any chance,
+  (?:does|would|will) (?:that|it|this) (?:not )?(?:work|suit|be|sound|help|do), is (?:that|it|this),
+  (?:would|does) (?:\\d\\S*|\\w+day|tomorrow), how (?:about|is|does|much|many|long), what (?:about|time|day|date|is)
+`);
 
-/** Unpunctuated speech is split before these phrases. */
+/** A sentence is split before these phrases. */
 const CLAUSE_OPENING = compilePrefixes(`
-  ${QUESTION_OPENING.trim()},
-  but, so(?! much| far| many| long), because, however, otherwise, unfortunately, actually, if, unless,
-  although, when, i, we, he, she, they, let's, let me, see you, thanks, thank you, sorry,
+  ${QUESTION_OPENING}, but, so(?! much| far| many| long), because, however, otherwise, unfortunately, actually,
+  if, unless, although, when, i, we, he, she, they, let's, let me, see you, thanks, thank you, sorry,
   (?:that|it|there|this) (?:is|was|will|would|should|works|sounds|suits), do not forget, make sure,
-  you (?:are|will|can|have|need|should), your \\w+ (?:is|has), please (?!$)\\w+
+  you (?:are|will|can|have|need|should), your \\w+ (?:is|has), please \\w+
 `);
 
 /** A clause continues after these words, even where an opening phrase follows. */
 const CLAUSE_CONTINUATION = compileSuffixes(`
-  and, but, so, or, because, if, unless, when, although, can, could, would, will, shall, should, may,
-  do, did, am, are, have, what time, what day, which, where, what, how, about, any chance, see, thank,
-  (?:can|could|would|will) you, make sure, think, afraid, maybe, perhaps, (?:can|could) we, is, (?:what|which|how) \\w+, by, let, need, till, am, so, really, very, let's, can i, unless
+  and, but, so, or, because, if, unless, when, although, till, by, about, maybe, perhaps, really, very,
+  can, could, would, will, shall, should, may, do, did, am, is, are, have, (?:can|could|would|will) (?:i|you|we),
+  where, (?:what|which|how)(?: \\w+)?, any chance, see, thank, make sure, think, afraid, let, let's, need
 `);
 
 const QUESTION = compilePrefixes(
-  `(?:(?:and|so|but|or|okay) )?(?:${QUESTION_OPENING.trim().split(/,\s+/).join('|')}|what|when|which|where|how)`,
+  `(?:(?:and|so|but|or|okay) )?(?:${QUESTION_OPENING}|what|which|where|how|when (?!i |you |we |it |they |he |she )\\w+)`,
 );
 
 const OBJECT_OPENING = compilePrefixes(
@@ -116,6 +115,9 @@ export function splitClauses(segments: TranscriptSegment[]): Clause[] {
     });
 }
 
+/** Bounds every context search, so that extraction time is linear in the transcript's length. */
+const MAX_CONTEXT_CLAUSES = 24;
+
 /** Returns the clauses around `clause` whose turn offset is from `firstOffset` to `lastOffset`. */
 export function selectTurns(
   clauses: Clause[],
@@ -123,18 +125,12 @@ export function selectTurns(
   firstOffset: number,
   lastOffset: number,
 ): Clause[] {
-  return selectNeighbors(clauses, clause, MAX_NEIGHBOR_DISTANCE).filter(({ turnIndex }) => {
-    const offset = turnIndex - clause.turnIndex;
-    return offset >= firstOffset && offset <= lastOffset;
-  });
-}
-
-/** Bounds every context search, so that extraction time is linear in the transcript's length. */
-const MAX_NEIGHBOR_DISTANCE = 24;
-
-/** Returns `clause` with up to `distance` clauses on each side. */
-export function selectNeighbors(clauses: Clause[], clause: Clause, distance: number): Clause[] {
-  return clauses.slice(Math.max(clause.index - distance, 0), clause.index + distance + 1);
+  return clauses
+    .slice(Math.max(clause.index - MAX_CONTEXT_CLAUSES, 0), clause.index + MAX_CONTEXT_CLAUSES + 1)
+    .filter(({ turnIndex }) => {
+      const offset = turnIndex - clause.turnIndex;
+      return offset >= firstOffset && offset <= lastOffset;
+    });
 }
 
 export function selectSentence(clauses: Clause[], clause: Clause): Token[] {

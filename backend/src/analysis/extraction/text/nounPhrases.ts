@@ -4,13 +4,25 @@ import { createWordSet, type Span } from './phrases.js';
 import type { Token } from './tokens.js';
 import { DETERMINERS, isCalendarWord, isFunctionWord } from './vocabulary.js';
 
-const POSSESSIVE = /'s$/;
 const MAX_PHRASE_WORDS = 4;
 const QUANTIFIERS = createWordSet('any another each every both all');
+const NUMERIC_MODIFIER = /^(?:\d+|percent)$/;
+const SMALL_COUNT = /^[2-9]$/;
+
+/** After a noun's "'s", these words show that it stands for "is" or "has". */
+const PARTICIPLE = /(?:ed|ing|en)$|^(?:broke|wrong)$/;
 
 /** True for a word that can be part of a name for something. */
 export function isContentWord({ text }: Pick<Token, 'text'>): boolean {
   return /^\p{L}/u.test(text) && !isFunctionWord(text) && !isCalendarWord(text) && text !== "let's";
+}
+
+export function isCapitalized(token: Token): boolean {
+  return /^\p{Lu}/u.test(token.source) && isContentWord(token);
+}
+
+export function isPossessive({ text }: Token): boolean {
+  return text.endsWith("'s") && isContentWord({ text: text.slice(0, -2) });
 }
 
 /** Returns the end of the run of content words at `start`; punctuation ends the run. */
@@ -25,42 +37,44 @@ export function findRunEnd(tokens: Token[], start: number): number {
   return end;
 }
 
-function opensNounPhrase({ text }: Token): boolean {
+function isDeterminer({ text }: Token): boolean {
   return DETERMINERS.has(text) && !QUANTIFIERS.has(text);
 }
 
-/** Finds the phrases of the form determiner or possessive, modifiers, noun. */
-export function findNounPhrases({ tokens }: Clause): Span[] {
-  const starts = tokens.flatMap((token, index) => {
-    const previous = tokens[index - 1];
-    const isOwner = POSSESSIVE.test(token.text) && isContentWord(token);
-    const continuesPhrase = previous && (opensNounPhrase(previous) || isContentWord(previous));
-    const isCount =
-      /^[2-9]$/.test(token.text) &&
-      /s$/.test(tokens[findRunEnd(tokens, index + 1) - 1]?.text ?? '');
-    return opensNounPhrase(token) || ((isOwner || isCount) && !continuesPhrase) ? [index] : [];
-  });
-  if (starts.length === 0) return [];
+function opensNounPhrase(token: Token, index: number, tokens: Token[]): boolean {
+  if (isDeterminer(token)) return true;
+  const previous = tokens[index - 1];
+  if (previous && (isDeterminer(previous) || isContentWord(previous))) return false;
+  const isPlural = tokens[findRunEnd(tokens, index + 1) - 1]?.text.endsWith('s') ?? false;
+  return isPossessive(token) || (SMALL_COUNT.test(token.text) && isPlural);
+}
 
-  const tags = tagWords(tokens.map(({ text }) => text));
-  return starts.flatMap((start) => {
-    let end = start + 1;
-    while (/^(?:\d+|percent)$/.test(tokens[end]?.text ?? '')) end += 1;
-    const runEnd = findRunEnd(tokens, end);
-    let nounEnd = start + 1;
-    for (; end < runEnd; end += 1) {
-      const isNoun = tags[end]?.has('Noun') || tokens[end - 1]?.punctuation === '-';
-      const hasHead = nounEnd > start + 1 && !POSSESSIVE.test(tokens[end - 1]?.text ?? '');
-      const isPredicate =
-        POSSESSIVE.test(tokens[end - 1]?.text ?? '') &&
-        /(?:ed|ing|en)$|^(?:due|got|gone|broke)$/.test(tokens[end]?.text ?? '') &&
-        end > start + 1;
-      if ((hasHead && !isNoun) || isPredicate) break;
-      if (isNoun) nounEnd = end + 1;
-    }
-    const wordCount = nounEnd - start - 1;
-    return wordCount > 0 && wordCount <= MAX_PHRASE_WORDS ? [{ start, end: nounEnd }] : [];
+/** Returns the index after the last noun of the phrase that `start` opens, or `start`. */
+function findPhraseEnd(tokens: Token[], tags: ReadonlySet<string>[], start: number): number {
+  let runStart = start + 1;
+  while (NUMERIC_MODIFIER.test(tokens[runStart]?.text ?? '')) runStart += 1;
+  let end = start;
+  tokens.slice(runStart, findRunEnd(tokens, runStart)).some((token, offset) => {
+    const index = runStart + offset;
+    const previous = tokens[index - 1];
+    const followsOwner = previous !== undefined && isPossessive(previous);
+    const isNoun = tags[index]?.has('Noun') || previous?.punctuation === '-';
+    const isPredicate = followsOwner ? PARTICIPLE.test(token.text) : end > start && !isNoun;
+    if (isNoun && !isPredicate) end = index + 1;
+    return isPredicate;
   });
+  return end;
+}
+
+/** Finds the phrases of the form determiner, owner or count, then modifiers, then noun. */
+export function findNounPhrases({ tokens }: Clause): Span[] {
+  const starts = tokens.flatMap((token, index) =>
+    opensNounPhrase(token, index, tokens) ? index : [],
+  );
+  const tags = starts.length > 0 ? tagWords(tokens.map(({ text }) => text)) : [];
+  return starts
+    .map((start) => ({ start, end: findPhraseEnd(tokens, tags, start) }))
+    .filter(({ start, end }) => end > start && end - start - 1 <= MAX_PHRASE_WORDS);
 }
 
 /** Reduces a word to a prefix that its inflections share, for comparing words. */

@@ -1,5 +1,5 @@
 import { selectSentence, type Clause } from './clauses.js';
-import type { Span } from './phrases.js';
+import { createWordSet, type Span } from './phrases.js';
 import { capitalize, formatTokens } from './spelling.js';
 import type { Token } from './tokens.js';
 import { isFunctionWord } from './vocabulary.js';
@@ -9,6 +9,11 @@ const MAX_QUOTE_WORDS = 26;
 /** A word below this confidence is left out of a quote, with all the words beyond it. */
 const MIN_CONFIDENCE = { functionWord: 0.25, contentWord: 0.5 };
 
+/** In unpunctuated speech, these mark where another sentence begins. */
+const INTERJECTIONS = createWordSet(
+  'okay right yes no problem worries cheers bye great perfect lovely',
+);
+
 function isUnclear({ text, confidence }: Token): boolean {
   return (
     confidence < (isFunctionWord(text) ? MIN_CONFIDENCE.functionWord : MIN_CONFIDENCE.contentWord)
@@ -17,9 +22,12 @@ function isUnclear({ text, confidence }: Token): boolean {
 
 /** Returns the leading clear tokens, without function words left dangling by the cut. */
 function takeClearTokens(tokens: Token[], maxCount: number): Token[] {
-  const cutIndex = tokens.findIndex((token, index) => index >= maxCount || isUnclear(token));
+  const cutIndex = tokens.findIndex(
+    (token, index) => index >= maxCount || isUnclear(token) || INTERJECTIONS.has(token.text),
+  );
   if (cutIndex < 0) return tokens;
   const clearTokens = tokens.slice(0, cutIndex);
+  if (INTERJECTIONS.has(tokens[cutIndex]?.text ?? '')) return clearTokens;
   return clearTokens.slice(0, clearTokens.findLastIndex(({ text }) => !isFunctionWord(text)) + 1);
 }
 

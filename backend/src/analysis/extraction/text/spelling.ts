@@ -20,7 +20,9 @@ export function capitalize(text: string): string {
 }
 
 function restoreWord({ text, source }: Token, previous?: Token, next?: Token): string {
-  const isScaled = /^(?:hundred|thousand)$/.test(next?.text ?? '');
+  const isScaled = [previous, next].some((other) =>
+    /^(?:hundred|thousand)$/.test(other?.text ?? ''),
+  );
   if (/^(?:\d|[ap]m$)/.test(text) && !source.endsWith("'s") && !isScaled) return text;
   if (text === 'one' && /^(?:[1-5]\d|[ap]m|o'clock)$/.test(next?.text ?? '')) return '1';
   if (ACRONYMS.has(source)) return source.toUpperCase();
@@ -52,4 +54,9 @@ export function formatTokens(tokens: Token[]): string {
     .replace(/\b([1-9]|1[0-2]) ([1-5]\d)\b(?! \d)/g, '$1:$2')
     .replace(/\b([ap])\.m$/i, '$1m')
     .trim();
+}
+
+/** Formats a proper name, with each word capitalized. */
+export function formatName(tokens: Token[]): string {
+  return formatTokens(tokens).split(' ').map(capitalize).join(' ');
 }

@@ -75,3 +75,9 @@ const CALENDAR_WORDS = new Set([
 export function isCalendarWord(word: string): boolean {
   return CALENDAR_WORDS.has(word);
 }
+
+/** Nouns that mean nothing without their owner: "the brother" says less than "your brother". */
+export const RELATIONS = createWordSet(`
+  wife husband partner mother father mom mum dad pop nan grandma grandpa son daughter sister brother niece
+  nephew kid kids boy boys girl girls friend neighbor neighbour manager boss colleague
+`);
