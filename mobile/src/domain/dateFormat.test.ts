@@ -22,6 +22,15 @@ test("a time follows the phone's clock setting", () => {
   expect([formatTime(FRIDAY, US), formatTime(FRIDAY, UK)]).toEqual(['2:00 PM', '14:00']);
 });
 
+test.each([
+  [0, '12:05 AM', '00:05'],
+  [12, '12:05 PM', '12:05'],
+])('five past hour %i is "%s" or "%s"', (hours, ...expected) => {
+  const date = new Date(2027, 0, 12, hours, 5);
+
+  expect([formatTime(date, US), formatTime(date, UK)]).toEqual(expected);
+});
+
 test('a 24-hour time has no period', () => {
   expect(formatTimeParts(FRIDAY, US)).toEqual({ time: '2:00', period: 'PM' });
   expect(formatTimeParts(FRIDAY, UK)).toEqual({ time: '14:00', period: null });

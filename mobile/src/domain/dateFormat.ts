@@ -1,13 +1,19 @@
-import { differenceInCalendarDays, format, isSameDay, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, isSameDay } from 'date-fns';
 import type { LocaleSettings } from '../platform';
 import type { CalendarEvent, Instant, Task } from './records';
 
 // The app's text is English, so day and month names are too. The phone's region decides their
-// order and the first weekday. date-fns does the formatting because an Intl.DateTimeFormat is slow
-// to create on Hermes, and a cached one keeps the time zone that it was created in.
+// order and the first weekday. Each edit words dozens of reminders and widget rows, for which
+// date-fns's format and Intl.DateTimeFormat are too slow on an interpreter such as Hermes.
 
 type DateInput = Date | Instant;
+type NameWidth = 'short' | 'long';
 
+const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 const MONTH_FIRST_REGIONS = new Set('US CA PH PR CN HK HU JP KR TW'.split(' '));
 const SUNDAY_FIRST_REGIONS = new Set(
   'US CA PH PR BR CO HK ID IL IN JP KE KR MX PE PK SA SG TH TW ZA'.split(' '),
@@ -20,6 +26,15 @@ function getRegion({ languageTag, phoneRegion }: LocaleSettings): string {
 
 function isMonthFirst(locale: LocaleSettings): boolean {
   return MONTH_FIRST_REGIONS.has(getRegion(locale));
+}
+
+function getName(names: string[], index: number, width: NameWidth): string {
+  const name = names[index] ?? '';
+  return width === 'short' ? name.slice(0, 3) : name;
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
 }
 
 function getAdjacentDayName(date: DateInput, now: Date): string | undefined {
@@ -36,42 +51,57 @@ export function formatTimeParts(
   date: DateInput,
   locale: LocaleSettings,
 ): { time: string; period: string | null } {
+  const localDate = new Date(date);
+  const hours = localDate.getHours();
+  const minutes = padTwoDigits(localDate.getMinutes());
   return locale.uses24HourClock
-    ? { time: format(date, 'HH:mm'), period: null }
-    : { time: format(date, 'h:mm'), period: format(date, 'a') };
+    ? { time: `${padTwoDigits(hours)}:${minutes}`, period: null }
+    : { time: `${hours % 12 || 12}:${minutes}`, period: hours < 12 ? 'AM' : 'PM' };
 }
 
 /** "2:00 PM" or "14:00". */
 export function formatTime(date: DateInput, locale: LocaleSettings): string {
-  return format(date, locale.uses24HourClock ? 'HH:mm' : 'h:mm a');
+  const { time, period } = formatTimeParts(date, locale);
+  return period ? `${time} ${period}` : time;
 }
 
 /** "Tue" or "Tuesday". */
-export function formatWeekday(date: DateInput, width: 'short' | 'long' = 'short'): string {
-  return format(date, width === 'short' ? 'EEE' : 'EEEE');
+export function formatWeekday(date: DateInput, width: NameWidth = 'short'): string {
+  return getName(WEEKDAY_NAMES, new Date(date).getDay(), width);
 }
 
-/** "January". */
-export function formatMonth(date: DateInput): string {
-  return format(date, 'MMMM');
+/** "January" or "Jan". */
+export function formatMonth(date: DateInput, width: NameWidth = 'long'): string {
+  return getName(MONTH_NAMES, new Date(date).getMonth(), width);
 }
 
 /** "12 Jan" or "Jan 12". */
-export function formatMonthAndDay(date: DateInput, locale: LocaleSettings): string {
-  return format(date, isMonthFirst(locale) ? 'MMM d' : 'd MMM');
+export function formatMonthAndDay(
+  date: DateInput,
+  locale: LocaleSettings,
+  width: NameWidth = 'short',
+): string {
+  const [month, day] = [formatMonth(date, width), new Date(date).getDate()];
+  return isMonthFirst(locale) ? `${month} ${day}` : `${day} ${month}`;
+}
+
+function joinDateParts(parts: (string | number)[], locale: LocaleSettings): string {
+  return parts.join(isMonthFirst(locale) ? ', ' : ' ');
 }
 
 /** "Tue 12 Jan" or "Tue, Jan 12", with the year when it is not that of `now`. */
 export function formatShortDate(date: DateInput, now: Date, locale: LocaleSettings): string {
-  if (isSameYear(date, now)) {
-    return format(date, isMonthFirst(locale) ? 'EEE, MMM d' : 'EEE d MMM');
-  }
-  return format(date, isMonthFirst(locale) ? 'EEE, MMM d, y' : 'EEE d MMM y');
+  const parts = [formatWeekday(date), formatMonthAndDay(date, locale)];
+  const year = new Date(date).getFullYear();
+  return joinDateParts(year === now.getFullYear() ? parts : [...parts, year], locale);
 }
 
 /** "Tuesday 12 January" or "Tuesday, January 12". */
 export function formatLongDate(date: DateInput, locale: LocaleSettings): string {
-  return format(date, isMonthFirst(locale) ? 'EEEE, MMMM d' : 'EEEE d MMMM');
+  return joinDateParts(
+    [formatWeekday(date, 'long'), formatMonthAndDay(date, locale, 'long')],
+    locale,
+  );
 }
 
 /** "Fri 15 Jan, 2:00 PM". For text that is stored, and must stay true on later days. */
@@ -92,7 +122,8 @@ export function formatDayAndTime(date: DateInput, now: Date, locale: LocaleSetti
 /** "Today, Tuesday 12" or "Friday 15 January". */
 export function formatDayHeading(date: DateInput, now: Date, locale: LocaleSettings): string {
   const dayName = getAdjacentDayName(date, now);
-  return dayName ? `${dayName}, ${format(date, 'EEEE d')}` : formatLongDate(date, locale);
+  if (!dayName) return formatLongDate(date, locale);
+  return `${dayName}, ${formatWeekday(date, 'long')} ${new Date(date).getDate()}`;
 }
 
 /** "10:42 AM" on the day of `now`, else "Yesterday" or "Fri 8 Jan". */

@@ -2,7 +2,7 @@ import type { LocaleSettings, ScheduledNotification } from '../platform';
 import { formatDay, formatDayAndTime } from './dateFormat';
 import { buildRecordLink, joinDetails } from './deviceText';
 import { formatContactName } from './phoneNumber';
-import type { CalendarEvent, Task, WithContact } from './records';
+import type { Instant } from './records';
 
 /** Android allows an app 500 alarms, and iOS 64. Each update schedules the next ones. */
 export const MAX_SCHEDULED_REMINDER_COUNT = 50;
@@ -14,42 +14,51 @@ export interface ReminderChanges {
   scheduled: ScheduledNotification[];
 }
 
-/** Returns null when `event` needs no reminder. The text is worded for the moment that it fires. */
-export function buildEventReminder(
-  event: CalendarEvent,
-  locale: LocaleSettings,
-): ScheduledNotification | null {
-  if (event.deleted || event.status !== 'scheduled' || event.reminderMin === null) return null;
-  const fireAt = new Date(Date.parse(event.startAt) - event.reminderMin * 60_000);
+/** A scheduled event with a reminder, or an open task with a due date. */
+export interface ReminderSource {
+  collection: 'events' | 'tasks';
+  id: string;
+  title: string;
+  remindAt: Instant;
+  /** A task's due date. */
+  startAt: Instant;
+  allDay: 0 | 1;
+  /** Only an event has a location, and only a task has its contact's fields. */
+  location: string | null;
+  phoneE164: string | null;
+  displayName: string | null;
+}
+
+function describeEvent(event: ReminderSource, locale: LocaleSettings): string {
   const formatStart = event.allDay ? formatDay : formatDayAndTime;
-  return {
-    id: `event-${event.id}`,
-    title: event.title,
-    body: joinDetails(formatStart(event.startAt, fireAt, locale), event.location),
-    link: buildRecordLink('events', event.id),
-    fireAtMs: fireAt.getTime(),
-  };
+  return joinDetails(formatStart(event.startAt, new Date(event.remindAt), locale), event.location);
 }
 
-export function buildTaskReminder(
-  task: WithContact<Task>,
+function describeTask(task: ReminderSource, locale: LocaleSettings): string {
+  const { phoneE164, displayName } = task;
+  const contactName =
+    phoneE164 && formatContactName({ phoneE164, displayName }, locale.phoneRegion);
+  return joinDetails(task.allDay ? 'Due today' : 'Due now', contactName);
+}
+
+/** The text is worded for the moment at which the reminder fires. */
+export function buildReminder(
+  source: ReminderSource,
   locale: LocaleSettings,
-): ScheduledNotification | null {
-  if (task.deleted || task.done || task.dueAt === null) return null;
-  const contactName = task.contact && formatContactName(task.contact, locale.phoneRegion);
+): ScheduledNotification {
+  const { collection, id, title, remindAt } = source;
   return {
-    id: `task-${task.id}`,
-    title: task.title,
-    body: joinDetails(task.allDay ? 'Due today' : 'Due now', contactName),
-    link: buildRecordLink('tasks', task.id),
-    fireAtMs: Date.parse(task.dueAt),
+    id: `${collection}-${id}`,
+    title,
+    body: collection === 'events' ? describeEvent(source, locale) : describeTask(source, locale),
+    link: buildRecordLink(collection, id),
+    fireAtMs: Date.parse(remindAt),
   };
 }
 
-function isSameReminder(first: ScheduledNotification, second: ScheduledNotification): boolean {
+function isSameReminder(first: ScheduledNotification, second?: ScheduledNotification): boolean {
   return (
-    first.id === second.id &&
-    first.fireAtMs === second.fireAtMs &&
+    first.fireAtMs === second?.fireAtMs &&
     first.title === second.title &&
     first.body === second.body
   );
@@ -73,14 +82,17 @@ export function planReminderChanges(
   nowMs: number,
 ): ReminderChanges {
   const nextReminders = selectNextReminders(reminders, nowMs);
+  const existingById = new Map(existing.map((reminder) => [reminder.id, reminder]));
+  const isScheduled = (reminder: ScheduledNotification) =>
+    isSameReminder(reminder, existingById.get(reminder.id));
   // An inexact alarm fires late. Cancelling one that is due would lose its reminder.
-  const dueReminders = reminders.filter(({ fireAtMs }) => fireAtMs <= nowMs + MIN_LEAD_TIME_MS);
-  const isKept = (old: ScheduledNotification) =>
-    nextReminders.some((reminder) => reminder.id === old.id) ||
-    dueReminders.some((reminder) => isSameReminder(reminder, old));
+  const dueReminders = reminders.filter(
+    (reminder) => reminder.fireAtMs <= nowMs + MIN_LEAD_TIME_MS && isScheduled(reminder),
+  );
+  const keptIds = new Set([...nextReminders, ...dueReminders].map(({ id }) => id));
 
   return {
-    cancelledIds: existing.filter((old) => !isKept(old)).map((old) => old.id),
-    scheduled: nextReminders.filter((next) => !existing.some((old) => isSameReminder(next, old))),
+    cancelledIds: [...existingById.keys()].filter((id) => !keptIds.has(id)),
+    scheduled: nextReminders.filter((reminder) => !isScheduled(reminder)),
   };
 }

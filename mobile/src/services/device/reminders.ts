@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns';
+import { listReminderSources } from '../../database/reminderQuery';
 import {
-  buildEventReminder,
-  buildTaskReminder,
+  buildReminder,
   MAX_SCHEDULED_REMINDER_COUNT,
   planReminderChanges,
   selectNextReminders,
@@ -14,24 +14,16 @@ const MAX_ALARM_DELAY_HOURS = 1;
 /** Leaves room for the reminders that were due within the delay. */
 const QUERY_LIMIT = MAX_SCHEDULED_REMINDER_COUNT + 25;
 
-export function createReminderUpdater({ platform, repositories }: ServiceContext) {
+export function createReminderUpdater({ platform }: ServiceContext) {
   const { notifications, clock } = platform;
   /** The UTC offset when this process last scheduled every reminder. */
   let scheduledUtcOffsetMin: number | null = null;
 
   async function listReminders(now: Date): Promise<ScheduledNotification[]> {
     const dueAfter = subHours(now, MAX_ALARM_DELAY_HOURS);
-    const [events, tasks] = await Promise.all([
-      repositories.events.listByReminderTime(dueAfter, QUERY_LIMIT),
-      repositories.tasks
-        .listOpen({ dueAfter, limit: QUERY_LIMIT })
-        .then(repositories.contacts.attachContacts),
-    ]);
+    const sources = await listReminderSources(platform.database, dueAfter, QUERY_LIMIT);
     const locale = platform.getLocale();
-    return [
-      ...events.flatMap((event) => buildEventReminder(event, locale) ?? []),
-      ...tasks.flatMap((task) => buildTaskReminder(task, locale) ?? []),
-    ];
+    return sources.map((source) => buildReminder(source, locale));
   }
 
   return async function updateReminders(): Promise<void> {
