@@ -3,7 +3,10 @@ import BackgroundService from 'react-native-background-actions';
 import type { BackgroundScheduler } from '../..';
 import { NativeBackgroundWork } from '../specs/NativeBackgroundWork';
 
-/** The library stops the service when the function that it runs resolves. */
+/**
+ * The library runs the function once its service is in the foreground, and stops the service when
+ * the function resolves. Stopping it from here could precede `startForeground`, which crashes.
+ */
 function startUploadService(completion: Promise<unknown>): Promise<void> {
   return BackgroundService.start(async () => void (await Promise.allSettled([completion])), {
     taskName: 'UploadRecordings',

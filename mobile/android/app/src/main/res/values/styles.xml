@@ -1,5 +1,6 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
+    <!-- A layout cannot use fonts in the assets, so res/font repeats three of mobile/assets/fonts. -->
     <style name="OverlayText" parent="">
         <item name="android:layout_width">wrap_content</item>
         <item name="android:layout_height">wrap_content</item>
