@@ -168,11 +168,8 @@ describe('refused input', () => {
     [{ note: 'x'.repeat(10_001) }, 'The note must be at most 10000 characters.'],
     [{ endAt: EARLIER }, 'The endAt must not be before the start.'],
     [{ contactId: '7' }, 'The contactId must be a UUID.'],
-    [{ startAt: '2026-03-06 14:00' }, 'The startAt must be an ISO 8601 time with a UTC offset.'],
-    [
-      { startAt: '2026-02-30T14:00:00Z' },
-      'The startAt must be an ISO 8601 time with a UTC offset.',
-    ],
+    [{ startAt: '2026-03-06 14:00' }, 'The startAt must look like 2026-03-06T14:00:00+01:00.'],
+    [{ startAt: '2026-02-30T14:00:00Z' }, 'The startAt must look like 2026-03-06T14:00:00+01:00.'],
     [{ startAt: '9999-12-31T23:00:00-05:00' }, 'The startAt must be in the years 0 to 9999.'],
   ])('case %# gets a message that names the field', async ([fields, message], { user }) => {
     const response = await user.put(EVENT_PATH, buildEvent(fields));

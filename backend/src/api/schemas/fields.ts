@@ -8,7 +8,7 @@ export const idField = z.guid('must be a UUID').toLowerCase();
 
 /** Accepts any UTC offset and normalizes to the format of `Date.prototype.toISOString`. */
 export const instantField = z.iso
-  .datetime({ offset: true, abort: true, error: 'must be an ISO 8601 time with a UTC offset' })
+  .datetime({ offset: true, abort: true, error: 'must look like 2026-03-06T14:00:00+01:00' })
   .overwrite((value) => new Date(value).toISOString())
   .refine((value) => /^\d{4}-/.test(value), 'must be in the years 0 to 9999');
 
