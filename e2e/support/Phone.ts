@@ -6,9 +6,10 @@ import type { StackStatus } from '../../dev/stack/controlServer';
 import type { PermissionName } from '../../mobile/src/platform';
 
 /** Every phone starts on Tuesday 12 May 2026 at 10:50 AM, local time, and its clock then runs. */
-export const startTime = new Date('2026-05-12T10:50:00-07:00');
+const startTime = new Date('2026-05-12T10:50:00-07:00');
 
 export const analysisTimeoutMs = 180_000;
+const launchTimeoutMs = 60_000;
 
 export interface CallOptions extends Partial<Omit<SimulatedCall, 'audio'>> {
   /** A file in dev/recordings, which also supplies the caller. Without it, there is no recording. */
@@ -194,6 +195,7 @@ export class Phone {
 
   /** In a wide window, the phone is in a frame. */
   private async waitForDevice() {
-    await this.page.waitForFunction(() => 'device' in (window.frames[0] ?? window));
+    const hasDevice = () => 'device' in (window.frames[0] ?? window);
+    await this.page.waitForFunction(hasDevice, null, { timeout: launchTimeoutMs });
   }
 }

@@ -10,6 +10,8 @@ interface CallerCardProps {
   onOpen(): void;
 }
 
+const largeTextScale = 1.3;
+
 function History({ events, tasks, lastCall }: CallerHistory) {
   return (
     <>
@@ -63,7 +65,7 @@ export function CallerCard({ content, textScale, onDismiss, onOpen }: CallerCard
     <section
       aria-label="Caller overlay"
       className="caller-card"
-      style={{ fontSize: 18 * textScale }}
+      data-large-text={textScale >= largeTextScale}
     >
       <header className="brand-header">
         <div className="caller-logo">
@@ -75,7 +77,7 @@ export function CallerCard({ content, textScale, onDismiss, onOpen }: CallerCard
         </div>
       </header>
 
-      <div className="caller-body">
+      <div className="caller-body" style={{ fontSize: `${textScale}em` }}>
         {body.kind === 'history' && <History {...body} />}
         {body.kind === 'counts' && (
           <div className="caller-counts">

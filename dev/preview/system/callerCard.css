@@ -12,12 +12,16 @@
     padding: 14px 18px;
 
     h2 {
-      display: -webkit-box;
-      overflow: hidden;
       font: 24px/30px Figtree-Bold;
-      -webkit-box-orient: vertical;
-      -webkit-line-clamp: 2;
     }
+  }
+
+  :is(h2, h3, .caller-body p) {
+    display: -webkit-box;
+    overflow: hidden;
+    overflow-wrap: anywhere;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: var(--maxLineCount, 2);
   }
 
   > footer {
@@ -58,6 +62,7 @@
 .caller-body {
   padding-top: 8px;
   overflow-y: auto;
+  scrollbar-width: thin;
 
   li {
     display: flex;
@@ -125,11 +130,8 @@
   }
 
   p {
-    display: -webkit-box;
-    overflow: hidden;
+    --maxLineCount: 3;
     font-family: Figtree-Regular;
-    -webkit-box-orient: vertical;
-    -webkit-line-clamp: 3;
   }
 }
 
@@ -178,5 +180,25 @@
     border-radius: 50%;
     background: var(--surfaceVariant);
     color: var(--primaryText);
+  }
+}
+
+.caller-card[data-large-text='true'] {
+  h2 {
+    --maxLineCount: 1;
+    word-break: break-all;
+  }
+
+  .caller-counts {
+    flex-direction: column;
+
+    > div {
+      display: flex;
+      gap: 12px;
+    }
+  }
+
+  :is(.caller-counts, .caller-empty) .icon {
+    display: none;
   }
 }

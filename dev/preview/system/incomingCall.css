@@ -59,11 +59,16 @@
   text-align: left;
 
   h2 {
-    font: 17px/24px Figtree-Bold;
+    font: 17px/20px Figtree-Bold;
+  }
+
+  div {
+    max-height: 220px;
+    overflow: hidden;
   }
 
   p {
-    margin-top: 2px;
+    line-height: 20px;
     color: var(--textSecondary);
   }
 }
