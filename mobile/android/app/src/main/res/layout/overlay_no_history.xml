@@ -7,6 +7,7 @@
     android:orientation="vertical"
     android:padding="16dp">
     <ImageView
+        android:id="@+id/no_history_icon"
         android:layout_width="64dp"
         android:layout_height="64dp"
         android:background="@drawable/circle_background"

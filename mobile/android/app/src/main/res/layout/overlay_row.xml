@@ -55,7 +55,10 @@
             android:layout_height="wrap_content"
             android:layout_marginStart="12dp"
             android:orientation="vertical">
-            <TextView android:id="@+id/row_title" style="@style/OverlayText.SemiBold" />
+            <TextView
+                android:id="@+id/row_title"
+                style="@style/OverlayText.SemiBold"
+                android:maxLines="2" />
             <TextView
                 android:id="@+id/row_detail"
                 style="@style/OverlayText"
