@@ -7,11 +7,17 @@ type Schemas = components['schemas'];
 export type SyncPage = Schemas['SyncPage'];
 export type ServerRecord<Name extends TableName> = SyncPage[Name][number];
 
+/** The timeout covers the transfer, and a page of a restore holds up to 2 MB. */
+const PAGE_TIMEOUT_MS = 120_000;
+
 export function createSyncApi(client: AxiosInstance) {
   return {
     /** `serverTimeMs` is null when the response has no `Date` header. */
     async getPage(since: number | null): Promise<{ page: SyncPage; serverTimeMs: number | null }> {
-      const { data, headers } = await client.get<SyncPage>('/sync', { params: { since } });
+      const { data, headers } = await client.get<SyncPage>('/sync', {
+        params: { since },
+        timeout: PAGE_TIMEOUT_MS,
+      });
       return { page: data, serverTimeMs: Date.parse(String(headers.date)) || null };
     },
 

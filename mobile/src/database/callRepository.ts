@@ -3,6 +3,7 @@ import type { Call, Instant } from '../domain/records';
 import { createSearchText } from '../domain/searchText';
 import type { SqlDatabase } from '../platform';
 import { countRows, createRecordTable, type SqlCondition } from './recordTable';
+import { MATCH_ALL } from './searchConditions';
 
 const CALLS_PER_GROUP = 3;
 const IS_PROCESSING = `status IN ('uploading', 'analyzing') AND deleted = 0`;
@@ -41,6 +42,18 @@ export function createCallRepository(database: SqlDatabase) {
     },
   });
 
+  /** Returns the calls newest first. `groupQuery` selects a `groupId` column. */
+  function listLatestInGroups(groupQuery: SqlCondition, callCondition: SqlCondition) {
+    return table.select(
+      `JOIN (${groupQuery.sql}) AS selected ON calls.rowid IN (
+        SELECT rowid FROM calls INDEXED BY callsByGroup
+        WHERE groupId = selected.groupId AND deleted = 0 AND ${callCondition.sql}
+        ORDER BY startedAt DESC LIMIT ${CALLS_PER_GROUP}
+      ) ORDER BY calls.startedAt DESC`,
+      [...groupQuery.parameters, ...callCondition.parameters],
+    );
+  }
+
   return {
     ...table,
 
@@ -73,22 +86,24 @@ export function createCallRepository(database: SqlDatabase) {
       );
     },
 
-    /**
-     * Returns the latest calls that satisfy `condition` in each of the `limit` groups with the
-     * latest such call, newest first.
-     */
-    listLatestPerGroup(condition: SqlCondition, limit: number) {
-      const latestInGroup = `SELECT rowid FROM calls
-        WHERE groupId = latest.groupId AND deleted = 0 AND ${condition.sql}
-        ORDER BY startedAt DESC`;
-      return table.select(
-        `JOIN (
-          SELECT groupId FROM calls AS latest INDEXED BY callsByStart
-          WHERE ${condition.sql} AND rowid = (${latestInGroup} LIMIT 1)
-          ORDER BY startedAt DESC LIMIT ?
-        ) AS latest ON calls.rowid IN (${latestInGroup} LIMIT ${CALLS_PER_GROUP})
-        ORDER BY calls.startedAt DESC`,
-        [...condition.parameters, ...condition.parameters, limit, ...condition.parameters],
+    /** Lists the latest matching calls of the `limit` groups with the latest matching call. */
+    listGroupsByCall(callCondition: SqlCondition, limit: number) {
+      // The index yields the newest calls first, so DISTINCT keeps each group's latest.
+      const sql = `SELECT DISTINCT groupId FROM calls INDEXED BY callsByStart
+        WHERE deleted = 0 AND ${callCondition.sql} ORDER BY startedAt DESC LIMIT ?`;
+      return listLatestInGroups(
+        { sql, parameters: [...callCondition.parameters, limit] },
+        callCondition,
+      );
+    },
+
+    /** Lists the latest calls of the `limit` matching contacts with the latest call. */
+    listGroupsByContact(contactCondition: SqlCondition, limit: number) {
+      const sql = `SELECT id AS groupId FROM contacts WHERE ${contactCondition.sql}
+        ORDER BY (SELECT MAX(startedAt) FROM calls WHERE groupId = contacts.id) DESC LIMIT ?`;
+      return listLatestInGroups(
+        { sql, parameters: [...contactCondition.parameters, limit] },
+        MATCH_ALL,
       );
     },
   };

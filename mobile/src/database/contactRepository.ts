@@ -39,13 +39,13 @@ export function createContactRepository(database: SqlDatabase) {
       );
     },
 
-    /** Lists the distinct search texts that hold a word with the initial `letter`. */
-    async listNamesByInitial(letter: string): Promise<string[]> {
-      const rows = await database.query<{ searchText: string }>(
-        'SELECT DISTINCT searchText FROM contacts WHERE instr(searchText, ?)',
-        [` ${letter}`],
+    /** Lists the words of contacts' names that have the same initial as `word`. */
+    async listNameWordsLike([initial = '']: string): Promise<string[]> {
+      const [row] = await database.query<{ names: string | null }>(
+        `SELECT group_concat(searchText, '') AS names FROM contacts WHERE instr(searchText, ?)`,
+        [` ${initial}`],
       );
-      return rows.map(({ searchText }) => searchText);
+      return row?.names?.split(' ').filter((nameWord) => nameWord.startsWith(initial)) ?? [];
     },
   };
 }

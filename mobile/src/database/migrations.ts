@@ -37,8 +37,8 @@ const INITIAL_SCHEMA = [
     summaryEdited INTEGER NOT NULL,
     items TEXT NOT NULL)`,
   `CREATE INDEX callsUnsynced ON calls (id) WHERE isUnsynced = 1`,
-  `CREATE INDEX callsByStart ON calls (startedAt)`,
-  `CREATE INDEX callsByGroup ON calls (groupId, startedAt)`,
+  `CREATE INDEX callsByStart ON calls (startedAt, groupId, deleted, searchText)`,
+  `CREATE INDEX callsByGroup ON calls (groupId, startedAt, deleted)`,
   `CREATE INDEX callsByStatus ON calls (status, startedAt)`,
   `CREATE INDEX callsBySuggestionExpiry ON calls (suggestionsExpireAt)`,
 

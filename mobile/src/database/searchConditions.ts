@@ -30,7 +30,7 @@ export function matchContact({ words, numberFragments }: SearchQuery): SqlCondit
   );
 }
 
-export function matchCallsOfContacts({ sql, parameters }: SqlCondition): SqlCondition {
+function matchCallsOfContacts({ sql, parameters }: SqlCondition): SqlCondition {
   return { sql: `groupId IN (SELECT id FROM contacts WHERE ${sql})`, parameters };
 }
 

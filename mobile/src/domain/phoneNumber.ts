@@ -12,7 +12,7 @@ const MAX_DIGIT_COUNT = 20;
 /** Codes such as `*67` and `#31#` hide or show the caller ID and are not part of the number. */
 const CALLER_ID_CODE_PATTERN = /^(\*(67|82)|[#*]31#)/;
 /** Contacts apps wrap a copied number in invisible text-direction marks. */
-const FORMAT_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
 /** Android logs a withheld, unknown or payphone caller as -1, -2 or -3. */
 const WITHHELD_CODE_PATTERN = /^-\d$/;
 

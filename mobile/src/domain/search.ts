@@ -32,13 +32,19 @@ export function parseSearchQuery(text: string, region: string): SearchQuery {
   };
 }
 
-/** Returns the words of `names` that `word` may be a misspelling of, the closest first. */
-export function findCorrections(word: string, names: string[]): string[] {
+/** Returns those of `nameWords` that `word` may be the start or a misspelling of, the closest first. */
+export function findSpellings(word: string, nameWords: string[]): string[] {
+  if (nameWords.some((nameWord) => nameWord.startsWith(word))) return [word];
   if (word.length < MIN_CORRECTED_WORD_LENGTH) return [];
-  // Fuse is slow without a JIT, so it only compares distinct words with the same initial.
-  const candidates = new Set(
-    names.flatMap((name) => name.split(' ').filter((nameWord) => nameWord[0] === word[0])),
+
+  // Fuse is slow without a JIT. It only gets the words that have nearly all of the letters.
+  const letters = [...word];
+  const maxTypoCount = word.length * TYPO_THRESHOLD;
+  const candidates = [
+    ...new Set(nameWords.map((nameWord) => nameWord.slice(0, word.length + 1))),
+  ].filter(
+    (candidate) => letters.filter((letter) => !candidate.includes(letter)).length <= maxTypoCount,
   );
-  const fuse = new Fuse([...candidates], { threshold: TYPO_THRESHOLD, isCaseSensitive: true });
+  const fuse = new Fuse(candidates, { threshold: TYPO_THRESHOLD, isCaseSensitive: true });
   return fuse.search(word, { limit: MAX_CORRECTION_COUNT }).map(({ item }) => item);
 }

@@ -38,7 +38,7 @@ export const summarySchema = createOptionalTextSchema('summary', MAX_LENGTHS.sum
 function cleanEmailText(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
+    .replace(/\p{Cf}/gu, '')
     .trim()
     .replace(/^[^<>@]*<([^<>]+)>$/, '$1')
     .replace(/^mailto:/i, '')

@@ -29,11 +29,31 @@ export function createBackgroundSync(context: SessionContext, syncEngine: SyncEn
 
   function refreshDevice() {
     return store.runExclusive(async () => {
-      if (await isAccountRestored()) await device.refreshAll();
+      if (!(await isAccountRestored())) return;
+      await device.refreshAll();
+      const staleContactIds = await repositories.staleSnapshots.listContactIds();
+      if (staleContactIds.length === 0) return;
+      await device.applyChanges(staleContactIds);
+      await repositories.staleSnapshots.clear();
+    });
+  }
+
+  /** Queues a new or rotated push token for the next sync. */
+  async function registerForPush() {
+    const connection = await session.getConnection();
+    const pushToken = connection && (await pushGateway.register());
+    if (!pushToken) return;
+    await store.runExclusive(async () => {
+      if (!connection.isOpen()) return pushGateway.unregister();
+      const account = await store.requireAccount();
+      if (account.pushToken === pushToken && account.serverUser.pushToken !== null) return;
+      const pendingAccount = addPendingChanges(account, { values: { pushToken } });
+      await store.commit({ account: { ...pendingAccount, pushToken } });
     });
   }
 
   const updateRecords = coalesceCalls(async () => {
+    await logFailure('register for push', registerForPush);
     const wasRestored = await isAccountRestored();
     if (!wasRestored) await syncEngine.syncNow();
     await logFailure('import calls', importCalls);
@@ -48,24 +68,8 @@ export function createBackgroundSync(context: SessionContext, syncEngine: SyncEn
     await logFailure('upload calls', async () => uploadQueue?.processQueue());
   }
 
-  async function registerForPush() {
-    const connection = await session.getConnection();
-    const pushToken = connection && (await pushGateway.register());
-    if (!pushToken) return;
-    await store.runExclusive(async () => {
-      if (!connection.isOpen()) return;
-      const account = await store.requireAccount();
-      if (account.pushToken === pushToken && account.serverUser.pushToken !== null) return;
-      await store.commit([], {
-        ...addPendingChanges(account, { values: { pushToken } }),
-        pushToken,
-      });
-    });
-  }
-
   /** Resolves when the records are up to date. Uploads continue afterwards. */
   async function resumeSession() {
-    await logFailure('register for push', registerForPush);
     await logFailure('update records', updateRecords);
     void logFailure('upload calls', async () => uploadQueue?.processQueue());
   }

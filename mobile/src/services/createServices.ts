@@ -28,10 +28,9 @@ export async function createServices(platform: Platform): Promise<Services> {
     platform,
     repositories,
     changes,
-    async onLocalWrite(contactIds) {
-      await logFailure('apply changes', () => device.applyChanges(contactIds));
-      void syncEngine.syncNow();
-    },
+    onRecordsChanged: (contactIds) =>
+      logFailure('apply changes', () => device.applyChanges(contactIds)),
+    onLocalEdit: () => void syncEngine.syncNow(),
   });
   const serviceContext: ServiceContext = {
     platform,

@@ -28,12 +28,20 @@ export interface TableWrite {
   contactIds: string[];
 }
 
+interface Transaction {
+  tableWrites?: TableWrite[];
+  account?: LocalAccount;
+  /** Leaves reminders and snapshots alone. They are all built when the restore ends. */
+  isRestoring?: boolean;
+}
+
 interface LocalStoreOptions {
   platform: Platform;
   repositories: Repositories;
   changes: ChangeEmitter;
-  /** Called under the write lock, after a local edit has been committed. */
-  onLocalWrite(contactIds: string[]): Promise<void>;
+  /** Called under the write lock after records have changed, with the affected contacts. */
+  onRecordsChanged(contactIds: string[]): Promise<void>;
+  onLocalEdit(): void;
 }
 
 export type LocalStore = ReturnType<typeof createLocalStore>;
@@ -59,7 +67,8 @@ export function createLocalStore({
   platform,
   repositories,
   changes,
-  onLocalWrite,
+  onRecordsChanged,
+  onLocalEdit,
 }: LocalStoreOptions) {
   const runExclusive = pLimit(1);
   const tables: RecordTables = repositories;
@@ -87,15 +96,18 @@ export function createLocalStore({
   }
 
   /** Saves everything in one transaction. The caller holds the write lock. */
-  async function commit(tableWrites: TableWrite[], account?: LocalAccount): Promise<string[]> {
-    const contactIds = [...new Set(tableWrites.flatMap((tableWrite) => tableWrite.contactIds))];
+  async function commit({ tableWrites = [], account, isRestoring }: Transaction): Promise<void> {
+    const contactIds = isRestoring
+      ? []
+      : [...new Set(tableWrites.flatMap((tableWrite) => tableWrite.contactIds))];
     await platform.database.executeBatch([
       ...tableWrites.flatMap(({ statements }) => statements),
       ...contactIds.map(repositories.staleSnapshots.createSaveStatement),
       ...(account ? [repositories.account.createSaveStatement(account)] : []),
     ]);
-    changes.emit(tableWrites.filter((write) => write.hasContentChange).map(({ name }) => name));
-    return contactIds;
+    const changedTables = tableWrites.filter(({ hasContentChange }) => hasContentChange);
+    changes.emit(changedTables.map(({ name }) => name));
+    if (changedTables.length > 0 && !isRestoring) await onRecordsChanged(contactIds);
   }
 
   async function requireAccount(): Promise<LocalAccount> {
@@ -133,7 +145,8 @@ export function createLocalStore({
         ),
       );
       if (!tableWrites.some(({ hasContentChange }) => hasContentChange)) return;
-      await onLocalWrite(await commit(tableWrites));
+      await commit({ tableWrites });
+      onLocalEdit();
     });
   }
 

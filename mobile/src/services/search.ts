@@ -2,13 +2,12 @@ import { getGroupId } from '../database/callRepository';
 import type { SqlCondition } from '../database/recordTable';
 import {
   MATCH_ALL,
-  matchCallsOfContacts,
   matchCallText,
   matchContact,
   matchContactName,
 } from '../database/searchConditions';
-import type { Contact } from '../domain/records';
-import { findCorrections, parseSearchQuery, type SearchQuery } from '../domain/search';
+import type { Call, Contact } from '../domain/records';
+import { findSpellings, parseSearchQuery, type SearchQuery } from '../domain/search';
 import type { ServiceContext } from './context';
 import type { CallGroup } from './types';
 
@@ -17,17 +16,19 @@ interface SearchFilter {
   limit: number;
 }
 
-/** Resolves to null when no word of `query` resembles a name. */
-async function matchMisspelledName({ repositories }: ServiceContext, query: SearchQuery) {
-  if (query.numberFragments.length > 0) return null;
-  const spellingsPerWord = await Promise.all(
-    query.words.map(async (word) => {
-      const names = await repositories.contacts.listNamesByInitial([...word][0] ?? '');
-      return [word, ...findCorrections(word, names)];
-    }),
-  );
-  const hasCorrections = spellingsPerWord.some((spellings) => spellings.length > 1);
-  return hasCorrections ? matchContactName(spellingsPerWord) : null;
+/** Resolves to null when a word of `query` resembles no name. */
+async function matchMisspelledName(
+  { repositories }: ServiceContext,
+  { words, numberFragments }: SearchQuery,
+): Promise<SqlCondition | null> {
+  if (numberFragments.length > 0) return null;
+  const spellingsPerWord: string[][] = [];
+  for (const word of words) {
+    const spellings = findSpellings(word, await repositories.contacts.listNameWordsLike(word));
+    if (spellings.length === 0) return null;
+    spellingsPerWord.push(spellings);
+  }
+  return matchContactName(spellingsPerWord);
 }
 
 export async function searchContacts(
@@ -44,38 +45,42 @@ export async function searchContacts(
   return misspelledName ? contacts.listMatching(misspelledName, limit) : [];
 }
 
-async function listGroups(
-  { repositories }: ServiceContext,
-  condition: SqlCondition,
-  limit: number,
-) {
-  const calls = await repositories.calls.listLatestPerGroup(condition, limit);
+/** Finds matching contacts, then matching summaries. With neither, it allows for a typo in a name. */
+async function findCalls(
+  context: ServiceContext,
+  { searchText, limit }: SearchFilter,
+): Promise<Call[]> {
+  const { calls } = context.repositories;
+  const query = parseSearchQuery(searchText, context.platform.getLocale().phoneRegion);
+  if (query.words.length === 0) return calls.listGroupsByCall(MATCH_ALL, limit);
+
+  const contactMatches = await calls.listGroupsByContact(matchContact(query), limit);
+  const groupIds = new Set(contactMatches.map(getGroupId));
+  if (groupIds.size === limit) return contactMatches;
+
+  const textMatches = await calls.listGroupsByCall(matchCallText(query), limit);
+  const matches = [
+    ...contactMatches,
+    ...textMatches.filter((call) => !groupIds.has(getGroupId(call))),
+  ];
+  if (matches.length > 0) return matches;
+
+  const misspelledName = await matchMisspelledName(context, query);
+  return misspelledName ? calls.listGroupsByContact(misspelledName, limit) : [];
+}
+
+export async function searchCallGroups(
+  context: ServiceContext,
+  filter: SearchFilter,
+): Promise<CallGroup[]> {
+  const calls = await context.repositories.contacts.attachContacts(
+    await findCalls(context, filter),
+  );
   const groups = new Map<string, CallGroup>();
-  for (const { contact, ...call } of await repositories.contacts.attachContacts(calls)) {
-    const group = groups.get(getGroupId(call)) ?? { contact, calls: [] };
+  for (const call of calls) {
+    const group = groups.get(getGroupId(call)) ?? { contact: call.contact, calls: [] };
     group.calls.push(call);
     groups.set(getGroupId(call), group);
   }
-  return groups;
-}
-
-/** Lists matching contacts, then matching summaries. With neither, it allows for a typo in a name. */
-export async function searchCallGroups(
-  context: ServiceContext,
-  { searchText, limit }: SearchFilter,
-): Promise<CallGroup[]> {
-  const query = parseSearchQuery(searchText, context.platform.getLocale().phoneRegion);
-  if (query.words.length === 0) return [...(await listGroups(context, MATCH_ALL, limit)).values()];
-
-  const groups = await listGroups(context, matchCallsOfContacts(matchContact(query)), limit);
-  if (groups.size < limit) {
-    for (const [groupId, group] of await listGroups(context, matchCallText(query), limit)) {
-      if (!groups.has(groupId)) groups.set(groupId, group);
-    }
-  }
-  if (groups.size > 0) return [...groups.values()].slice(0, limit);
-
-  const misspelledName = await matchMisspelledName(context, query);
-  if (!misspelledName) return [];
-  return [...(await listGroups(context, matchCallsOfContacts(misspelledName), limit)).values()];
+  return [...groups.values()].slice(0, filter.limit);
 }

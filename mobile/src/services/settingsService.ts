@@ -35,7 +35,7 @@ export function createSettingsService(
     deviceChanges?: Partial<Settings>,
   ) {
     await store.runExclusive(async () => {
-      await store.commit([], addPendingChanges(await store.requireAccount(), userChanges));
+      await store.commit({ account: addPendingChanges(await store.requireAccount(), userChanges) });
       if (deviceChanges) await saveDeviceSettings(platform.keyValueStore, deviceChanges);
       changes.emit(['settings']);
       await logFailure('apply settings', () => device.applyChanges([]));

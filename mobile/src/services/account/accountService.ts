@@ -116,7 +116,7 @@ export function createAccountService(
 
     async finishSetup() {
       await store.runExclusive(async () => {
-        await store.commit([], { ...(await store.requireAccount()), needsSetup: false });
+        await store.commit({ account: { ...(await store.requireAccount()), needsSetup: false } });
       });
       changes.emit(['session']);
     },

@@ -103,7 +103,7 @@ export function createSessionManager(context: Omit<SessionContext, 'session'>): 
         const account = await repositories.account.getAccount();
         if (account?.serverUser.id !== signIn.user.id) {
           if (account) await eraseAccount();
-          await store.commit([], createLocalAccount(signIn));
+          await store.commit({ account: createLocalAccount(signIn) });
         }
         await tokenStore.setToken(signIn.token);
         await logFailure('activate device', () => device.activate());

@@ -47,11 +47,7 @@ async function savePage(context: SessionContext, page: SyncPage, clockOffsetMs: 
       preparePulledRecords(context, name, page[name]),
     ),
   );
-  // All snapshots are built when a restore ends, so none is marked as stale during it.
-  const writes = previous.isRestored
-    ? tableWrites
-    : tableWrites.map((tableWrite) => ({ ...tableWrite, contactIds: [] }));
-  await store.commit(writes, account);
+  await store.commit({ tableWrites, account, isRestoring: !previous.isRestored });
 
   if (JSON.stringify(page.user) !== JSON.stringify(previous.serverUser)) changes.emit(['settings']);
   if (!previous.isRestored) changes.emit(['session']);

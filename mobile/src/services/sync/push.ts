@@ -43,7 +43,9 @@ function saveWinners<Name extends TableName>(
     const pairs = pushed
       .filter(({ sent }) => storedRecords.get(sent.id)?.updatedAt === sent.updatedAt)
       .map(({ sent, winner }) => pairServerRecord(name, winner, storedRecords.get(sent.id)));
-    await store.commit([store.prepareTableWrite(name, pairs, { isUnsynced: false })]);
+    await store.commit({
+      tableWrites: [store.prepareTableWrite(name, pairs, { isUnsynced: false })],
+    });
   });
 }
 
@@ -106,7 +108,7 @@ export async function pushUserChanges(
       connection.assertOpen();
       const current = await store.requireAccount();
       const pendingChanges = removePushedChanges(current.pendingChanges, pushed);
-      await store.commit([], { ...current, serverUser, pendingChanges });
+      await store.commit({ account: { ...current, serverUser, pendingChanges } });
     });
     return new Map();
   } catch (error) {

@@ -11,6 +11,10 @@ import { type PushFailures, pushRecords, pushUserChanges } from './push';
 
 const UNEXPECTED_ERROR_MESSAGE = 'Your changes could not be synced. They are safe on this phone.';
 
+export class OfflineError extends Error {
+  override name = 'OfflineError';
+}
+
 export interface SyncEngine extends SyncService {
   /** Like `syncNow`, but rejects when the sync did not complete. */
   syncOrThrow(): Promise<PushFailures>;
@@ -18,7 +22,7 @@ export interface SyncEngine extends SyncService {
 }
 
 export function createSyncEngine(context: SessionContext, isInitiallyOnline: boolean): SyncEngine {
-  const { platform, repositories, store, session, device, changes } = context;
+  const { platform, repositories, store, session, changes } = context;
   let status: SyncStatus = { isOnline: isInitiallyOnline, isSyncing: false, errorMessage: null };
   let failureCount = 0;
   let retryDueAtMs = 0;
@@ -49,7 +53,7 @@ export function createSyncEngine(context: SessionContext, isInitiallyOnline: boo
 
   async function reportFailure(connection: Connection, error: unknown) {
     if (!connection.isOpen()) return;
-    if (!(await checkOnline())) {
+    if (error instanceof OfflineError || !(await checkOnline())) {
       return scheduleSync(connection, getReconnectionDueTime(platform.clock.now()));
     }
     if (!(error instanceof ApiError)) console.warn('Sync failed', error);
@@ -65,17 +69,6 @@ export function createSyncEngine(context: SessionContext, isInitiallyOnline: boo
     }
   }
 
-  /** Updates reminders and snapshots for what was pulled, or was saved just before a crash. */
-  function applyStaleChanges(connection: Connection) {
-    return store.runExclusive(async () => {
-      const account = connection.isOpen() && (await repositories.account.getAccount());
-      if (!account || !account.isRestored) return;
-      const contactIds = await repositories.staleSnapshots.listContactIds();
-      await device.applyChanges(contactIds);
-      if (contactIds.length > 0) await repositories.staleSnapshots.clear();
-    });
-  }
-
   async function exchangeChanges(connection: Connection): Promise<PushFailures> {
     const recordFailures = await pushRecords(context, connection);
     await pullChanges(context, connection);
@@ -86,7 +79,7 @@ export function createSyncEngine(context: SessionContext, isInitiallyOnline: boo
     const connection = await session.getConnection();
     if (!connection) throw new Error('Cannot sync without a session');
     try {
-      if (!(await checkOnline())) throw new Error('Cannot sync while offline');
+      if (!(await checkOnline())) throw new OfflineError('Cannot sync while offline');
       updateStatus({ isSyncing: true });
       const failures = await exchangeChanges(connection);
       const [firstError] = failures.values();
@@ -102,7 +95,6 @@ export function createSyncEngine(context: SessionContext, isInitiallyOnline: boo
       await logFailure('schedule sync', () => reportFailure(connection, error));
       throw error;
     } finally {
-      await logFailure('apply changes', () => applyStaleChanges(connection));
       updateStatus({ isSyncing: false });
     }
   });

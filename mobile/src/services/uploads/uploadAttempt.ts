@@ -10,7 +10,7 @@ import type { Connection } from '../account/connection';
 import { isContactExcluded, isProcessing, MISSING_RECORDING_MESSAGE } from '../calls/callRules';
 import type { SessionContext } from '../context';
 import { logFailure } from '../logFailure';
-import type { SyncEngine } from '../sync/syncEngine';
+import { OfflineError, type SyncEngine } from '../sync/syncEngine';
 import { saveAnalysis } from './saveAnalysis';
 import { loadScheduleEntry, saveScheduleEntry, type ScheduleEntry } from './uploadSchedule';
 
@@ -98,8 +98,9 @@ function getFailReason(error: unknown): string {
 
 async function recordFailure(attempt: UploadAttempt, error: unknown) {
   const { platform, repositories } = attempt.context;
+  const isOffline = error instanceof OfflineError || !(await platform.connectivity.isOnline());
   // Time offline is not an attempt.
-  if (!(await platform.connectivity.isOnline()) && isRetryable(error)) {
+  if (isOffline && isRetryable(error)) {
     return updateQueuedCall(attempt, () => ({ status: 'uploading' }));
   }
   if (!(error instanceof UserFacingError)) console.warn('Upload failed', error);
