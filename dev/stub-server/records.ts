@@ -1,5 +1,11 @@
 import { Hono } from 'hono';
 import { ApiError } from '../../backend/src/errors';
+import type { Call } from '../../mobile/src/domain/records';
+import {
+  createCallTombstone,
+  createEventTombstone,
+  createTaskTombstone,
+} from '../../mobile/src/domain/tombstones';
 import type { Collection, RecordsByCollection, Schemas, StoredRecord, StubEnv } from './context';
 
 interface RecordOptions {
@@ -9,62 +15,31 @@ interface RecordOptions {
 
 type SyncedRecord = StoredRecord['record'];
 
-const epoch = new Date(0).toISOString();
+const collections: Collection[] = ['contacts', 'calls', 'events', 'tasks'];
 
-const blankItem = {
-  contactId: null,
-  sourceCallId: null,
-  title: '',
-  allDay: false,
-  note: null,
-  origin: 'manual',
-} as const;
+function createTombstone(collection: Collection, id: string, updatedAt: string): SyncedRecord {
+  const base = { id, updatedAt, deleted: true };
+  switch (collection) {
+    case 'contacts':
+      return { ...base, phoneE164: '', displayName: null, lastCallAt: null };
+    case 'calls': {
+      const { localFileUri, ...tombstone } = createCallTombstone(base as Call);
+      return tombstone;
+    }
+    case 'events':
+      return createEventTombstone(base);
+    case 'tasks':
+      return createTaskTombstone(base);
+  }
+}
 
-/** The content of a tombstone. Its keys are also the fields that the server stores. */
-const blankContents: {
-  [Name in Collection]: Omit<RecordsByCollection[Name], 'id' | 'updatedAt' | 'deleted'>;
-} = {
-  contacts: { phoneE164: '', displayName: null, lastCallAt: null },
-  calls: {
-    contactId: null,
-    direction: 'incoming',
-    startedAt: epoch,
-    durationSec: 0,
-    timeZone: 'UTC',
-    status: 'skipped',
-    failReason: null,
-    summary: null,
-    summaryEdited: false,
-    attempts: 0,
-    items: [],
-    createdAt: epoch,
-  },
-  events: {
-    ...blankItem,
-    startAt: epoch,
-    endAt: null,
-    location: null,
-    reminderMin: null,
-    status: 'cancelled',
-    decidedAt: null,
-  },
-  tasks: { ...blankItem, dueAt: null, done: false, doneAt: null },
-};
-
+/** Clamps a future `updatedAt`, and keeps only the fields that the collection defines. */
 function buildRecord(collection: Collection, id: string, input: SyncedRecord, now: Date) {
-  const blankContent = blankContents[collection];
-  const content = Object.entries(input).filter(
-    ([field]) => !input.deleted && field in blankContent,
-  );
   const updatedAt = new Date(Math.min(Date.parse(input.updatedAt), now.getTime())).toISOString();
-  const deleted = input.deleted === true;
-  return {
-    ...blankContent,
-    ...Object.fromEntries(content),
-    id,
-    updatedAt,
-    deleted,
-  } as SyncedRecord;
+  const tombstone = createTombstone(collection, id, updatedAt);
+  if (input.deleted) return tombstone;
+  const content = Object.entries(input).filter(([field]) => field in tombstone);
+  return { ...tombstone, ...Object.fromEntries(content), id, updatedAt, deleted: false };
 }
 
 function validateRecord(record: SyncedRecord) {
@@ -87,7 +62,7 @@ function isNewer(candidate: SyncedRecord, current: SyncedRecord) {
 export function createRecordRoutes({ getNow, syncPageSize }: RecordOptions) {
   const routes = new Hono<StubEnv>();
 
-  for (const collection of Object.keys(blankContents) as Collection[]) {
+  for (const collection of collections) {
     routes.put(`/${collection}/:id`, async (context) => {
       const { account } = context.var;
       const id = context.req.param('id');

@@ -20,14 +20,18 @@ export async function openCalendarDay(page: Page, day: string) {
   await getButton(page, day).click();
 }
 
-/** Signs in through the Welcome and code screens, with the code from the inbox. */
-export async function signInWithCode(phone: Phone, email = phone.account.email) {
-  const { page } = phone;
+const getCodeField = (page: Page) => page.getByRole('textbox', { name: '6-digit code' });
+
+export async function requestCode(page: Page, email: string) {
   await page.getByRole('textbox', { name: 'Your email' }).fill(email);
   await getButton(page, 'Email me a code').click();
-  const codeField = page.getByRole('textbox', { name: '6-digit code' });
-  await codeField.waitFor();
-  await codeField.fill(await phone.readCode(email));
+  await getCodeField(page).waitFor();
+}
+
+/** Signs in through the Welcome and code screens, with the code from the inbox. */
+export async function signInWithCode(phone: Phone, email = phone.account.email) {
+  await requestCode(phone.page, email);
+  await getCodeField(phone.page).fill(await phone.readCode(email));
 }
 
 export async function leaveSetup(page: Page) {
