@@ -27,6 +27,7 @@ export async function openDemoRecord(
   key: string,
 ) {
   await phone.openApp(`ringnote://${collection}/${getDemoId(key)}`);
+  await phone.page.getByRole('tab', { name: 'Today' }).waitFor({ state: 'hidden' });
 }
 
 /** Makes every later SQL query of the app stay pending, or reject. */

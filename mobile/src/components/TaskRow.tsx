@@ -6,6 +6,7 @@ import type { Task, WithContact } from '../domain/records';
 import { isTaskOverdue } from '../domain/schedule';
 import { useLocale } from '../hooks/useLocale';
 import { useNow } from '../hooks/useNow';
+import type { LocaleSettings } from '../platform';
 import { sizes, spacing, useTheme } from '../theme';
 import { Collapsible } from './Collapsible';
 import { MetadataText } from './MetadataText';
@@ -35,10 +36,7 @@ export function TaskRow({ task, isInContactList = false, isSwiped = false }: Tas
 
   const isOverdue = isTaskOverdue(task, now);
   const isDueToday = !task.done && task.dueAt !== null && isSameDay(task.dueAt, now);
-  const dueText =
-    task.dueAt && isDueToday && !task.allDay && !isInContactList
-      ? formatTime(task.dueAt, locale)
-      : formatDueDate(task, now, locale);
+  const dueText = formatDueText(task, isDueToday && !isInContactList, now, locale);
   const contactText = task.contact && !isInContactList ? contactName : null;
   const label = [task.title, isOverdue && 'overdue', dueText, contactText].filter(Boolean);
 
@@ -81,6 +79,12 @@ export function TaskRow({ task, isInContactList = false, isSwiped = false }: Tas
   );
 }
 
+function formatDueText(task: Task, omitsDay: boolean, now: Date, locale: LocaleSettings) {
+  if (task.dueAt === null && task.done) return null;
+  if (task.dueAt !== null && omitsDay && !task.allDay) return formatTime(task.dueAt, locale);
+  return formatDueDate(task, now, locale);
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: spacing.xs, gap: spacing.xs },
   centeredCheckbox: { justifyContent: 'center' },
@@ -88,7 +92,7 @@ const styles = StyleSheet.create({
   content: {
     flex: 1,
     justifyContent: 'center',
-    minHeight: sizes.row,
+    minHeight: sizes.control,
     paddingRight: spacing.lg,
     paddingVertical: spacing.md,
   },

@@ -11,7 +11,9 @@ interface EditorOptions<Draft> {
   savedDraft: Draft;
   validate(draft: Draft): FieldErrors<Draft>;
   /** Resolves to the navigation that follows, which defaults to going back. */
-  save(draft: Draft, changes: Partial<Draft>): Promise<NavigationAction | void>;
+  create(draft: Draft): Promise<NavigationAction | void>;
+  /** Given while the record is stored, and then called in place of `create`. */
+  update?(changes: Partial<Draft>): Promise<void>;
 }
 
 export type Editor<Draft> = ReturnType<typeof useEditor<Draft>>;
@@ -28,18 +30,25 @@ function filterFields<Fields extends object>(
  * Keeps the user's edits apart from `savedDraft`. A sync therefore updates only the fields that
  * the user has not touched, and saving writes only those that the user has changed.
  */
-export function useEditor<Draft>({ savedDraft, validate, save }: EditorOptions<Draft>) {
+export function useEditor<Draft>({ savedDraft, validate, create, update }: EditorOptions<Draft>) {
   const [edits, setEdits] = useState<Partial<Draft>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const draft: Draft = { ...savedDraft, ...edits };
   const changes = filterFields(edits, (name) => edits[name] !== savedDraft[name]);
   const errors = validate(draft);
-  const guard = useDiscardGuard(Object.keys(changes).length > 0);
+  const hasChanges = Object.keys(changes).length > 0;
+  const guard = useDiscardGuard(hasChanges);
+
+  async function save() {
+    if (!update) return create(draft);
+    // A write without changes would still win over another device's unsynced edit.
+    if (hasChanges) await update(changes);
+  }
 
   const saveAction = useAction(
     async () => {
-      const nextAction = await save(draft, changes);
+      const nextAction = await save();
       triggerHaptic('medium');
       guard.leave(nextAction ?? CommonActions.goBack());
     },

@@ -1,7 +1,8 @@
+import { EmptyCard } from '../../components/EmptyCard';
 import { hasOverlap } from '../../components/eventOverlap';
 import { EventRow } from '../../components/EventRow';
 import { formatCount } from '../../domain/formatCount';
-import { CardList, IconTile, ListItem, Section } from '../../components/ui';
+import { CardList, Section } from '../../components/ui';
 import { formatDayHeading } from '../../domain/dateFormat';
 import type { CalendarEvent, WithContact } from '../../domain/records';
 import { useLocale } from '../../hooks/useLocale';
@@ -14,18 +15,15 @@ export function DayAgenda({ day, events }: { day: Date; events: WithContact<Cale
 
   return (
     <Section title={heading} detail={eventCount > 0 ? formatCount(eventCount, 'event') : undefined}>
-      <CardList>
-        {events.map((event) => (
-          <EventRow key={event.id} event={event} hasOverlap={hasOverlap(event, events)} />
-        ))}
-        {events.length === 0 && (
-          <ListItem
-            title="No events"
-            subtitle="Tap + to add one."
-            leading={<IconTile name="calendar-blank-outline" />}
-          />
-        )}
-      </CardList>
+      {events.length === 0 ? (
+        <EmptyCard icon="calendar-blank-outline" title="No events" message="Tap + to add one." />
+      ) : (
+        <CardList>
+          {events.map((event) => (
+            <EventRow key={event.id} event={event} hasOverlap={hasOverlap(event, events)} />
+          ))}
+        </CardList>
+      )}
     </Section>
   );
 }

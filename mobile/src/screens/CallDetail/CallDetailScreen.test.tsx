@@ -83,6 +83,14 @@ describe('a call without an analysis', () => {
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
+  test('says that analysis is paused without access to recordings', async () => {
+    app.phone.setPermission('recordings', false);
+
+    await openCall();
+
+    expect(await screen.findByText('Analysis is paused')).toBeOnTheScreen();
+  });
+
   test('waits for a connection while offline, then shows the summary', async () => {
     app.phone.setAirplaneMode(true);
     await openCall();

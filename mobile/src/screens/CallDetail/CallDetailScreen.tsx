@@ -8,6 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
+import { useSetupStatus } from '../../hooks/useSetupStatus';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CallActions } from './CallActions';
@@ -32,6 +33,7 @@ function CallDetail({ call }: { call: WithContact<Call> }) {
   const { calls } = useServices();
   const { isOnline } = useSyncStatus();
   const { excludedNumbers } = useSettings();
+  const { data: setupStatus } = useSetupStatus();
   const contactName = useContactName(call.contact);
   const { data: hasRecording } = useQuery({
     key: ['hasRecording', call.id],
@@ -45,6 +47,7 @@ function CallDetail({ call }: { call: WithContact<Call> }) {
   const notice = describeCall(call, {
     isOnline,
     isNumberExcluded,
+    canReadRecordings: setupStatus?.permissions.recordings ?? true,
     hasRecording: hasRecording ?? call.localFileUri !== null,
   });
   const canRerun = call.status === 'done' && hasRecording === true && !isNumberExcluded;

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { CallItemCard } from '../../components/callItem/CallItemCard';
 import { formatCount } from '../../domain/formatCount';
+import { EmptyCard } from '../../components/EmptyCard';
 import { SuggestionCard } from '../../components/SuggestionCard';
-import { Button, Card, IconTile, ListItem, Section, showToast } from '../../components/ui';
+import { Button, Section, showToast } from '../../components/ui';
 import type { Call, CallItem, WithContact } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
@@ -29,13 +30,11 @@ export function CallItemList({ call }: { call: WithContact<Call> }) {
         </CallItemCard>
       ))}
       {items.length === 0 && (
-        <Card>
-          <ListItem
-            title="No appointments or tasks"
-            subtitle="None were heard in this call."
-            leading={<IconTile name="text-search" />}
-          />
-        </Card>
+        <EmptyCard
+          icon="text-search"
+          title="No appointments or tasks"
+          message="None were heard in this call."
+        />
       )}
     </Section>
   );

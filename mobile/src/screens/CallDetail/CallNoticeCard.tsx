@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Button, ButtonRow, Card, IconTile, Spinner, Text } from '../../components/ui';
 import type { Call } from '../../domain/records';
+import { usePlatform } from '../../hooks/usePlatform';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import type { CallNotice } from './callNotice';
 
@@ -15,6 +16,7 @@ interface CallNoticeCardProps {
 export function CallNoticeCard({ call, notice, isRetrying, onRetry }: CallNoticeCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { telephony } = usePlatform();
   const { isLargeText } = useTheme();
   const { contactId, direction, startedAt } = call;
   const buttons = {
@@ -46,7 +48,7 @@ export function CallNoticeCard({ call, notice, isRetrying, onRetry }: CallNotice
       <Text variant="paragraph" color="textSecondary">
         {notice.message}
       </Text>
-      {notice.actions.length > 0 && (
+      {telephony && notice.actions.length > 0 && (
         <ButtonRow>
           {notice.actions.map((action, index) => (
             <Button

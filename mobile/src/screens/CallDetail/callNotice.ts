@@ -18,11 +18,33 @@ export interface CallCircumstances {
   /** The recording exists on this phone. */
   hasRecording: boolean;
   isNumberExcluded: boolean;
+  canReadRecordings: boolean;
 }
 
 type CallState = Pick<Call, 'status' | 'failReason' | 'attempts'>;
 
-function describeUpload(call: CallState, { isOnline }: CallCircumstances): CallNotice {
+function describeWait({ canReadRecordings }: CallCircumstances): CallNotice {
+  if (!canReadRecordings) {
+    return {
+      title: 'Analysis is paused',
+      message: 'Allow Ringnote to read your recordings, and this call will be analyzed.',
+      tone: 'warning',
+      icon: 'pause',
+      actions: ['setup'],
+    };
+  }
+  return {
+    title: 'Waiting for the recording',
+    message: 'Your phone can take up to 2 minutes to save it.',
+    tone: 'primary',
+    actions: [],
+  };
+}
+
+function describeUpload(
+  call: CallState,
+  { isOnline, hasRecording }: CallCircumstances,
+): CallNotice {
   if (!isOnline) {
     return {
       title: 'Waiting for a connection',
@@ -38,7 +60,7 @@ function describeUpload(call: CallState, { isOnline }: CallCircumstances): CallN
       message: 'The server could not take the recording. Ringnote will try again by itself.',
       tone: 'warning',
       icon: 'cloud-alert-outline',
-      actions: ['retry'],
+      actions: hasRecording ? ['retry'] : [],
     };
   }
   return {
@@ -99,12 +121,7 @@ function describeSkip(call: CallState, { isNumberExcluded }: CallCircumstances):
 export function describeCall(call: CallState, circumstances: CallCircumstances): CallNotice | null {
   switch (call.status) {
     case 'pending':
-      return {
-        title: 'Waiting for the recording',
-        message: 'Your phone can take up to 2 minutes to save it.',
-        tone: 'primary',
-        actions: [],
-      };
+      return describeWait(circumstances);
     case 'uploading':
       return describeUpload(call, circumstances);
     case 'analyzing':

@@ -1,15 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { EmptyCard } from '../../components/EmptyCard';
 import { useContactQuery } from '../../components/recordQueries';
-import {
-  Card,
-  CardSegment,
-  IconButton,
-  IconTile,
-  ListItem,
-  ListScreen,
-  QueryView,
-  SectionHeader,
-} from '../../components/ui';
+import { CardSegment, IconButton, ListScreen, QueryView, SectionHeader } from '../../components/ui';
 import { UnavailableRecordScreen } from '../../components/UnavailableRecordScreen';
 import { useContactName } from '../../components/useContactName';
 import { usePagedQuery } from '../../components/usePagedQuery';
@@ -84,13 +76,11 @@ function ContactHistory({ contact }: { contact: Contact }) {
       ListEmptyComponent={
         <QueryView query={query}>
           {() => (
-            <Card>
-              <ListItem
-                title="No calls yet"
-                subtitle="Calls with this number will appear here."
-                leading={<IconTile name="phone-outline" />}
-              />
-            </Card>
+            <EmptyCard
+              icon="phone-outline"
+              title="No calls yet"
+              message="Calls with this number will appear here."
+            />
           )}
         </QueryView>
       }

@@ -91,6 +91,12 @@ describe('saving', () => {
     expect(await saveEvent(app)).toMatchObject([{ endAt: null }]);
   });
 
+  test('writes nothing when nothing changed', async () => {
+    const app = await openEvent();
+
+    expect(await saveEvent(app)).toMatchObject([{ updatedAt: buildEvent().updatedAt }]);
+  });
+
   test('keeps the edits and says why when the save fails', async () => {
     const app = await openEvent();
     const error = new UserFacingError('The phone is out of storage.');

@@ -27,10 +27,10 @@ export function EventForm({ savedDraft, event, isDeleted = false }: EventFormPro
   const editor = useEditor({
     savedDraft,
     validate: (draft) => getFieldErrors(eventDraftSchema, draft),
-    save: async (draft, changes) => {
-      if (event && !isDeleted) await events.updateEvent(event.id, changes);
-      else await events.createEvent(draft);
+    create: async (draft) => {
+      await events.createEvent(draft);
     },
+    update: event && !isDeleted ? (changes) => events.updateEvent(event.id, changes) : undefined,
   });
   const { draft, errors, edit } = editor;
 

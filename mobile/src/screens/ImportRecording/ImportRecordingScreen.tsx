@@ -33,7 +33,7 @@ export function ImportRecordingScreen({ route }: RootScreenProps<'ImportRecordin
   const editor = useEditor<ImportDraft>({
     savedDraft: defaults,
     validate: (draft) => validateImportDraft(draft, clock.now()),
-    save: async ({ file, ...details }) => {
+    create: async ({ file, ...details }) => {
       if (file === null) throw new Error('validateImportDraft accepted a draft without a file');
       const call = await calls.importRecording({ file, ...details });
       return StackActions.replace('CallDetail', { callId: call.id });

@@ -30,10 +30,10 @@ export function TaskForm({ savedDraft, task, isDeleted = false }: TaskFormProps)
   const editor = useEditor({
     savedDraft,
     validate: (draft) => getFieldErrors(taskDraftSchema, draft),
-    save: async (draft, changes) => {
-      if (task && !isDeleted) await tasks.updateTask(task.id, changes);
-      else await tasks.createTask(draft);
+    create: async (draft) => {
+      await tasks.createTask(draft);
     },
+    update: task && !isDeleted ? (changes) => tasks.updateTask(task.id, changes) : undefined,
   });
   const { draft, errors, edit } = editor;
 
