@@ -4,9 +4,10 @@ import { NOON, toLocalDateTime, type LocalDateTime } from './mentions/calendar.j
 import { findTopics, type Topic } from './mentions/topics.js';
 import { splitClauses, type Clause } from './text/clauses.js';
 import { isPersonName } from './text/partsOfSpeech.js';
-import { getMeanConfidence } from './text/tokens.js';
+import { getContentStems } from './text/nounPhrases.js';
+import { getMeanConfidence, tokenizeSegment } from './text/tokens.js';
 
-export type ScheduledEvent = ExistingEvent & LocalDateTime;
+export type ScheduledEvent = ExistingEvent & LocalDateTime & { titleStems: string[] };
 
 /** The input that every stage shares, with instants converted to the call's time zone. */
 export interface Call {
@@ -30,7 +31,11 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
     timeZone,
     contactName,
     scheduledEvents: context.existingEvents
-      .map((event) => ({ ...event, ...toLocalDateTime(event.startAt, timeZone) }))
+      .map((event) => ({
+        ...event,
+        ...toLocalDateTime(event.startAt, timeZone),
+        titleStems: getContentStems(tokenizeSegment({ text: event.title })),
+      }))
       .filter(({ date }) => date >= start.date),
     topics: findTopics(clauses),
     confidence: getMeanConfidence(clauses.flatMap(({ tokens }) => tokens)),

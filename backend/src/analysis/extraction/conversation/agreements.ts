@@ -91,9 +91,9 @@ function isUnanswered({ proposal: { status, lastClause, mentions }, call }: Cand
 }
 
 function isDeferred({ proposal, call }: Candidate): boolean {
+  const laterClauses = selectTurns(call.clauses, proposal.lastClause, 0, 2);
   return (
-    proposal.status === 'open' &&
-    containsPhrase(selectTurns(call.clauses, proposal.lastClause, 0, 2), DEFERRAL)
+    proposal.status === 'open' && DEFERRAL.test(laterClauses.map(({ text }) => text).join(' '))
   );
 }
 

@@ -3,7 +3,6 @@ import { MOVE_VERB } from '../mentions/slotMentions.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
 import { getContentStems } from '../text/nounPhrases.js';
 import { compilePhrases } from '../text/phrases.js';
-import { tokenizeSegment } from '../text/tokens.js';
 import * as cues from './changeCues.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 
@@ -17,31 +16,23 @@ export interface ChangeRequest {
 }
 
 const APPOINTMENT_REFERENCE = compilePhrases(
-  'appointment, meeting, booking, reservation, visit, it',
+  'appointment, meeting, booking, reservation, visit, it, reschedule, rebook, postpone',
 );
 
-/** Counts the evidence in `clauses` that the speakers mean `event`: its day, time and title. */
-function countReferences(
-  event: ScheduledEvent,
-  clauses: Clause[],
-  mentions: ClassifiedMention[],
-): number {
-  const titleStems = getContentStems(tokenizeSegment({ text: event.title }));
-  const spokenStems = new Set(clauses.flatMap(({ tokens }) => getContentStems(tokens)));
-  const slotCount = mentions.filter(
-    (mention) => clauses.includes(mention.clause) && refersToEvent(mention, event),
-  ).length;
-  return slotCount + titleStems.filter((stem) => spokenStems.has(stem)).length;
-}
-
-/** Returns the event with the most references in `clauses`, and its lead over the next one. */
+/** Returns the event whose day, time and title `clauses` name most, and its lead over the next. */
 export function rankEvents(
   events: ScheduledEvent[],
   clauses: Clause[],
   mentions: ClassifiedMention[],
 ): { event: ScheduledEvent; lead: number } | undefined {
+  const spokenStems = new Set(clauses.flatMap(({ tokens }) => getContentStems(tokens)));
+  const clauseSet = new Set(clauses);
+  const spokenSlots = mentions.filter(({ clause }) => clauseSet.has(clause));
+  const countReferences = (event: ScheduledEvent) =>
+    spokenSlots.filter((slot) => refersToEvent(slot, event)).length +
+    event.titleStems.filter((stem) => spokenStems.has(stem)).length;
   const [best, second] = events
-    .map((event) => ({ event, count: countReferences(event, clauses, mentions) }))
+    .map((event) => ({ event, count: countReferences(event) }))
     .sort((left, right) => right.count - left.count);
   return best && { event: best.event, lead: best.count - (second?.count ?? 0) };
 }

@@ -45,6 +45,7 @@ const PAST_VERB_SUBJECT = compilePhrases(
 );
 const FUTURE_MARKER = compilePhrases('tomorrow, next');
 const DESTINATION = compilePhrases('to, till, for');
+const DURATION_UNIT = compilePhrases('days?, weeks?, fortnight');
 const ORIGIN = compileSuffixes('from');
 const AVAILABILITY = compilePhrases('availab\\w+, free');
 const TOPIC_OPENING = /^(?:and|but|so|well|oh|no|sorry)?$/;
@@ -66,7 +67,9 @@ function isPast({ mention: { day, clause }, comment, call }: MentionContext): bo
 /** In "move Friday at 2 to Monday", Friday is the verb's object and so the old time. */
 function isSuperseded({ mention, before, after }: MentionContext): boolean {
   if (cues.OLD_TIME_INTRODUCTION.test(before)) return true;
-  if (!MOVE_VERB.test(mention.clause.text)) return false;
+  const isDuration =
+    DURATION_UNIT.test(mention.clause.tokens[mention.end - 1]?.text ?? '') && !after;
+  if (!MOVE_VERB.test(mention.clause.text) || isDuration) return false;
   const isVerbObject =
     MOVE_VERB.test(before) && !DESTINATION.test(before.split(MOVE_VERB).at(-1) ?? '');
   const isLastInClause = mention.end + after.split(' ').length >= mention.clause.tokens.length;

@@ -114,7 +114,7 @@ export function isBareNumberTime(
   context: TimeContext,
 ): boolean {
   const precedesDay = context.dayMentions.some((day) => day.start === span.end);
-  const endsPhrase = precedesDay || /[,.]/.test(tokens[span.end - 1]?.punctuation ?? '');
+  const endsPhrase = precedesDay || /[,.-]/.test(tokens[span.end - 1]?.punctuation ?? '');
   const number: BareNumber = {
     text: joinTokens(tokens.slice(span.start, span.end)),
     before: joinTokens(tokens.slice(0, span.start)),

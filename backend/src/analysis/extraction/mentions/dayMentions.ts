@@ -154,9 +154,9 @@ const DAY_RULES: DayRule[] = [
     },
   },
   {
-    pattern: compilePhrases(`(?:the )?${WEEKDAY} (?:week|fortnight|after next)`),
-    resolve: ({ weekday }, { today }) => ({
-      date: shiftDate(findNextWeekday(today, parseWeekday(weekday)), 7),
+    pattern: compilePhrases(`(?:the )?${WEEKDAY} (?:(?<unit>week|fortnight)|after next)`),
+    resolve: ({ weekday, unit }, { today }) => ({
+      date: shiftDate(findNextWeekday(today, parseWeekday(weekday)), countDays('a', unit)),
     }),
   },
   {

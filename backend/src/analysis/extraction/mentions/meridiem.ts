@@ -10,10 +10,10 @@ export interface ResolvedTime {
 }
 
 const MORNING_CUE = compilePhrases(`
-  (?<!good |^)morning, breakfast, brunch, first thing, before (?:work|school), (?<!bit |too )early, drop off, sunrise, \\d+ am
+  (?<!good )morning, breakfast, brunch, first thing, before (?:work|school), (?<!bit |too )early, drop off, sunrise, \\d+ am
 `);
 const EVENING_CUE = compilePhrases(`
-  (?<!good |^)evening, tonight, (?<!last |good )night, dinner, supper, drinks, after (?:work|school), table,
+  (?<!good )evening, tonight, (?<!last |good )night, dinner, supper, drinks, after (?:work|school), table,
   restaurant, pub, movie, film, concert, party
 `);
 const DAY_WORD = compilePhrases('\\w+day, tomorrow, tonight, this (?:morning|afternoon|evening)');
@@ -25,9 +25,10 @@ export const FIRST_MORNING_HOUR = 7;
 const AMBIGUOUS_HOURS = { first: 6, last: 9 };
 const CUE_TURNS = { before: 8, after: 3 };
 
-function readCue({ text }: Clause): Meridiem | undefined {
+function readCue({ text, turnIndex }: Clause): Meridiem | undefined {
+  const isGreeting = turnIndex <= 1 && /^(?:morning|evening)/.test(text);
   const isMorning = MORNING_CUE.test(text);
-  if (isMorning === EVENING_CUE.test(text)) return undefined;
+  if (isGreeting || isMorning === EVENING_CUE.test(text)) return undefined;
   return isMorning ? 'am' : 'pm';
 }
 

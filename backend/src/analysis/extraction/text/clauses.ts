@@ -39,6 +39,9 @@ const QUESTION = compilePrefixes(
   `(?:(?:and|so|but|or|okay) )?(?:${QUESTION_OPENING}|what|which|where|how|when (?!i |you |we |it |they |he |she )\\w+)`,
 );
 
+/** Bounds the cost of rules that scan a clause once per token. */
+const MAX_CLAUSE_TOKENS = 60;
+
 const OBJECT_OPENING = compilePrefixes(
   `the, a, an, my, your, our, his, her, their, some, me, us, up the, off the, out the, ${HONORIFIC}`,
 );
@@ -74,10 +77,15 @@ function startsClause(tokens: Token[], index: number): boolean {
   return CLAUSE_OPENING.test(followingText) || startsImperative(tokens, index, followingText);
 }
 
-function splitTokens(tokens: Token[], isBoundary: (index: number) => boolean): Token[][] {
+function splitTokens(
+  tokens: Token[],
+  isBoundary: (index: number) => boolean,
+  maxLength = Infinity,
+): Token[][] {
   const groups: Token[][] = [];
   tokens.forEach((token, index) => {
-    if (index === 0 || isBoundary(index)) groups.push([]);
+    const isFull = groups.at(-1)?.length === maxLength;
+    if (index === 0 || isFull || isBoundary(index)) groups.push([]);
     groups.at(-1)?.push(token);
   });
   return groups;
@@ -104,9 +112,11 @@ export function splitClauses(segments: TranscriptSegment[]): Clause[] {
     );
   return sentences
     .flatMap((sentence, sentenceIndex) =>
-      splitTokens(sentence.tokens, (index) => startsClause(sentence.tokens, index)).map(
-        (tokens) => ({ tokens, sentenceIndex, turnIndex: sentence.turnIndex }),
-      ),
+      splitTokens(
+        sentence.tokens,
+        (index) => startsClause(sentence.tokens, index),
+        MAX_CLAUSE_TOKENS,
+      ).map((tokens) => ({ tokens, sentenceIndex, turnIndex: sentence.turnIndex })),
     )
     .map((clause, index) => {
       const text = joinTokens(clause.tokens);

@@ -1,5 +1,5 @@
 import type { Clause } from './clauses.js';
-import { tagWords } from './partsOfSpeech.js';
+import { flagNouns } from './partsOfSpeech.js';
 import { createWordSet, type Span } from './phrases.js';
 import type { Token } from './tokens.js';
 import { DETERMINERS, isCalendarWord, isFunctionWord } from './vocabulary.js';
@@ -50,30 +50,30 @@ function opensNounPhrase(token: Token, index: number, tokens: Token[]): boolean 
 }
 
 /** Returns the index after the last noun of the phrase that `start` opens, or `start`. */
-function findPhraseEnd(tokens: Token[], tags: ReadonlySet<string>[], start: number): number {
+function findPhraseEnd(tokens: Token[], start: number): number {
   let runStart = start + 1;
   while (NUMERIC_MODIFIER.test(tokens[runStart]?.text ?? '')) runStart += 1;
-  let end = start;
-  tokens.slice(runStart, findRunEnd(tokens, runStart)).some((token, offset) => {
-    const index = runStart + offset;
-    const previous = tokens[index - 1];
-    const followsOwner = previous !== undefined && isPossessive(previous);
-    const isNoun = tags[index]?.has('Noun') || previous?.punctuation === '-';
-    const isPredicate = followsOwner ? PARTICIPLE.test(token.text) : end > start && !isNoun;
-    if (isNoun && !isPredicate) end = index + 1;
-    return isPredicate;
-  });
-  return end;
+  const words = tokens.slice(start, findRunEnd(tokens, runStart));
+  const nounFlags = flagNouns(words.map(({ text }) => text));
+
+  let length = 0;
+  for (const [index, word] of words.entries()) {
+    const previous = words[index - 1];
+    if (!previous || start + index < runStart) continue;
+    const isNoun = nounFlags[index] || previous.punctuation === '-';
+    const isPredicate = isPossessive(previous) ? PARTICIPLE.test(word.text) : length > 0 && !isNoun;
+    if (isPredicate) break;
+    if (isNoun) length = index + 1;
+  }
+  return start + length;
 }
 
 /** Finds the phrases of the form determiner, owner or count, then modifiers, then noun. */
 export function findNounPhrases({ tokens }: Clause): Span[] {
-  const starts = tokens.flatMap((token, index) =>
-    opensNounPhrase(token, index, tokens) ? index : [],
-  );
-  const tags = starts.length > 0 ? tagWords(tokens.map(({ text }) => text)) : [];
-  return starts
-    .map((start) => ({ start, end: findPhraseEnd(tokens, tags, start) }))
+  return tokens
+    .flatMap((token, start) =>
+      opensNounPhrase(token, start, tokens) ? { start, end: findPhraseEnd(tokens, start) } : [],
+    )
     .filter(({ start, end }) => end > start && end - start - 1 <= MAX_PHRASE_WORDS);
 }
 

@@ -11,6 +11,7 @@ const lexicon = new Map(Object.entries(model.one.lexicon));
 const ambiguousTags = new Map(Object.entries(model.two.switches));
 
 const PERSON_TAGS = new Set(['FirstName', 'FemaleName', 'MaleName', 'LastName']);
+const NON_NOUN_TAGS = new Set(['Comparable', 'Comparative', 'Superlative', 'Adverb', 'PastTense']);
 const PLACE_TAGS = new Set(['City', 'Country', 'Region']);
 
 /** Returns each part of speech that compromise's lexicon lists for `word`, ignoring context. */
@@ -40,9 +41,14 @@ export function isPastTenseVerb(word: string): boolean {
   return getLexiconTags(word).some((tag) => tag === 'PastTense' || tag === 'Past');
 }
 
-/** Tags `words` in context and returns one tag set per word. Costs about 1 ms per call. */
-export function tagWords(words: string[]): ReadonlySet<string>[] {
-  const terms = nlp(words.join(' ')).termList();
-  const spokenTerms = terms.filter((term) => term.text !== '');
-  return words.map((_, index) => spokenTerms[index]?.tags ?? new Set());
+/** Says which of `words` are nouns. `words` is a determiner and the content words after it. */
+export function flagNouns(words: string[]): boolean[] {
+  // Tagging in context costs about 1 ms, and a single word after a determiner does not need it.
+  if (words.length <= 2) {
+    return words.map((word) => !getLexiconTags(word).some((tag) => NON_NOUN_TAGS.has(tag)));
+  }
+  const terms = nlp(words.join(' '))
+    .termList()
+    .filter(({ text }) => text !== '');
+  return words.map((_, index) => terms[index]?.tags?.has('Noun') ?? false);
 }

@@ -6,7 +6,7 @@ export const MONTHS = `january february march april may june july august septemb
   december`.split(/\s+/);
 
 export const DETERMINERS = createWordSet(
-  'the a an my your his her our their this that these those some any another each every both all',
+  'the a an my your his her its our their this that these those some any another each every both all',
 );
 
 export const PRONOUNS = createWordSet(`
@@ -38,10 +38,14 @@ export const DISCOURSE_WORDS = createWordSet(`
   sir ma'am love dear yet ever never always shortly know sometime together beforehand afterwards first
 `);
 
+const FUNCTION_WORDS = new Set(
+  [DETERMINERS, PRONOUNS, PREPOSITIONS, AUXILIARIES, CONJUNCTIONS, DISCOURSE_WORDS].flatMap(
+    (words) => [...words],
+  ),
+);
+
 export function isFunctionWord(word: string): boolean {
-  return [DETERMINERS, PRONOUNS, PREPOSITIONS, AUXILIARIES, CONJUNCTIONS, DISCOURSE_WORDS].some(
-    (words) => words.has(word),
-  );
+  return FUNCTION_WORDS.has(word);
 }
 
 /** Verbs that name an errand or a piece of work, wherever they occur. */

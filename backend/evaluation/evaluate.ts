@@ -1,0 +1,9 @@
+// Prints the extraction scores of each set in calls/, with and without punctuation.
+import { readCallSets, removePunctuation } from './labelledCalls.js';
+import { scoreCalls } from './scoreCalls.js';
+
+const rows = [...readCallSets()].flatMap(([name, calls]) => [
+  [name, scoreCalls(calls)],
+  [`${name}, unpunctuated`, scoreCalls(calls.map(removePunctuation))],
+]);
+console.table(Object.fromEntries(rows));

@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { analyzeText, FRIDAY_VIEWING } from '../extraction/testing/transcripts.js';
+
+test('states the appointment, then the tasks, then the other topics', () => {
+  const { summary } = analyzeText(
+    "My boiler is leaking. | I can inspect it tomorrow at two. | Yes, please. | I'll email the quote by Friday.",
+  );
+
+  expect(summary).toBe(
+    'Inspection set for Tuesday, Jan 12 at 2 pm. To do: email the quote by Friday, Jan 15. Talked about the boiler.',
+  );
+});
+
+test('puts the day before the month outside the Americas', () => {
+  const { summary } = analyzeText('Meet Friday at 2:30 at the depot.', {
+    timeZone: 'Europe/London',
+  });
+
+  expect(summary).toBe('Meeting set for Friday 15 Jan at 2:30 pm (depot).');
+});
+
+test.each([
+  ['Move Friday to 4 pm.', 'Viewing moved to Friday, Jan 15 at 4 pm.'],
+  ['Please cancel Friday.', 'Viewing cancelled.'],
+  ["I can't make Friday.", 'Viewing possibly cancelled.'],
+  ['See you Friday at two.', 'Viewing confirmed for Friday, Jan 15 at 2 pm.'],
+])('reports the outcome of "%s"', (transcript, expected) => {
+  expect(analyzeText(transcript, { existingEvents: [FRIDAY_VIEWING] }).summary).toBe(expected);
+});
+
+test('counts the tasks beyond the third', () => {
+  const { summary } = analyzeText('Buy milk. Pay the rent. Print the plans. Order more toner.');
+
+  expect(summary).toContain('To do: buy milk; pay the rent; print the plans; and 1 more.');
+});
+
+test('quotes the key sentence of a call without items', () => {
+  const { summary } = analyzeText(
+    'Hello. | My bill went up and nobody told me. | Sorry about that.',
+  );
+
+  expect(summary).toBe('Talked about the bill. “My bill went up and nobody told me.”');
+});
+
+test('quotes no sentence with a relative day', () => {
+  const { summary } = analyzeText('My parcel went missing in the post yesterday.');
+
+  expect(summary).not.toContain('yesterday');
+});
+
+test('names no topic that was heard unclearly', () => {
+  const { summary } = analyzeText('i am calling about my giraffe~0.4 and it is all fine thank you');
+
+  expect(summary).toBe('No appointments or tasks were found.');
+});
+
+test('reports a wrong number', () => {
+  expect(analyzeText("Is that the garage? | You've got the wrong number.").summary).toBe(
+    'Wrong number.',
+  );
+});
