@@ -79,13 +79,5 @@ export function createEventRepository(database: SqlDatabase) {
         endsFrom.toISOString(),
       ]);
     },
-
-    /** Scheduled events whose reminder is due after `time`, the nearest first. */
-    listByReminderTime(time: Date, limit: number) {
-      return table.select('WHERE remindAt > ? ORDER BY remindAt LIMIT ?', [
-        time.toISOString(),
-        limit,
-      ]);
-    },
   };
 }

@@ -2,7 +2,7 @@ import { startOfMinute } from 'date-fns';
 import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 
 export const MAX_UPLOAD_ATTEMPTS = 6;
-export const MAX_RETRY_DELAY_MS = 60 * millisecondsInMinute;
+const MAX_RETRY_DELAY_MS = 60 * millisecondsInMinute;
 
 const FIRST_RETRY_DELAYS_MS = [1, 5, 30].map((minutes) => minutes * millisecondsInMinute);
 

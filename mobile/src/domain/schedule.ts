@@ -5,7 +5,7 @@ export type EventTime = Pick<CalendarEvent, 'startAt' | 'endAt' | 'allDay'>;
 export type TaskTime = Pick<Task, 'dueAt' | 'allDay'>;
 
 /** An all-day event or task is stored at this local hour, which is also when it reminds. */
-export const ALL_DAY_HOUR = 9;
+const ALL_DAY_HOUR = 9;
 /** The assumed length of an event without `endAt`. */
 export const DEFAULT_EVENT_DURATION_MIN = 60;
 export const REMINDER_OFFSETS_MIN = [null, 10, 30, 60, 1440] as const;

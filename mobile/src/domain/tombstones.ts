@@ -2,41 +2,32 @@ import type { CalendarEvent, Call, SyncedRecord, Task } from './records';
 
 const EPOCH = new Date(0).toISOString();
 
+const DELETED_ITEM_FIELDS = {
+  deleted: true,
+  contactId: null,
+  sourceCallId: null,
+  title: '',
+  allDay: false,
+  note: null,
+  origin: 'manual',
+} as const;
+
 export function createEventTombstone({ id, updatedAt }: SyncedRecord): CalendarEvent {
   return {
+    ...DELETED_ITEM_FIELDS,
     id,
     updatedAt,
-    deleted: true,
-    contactId: null,
-    sourceCallId: null,
-    title: '',
     startAt: EPOCH,
     endAt: null,
-    allDay: false,
     location: null,
-    note: null,
     reminderMin: null,
     status: 'cancelled',
-    origin: 'manual',
     decidedAt: null,
   };
 }
 
 export function createTaskTombstone({ id, updatedAt }: SyncedRecord): Task {
-  return {
-    id,
-    updatedAt,
-    deleted: true,
-    contactId: null,
-    sourceCallId: null,
-    title: '',
-    dueAt: null,
-    allDay: false,
-    note: null,
-    done: false,
-    doneAt: null,
-    origin: 'manual',
-  };
+  return { ...DELETED_ITEM_FIELDS, id, updatedAt, dueAt: null, done: false, doneAt: null };
 }
 
 /** Keeps `localFileUri`, which stays on this device, so that no other call claims the file. */

@@ -22,7 +22,7 @@ export function buildExtractedEvent(values: Partial<CalendarEvent> = {}): Calend
   });
 }
 
-export function buildMergeContext(values: Partial<MergeContext> = {}): MergeContext {
+function buildMergeContext(values: Partial<MergeContext> = {}): MergeContext {
   return {
     call: CALL,
     contactName: 'Dana Reyes',

@@ -56,6 +56,19 @@ describe('a push', () => {
     expect(app.services.sync.getSyncStatus().errorMessage).toBeNull();
   });
 
+  it('is repeated when the outage began before the edit', async () => {
+    const app = await createTestApp();
+    app.server.addFault({ errorCode: 'service_unavailable' });
+    await app.services.sync.syncNow();
+    await app.services.tasks.createTask(buildTask());
+    await app.services.sync.syncNow();
+
+    app.server.clearFaults();
+    await app.phone.advanceClock(60_000);
+
+    expect(listServerTitles(app)).toHaveLength(1);
+  });
+
   it('keeps an edit that was made while it was in flight', async () => {
     const { phone, task } = await createTwoDevices();
     const onRequest = () => phone.services.tasks.updateTask(task.id, { title: 'Second edit' });

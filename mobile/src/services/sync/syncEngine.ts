@@ -61,12 +61,13 @@ export function createSyncEngine(context: SessionContext, isInitiallyOnline: boo
       errorMessage: error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE,
     });
 
+    if (!(error instanceof ApiError && error.isRetryable)) return;
     const nowMs = platform.clock.now().getTime();
-    if (error instanceof ApiError && error.isRetryable && isRetryDue(retryDueAtMs, nowMs)) {
+    if (isRetryDue(retryDueAtMs, nowMs)) {
       failureCount += 1;
       retryDueAtMs = nowMs + getRetryDelayMs(failureCount, error.retryAfterSec);
-      await scheduleSync(connection, retryDueAtMs);
     }
+    await scheduleSync(connection, retryDueAtMs);
   }
 
   async function exchangeChanges(connection: Connection): Promise<PushFailures> {

@@ -1,6 +1,8 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { AnalysisResult } from '../../api/analysis';
 import { ApiError } from '../../api/apiError';
+import { buildRecordLink } from '../../domain/deviceText';
+import { formatContactName } from '../../domain/phoneNumber';
 import { TOO_LONG_REASON } from '../../domain/recordingLimits';
 import type { Call } from '../../domain/records';
 import { getRetryDelayMs, MAX_UPLOAD_ATTEMPTS } from '../../domain/retrySchedule';
@@ -96,6 +98,25 @@ function getFailReason(error: unknown): string {
   return error instanceof UserFacingError ? error.message : UNEXPECTED_ERROR_MESSAGE;
 }
 
+/** The user relies on the calendar filling itself, and may not open the app for days. */
+function notifyFailure({ context, connection, callId }: UploadAttempt) {
+  const { platform, repositories, store } = context;
+  return store.runExclusive(async () => {
+    const call = await repositories.contacts.attachContact(
+      await repositories.calls.getById(callId),
+    );
+    if (call?.status !== 'failed' || !connection.isOpen()) return;
+    const callerName = formatContactName(call.contact, platform.getLocale().phoneRegion);
+    const notice = {
+      id: `call-${callId}`,
+      title: 'A call could not be analyzed',
+      body: `${callerName}: tap to see why.`,
+      link: buildRecordLink('calls', callId),
+    };
+    await logFailure('show notice', () => platform.notifications.show(notice));
+  });
+}
+
 async function recordFailure(attempt: UploadAttempt, error: unknown) {
   const { platform, repositories } = attempt.context;
   const isOffline = error instanceof OfflineError || !(await platform.connectivity.isOnline());
@@ -108,7 +129,8 @@ async function recordFailure(attempt: UploadAttempt, error: unknown) {
   const attempts = ((await repositories.calls.getById(attempt.callId))?.attempts ?? 0) + 1;
   if (!isRetryable(error) || attempts >= MAX_UPLOAD_ATTEMPTS) {
     const failReason = getFailReason(error);
-    return updateQueuedCall(attempt, () => ({ status: 'failed', failReason, attempts }));
+    await updateQueuedCall(attempt, () => ({ status: 'failed', failReason, attempts }));
+    return notifyFailure(attempt);
   }
   const delayMs = getRetryDelayMs(attempts, error instanceof ApiError ? error.retryAfterSec : null);
   await updateSchedule(attempt, { dueAtMs: platform.clock.now().getTime() + delayMs });

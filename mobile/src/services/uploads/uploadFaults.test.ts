@@ -60,6 +60,17 @@ describe('a failing server', () => {
     expect(await app.listRecords('calls')).toMatchObject([{ status: 'failed', failReason }]);
   });
 
+  it('notifies the user when the call has failed', async () => {
+    const app = await createTestApp();
+    app.server.addFault({ route: AUDIO_ROUTE, errorCode: 'undecodable_audio' });
+
+    const callId = await app.completeCall();
+
+    expect(app.phone.getState().shownNotifications).toMatchObject([
+      { title: 'A call could not be analyzed', link: `ringnote://calls/${callId}` },
+    ]);
+  });
+
   it('can be retried by hand', async () => {
     const app = await createTestApp();
     app.server.addFault({ route: AUDIO_ROUTE, errorCode: 'invalid_request', count: 1 });
