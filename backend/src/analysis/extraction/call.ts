@@ -3,7 +3,8 @@ import type { SlotMention } from './mentions/slotMentions.js';
 import { NOON, toLocalDateTime, type LocalDateTime } from './mentions/calendar.js';
 import { findTopics, type Topic } from './mentions/topics.js';
 import { splitClauses, type Clause } from './text/clauses.js';
-import { isPersonName } from './text/partsOfSpeech.js';
+import { isCalendarWord, isFunctionWord } from './text/vocabulary.js';
+import { isKnownWord, isPersonName } from './text/partsOfSpeech.js';
 import { getContentStems } from './text/nounPhrases.js';
 import { getMeanConfidence, tokenizeSegment } from './text/tokens.js';
 
@@ -40,6 +41,24 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
     topics: findTopics(clauses),
     confidence: getMeanConfidence(clauses.flatMap(({ tokens }) => tokens)),
   };
+}
+
+/** Noise, music and other languages come out of an English recognizer with low confidence. */
+const MIN_CONFIDENCE = 0.3;
+
+/** A multilingual speech server transcribes other languages confidently, in their own words. */
+const MIN_ENGLISH_WORD_SHARE = 0.5;
+
+export function isIntelligible({ clauses, confidence }: Call): boolean {
+  const words = clauses.flatMap(({ tokens }) => tokens).filter(({ text }) => /^\p{L}/u.test(text));
+  const englishWords = words.filter(
+    ({ text }) => isFunctionWord(text) || isKnownWord(text) || isCalendarWord(text),
+  );
+  return (
+    words.length > 0 &&
+    confidence >= MIN_CONFIDENCE &&
+    englishWords.length >= words.length * MIN_ENGLISH_WORD_SHARE
+  );
 }
 
 /** True when `slot` names the day or time of `event`, and nothing else. */

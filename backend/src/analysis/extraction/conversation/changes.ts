@@ -3,6 +3,7 @@ import { MOVE_VERB } from '../mentions/slotMentions.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
 import { getContentStems } from '../text/nounPhrases.js';
 import { compilePhrases } from '../text/phrases.js';
+import { getMeanConfidence } from '../text/tokens.js';
 import * as cues from './changeCues.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 
@@ -14,6 +15,8 @@ export interface ChangeRequest {
   /** The call does not make clear which event is meant. */
   isDoubtful: boolean;
 }
+
+const MIN_CONFIDENCE = 0.75;
 
 const APPOINTMENT_REFERENCE = compilePhrases(
   'appointment, meeting, booking, reservation, visit, it, reschedule, rebook, postpone',
@@ -84,7 +87,10 @@ export function findChangeRequests(mentions: ClassifiedMention[], call: Call): C
   return call.clauses.flatMap((clause) => {
     const kind = classifyChange(clause, mentions, call);
     const target = kind && findTarget(clause, mentions, call);
-    return kind && target ? [{ kind, clause, ...target }] : [];
+    const isUnclear = getMeanConfidence(clause.tokens) < MIN_CONFIDENCE && kind === 'cancel';
+    return kind && target
+      ? [{ kind, clause, event: target.event, isDoubtful: target.isDoubtful || isUnclear }]
+      : [];
   });
 }
 

@@ -55,7 +55,7 @@ const CONFIRMATION = compilePhrases(`
   (?:made|booked|scheduled|reserved|confirmed) (?:the|your|an?|it|that|you), all set, is set for,
   (?:you|he|she) (?:are|is) (?:all )?(?:in|down|set)(?= for| on| at| then|$),
   (?:put|got|have|book|pencil|pop|slot) (?:you|him|her) (?:in|down), (?:will|have) (?:put|pop|pencil) (?:it|that) (?:in|down),
-  in the (?:book|diary|calendar), on the (?:books|calendar|schedule), (?:will|shall) be there,
+  in the (?:book|diary|calendar), (?<!get |get you |get me )on the (?:books|calendar|schedule), (?:will|shall) be there,
   it is a (?:date|deal|plan), locked? (?:it |that )?in, (?:that|it) is (?:all )?(?:moved|changed|sorted|agreed|settled),
   as agreed, (?:talk|speak)(?: to you)? then, look(?:ing)? forward to (?:it|seeing|meeting), (?:calendar )?invite,
   will (?:book|schedule|reserve) (?:it|that|you)

@@ -48,6 +48,10 @@ export const RECORD_DATE = compilePhrases(`
   (?:be|is|are) (?:ready|delivered|in your account|done|back|finished|posted|processed|charged|debited)
 `);
 
+export const CONTINGENCY = compilePrefixes(
+  '(?:(?:and|but|so) )?if (?:it|that|there|they|he|she|i|you) (?:\\w+ ){0,2}(?:not|still|worse|no better)',
+);
+
 /** Questions that a day or time answers without proposing it. */
 export const FACT_QUESTION = compilePhrases(`
   cut off, deadline, by when, (?:your|the) (?:\\w+ )?hours, when (?:did|was), what time (?:did|was), date of birth,

@@ -129,6 +129,7 @@ const ROLE_RULES: [MentionRole, (context: MentionContext) => boolean][] = [
   ['incidental', ({ mention }) => !mention.time && cues.SMALL_TALK.test(mention.clause.text)],
   ['incidental', ({ mention }) => cues.OPENING_HOURS.test(mention.clause.text)],
   ['incidental', isRecordDate],
+  ['incidental', ({ before }) => cues.CONTINGENCY.test(before)],
   ['incidental', (context) => cues.FACT_QUESTION.test(context.question) && !isSuggested(context)],
   ['superseded', isSuperseded],
   ['arrival', ({ beforeTime }) => cues.ARRIVAL_INTRODUCTION.test(beforeTime)],

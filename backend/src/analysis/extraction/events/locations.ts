@@ -39,7 +39,7 @@ const VAGUE_VENUES = createWordSet(
 
 const VENUE_DETERMINERS = createWordSet('the our my your their his her that');
 const NAME_INTRODUCTION = compileSuffixes(`
-  (?<!(?:look|looking|good|bad|i am|was|work|works|me|is \\w+) )at, outside, in front of,
+  (?<!(?:look|looked|looking|good|bad|i am|was|work|works|me|is \\w+) )at, outside, in front of,
   (?:come|go|over|round|down|up|it|get|head|visit|straight|out) (?:in)?to
 `);
 const VENUE_INTRODUCTION = compileSuffixes(

@@ -62,6 +62,7 @@ const TIME_CONTINUATION = compilePrefixes(`
 const APPROVAL = compilePrefixes(
   '(?:is|would be|sounds) (?:fine|good|great|perfect|better), works, suits, it is$',
 );
+const RANGE_END = compilePrefixes('(?:to|till) (?:[1-9]|1[0-2])(?:$| [ap]m)');
 const DIGIT_GROUP = compileSuffixes('\\d\\S*, one, hundred, thousand, point');
 const EARLIER_TIME = compilePhrases('\\S*\\d\\S*, [ap]m, noon');
 const TIME_ALTERNATIVE = compileSuffixes("(?:[ap]m|o'clock|\\d+:\\d+) (?:or|and|to)");
@@ -100,6 +101,7 @@ const BARE_NUMBER_RULES: [isTime: boolean, applies: (number: BareNumber) => bool
     false,
     ({ before, hasMinutes }) => before.endsWith(' for') && !hasMinutes && EARLIER_TIME.test(before),
   ],
+  [true, ({ after, expectsTime }) => expectsTime && RANGE_END.test(after)],
   [false, ({ text, before }) => text === 'one' && !ONE_INTRODUCTION.test(before)],
   [true, ({ precedesDay, isKnown, text }) => precedesDay || (isKnown && text !== 'one')],
   [true, ({ after, isRound, expectsTime }) => isRound && expectsTime && APPROVAL.test(after)],

@@ -64,7 +64,9 @@ test('resolves a weekday to the date that was already named for it', () => {
 });
 
 test('resolves a weekday within the week under discussion', () => {
-  expect(findDays('Friday', { focusDate: '2027-01-18' })).toMatchObject([{ date: '2027-01-22' }]);
+  expect(findDays('Friday', { focus: { date: '2027-01-18' } })).toMatchObject([
+    { date: '2027-01-22' },
+  ]);
 });
 
 test('resolves "the Monday after" from the last date named', () => {

@@ -37,8 +37,10 @@ export interface DayContext {
   today: LocalDate;
   /** Dates that a bare weekday or ordinal can refer back to, the most recent last. */
   knownDates: LocalDate[];
-  /** A date in the week under discussion, after a phrase such as "next week". */
-  focusDate?: LocalDate;
+  /** A day in the week under discussion, after a phrase such as "next week". */
+  focus?: DayValue;
+  /** The clause makes a new offer, so its weekday need not refer back to a known date. */
+  isOffer?: boolean;
 }
 
 interface DayRule {
@@ -95,15 +97,20 @@ const resolveDayOfMonth: DayRule['resolve'] = ({ day = '', month, weekday }, con
   return laterDate && hasWeekday(laterDate) ? { date: laterDate } : { date, isAmbiguous: true };
 };
 
-const resolveWeekday: DayRule['resolve'] = (groups, { today, knownDates, focusDate }) => {
+const resolveWeekday: DayRule['resolve'] = (groups, { today, knownDates, focus, isOffer }) => {
   const weekday = parseWeekday(groups.weekday);
-  const knownDate = knownDates.findLast((date) => getWeekday(date) === weekday);
-  const focusedDate = focusDate && findWeekdayInWeek(focusDate, weekday, 0);
-  const date = focusedDate ?? knownDate ?? findNextWeekday(today, weekday);
+  const date = findNextWeekday(today, weekday);
+  if (focus) {
+    const focusedDate = findWeekdayInWeek(focus.date, weekday, 0);
+    return { date: focusedDate, isAmbiguous: focus.isAmbiguous && focusedDate !== date };
+  }
+  const knownDate = knownDates.findLast((other) => getWeekday(other) === weekday);
+  if (knownDate)
+    return isOffer && knownDate > date ? { date, isAmbiguous: true } : { date: knownDate };
   // On a Tuesday, "Not Tuesday. Wednesday?" would have been "tomorrow" if it meant this week.
-  const isAfterNextWeeksDay =
-    date === shiftDate(today, 1) && !knownDate && knownDates.at(-1) === shiftDate(today, 7);
-  return isAfterNextWeeksDay ? { date: shiftDate(date, 7), isAmbiguous: true } : { date };
+  const followsNextWeeksDay =
+    date === shiftDate(today, 1) && knownDates.at(-1) === shiftDate(today, 7);
+  return followsNextWeeksDay ? { date: shiftDate(date, 7), isAmbiguous: true } : { date };
 };
 
 /** In priority order: a rule's match hides the overlapping matches of later rules. */

@@ -3,7 +3,7 @@ import { compilePhrases, type Span } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens, sliceTokens } from '../text/tokens.js';
 import { findRelativeMentions } from './relativeMentions.js';
 import { NOON, shiftDate, type LocalDate, type LocalDateTime } from './calendar.js';
-import { findDayMentions, type DayContext, type DayMention } from './dayMentions.js';
+import { findDayMentions, type DayContext, type DayMention, type DayValue } from './dayMentions.js';
 import { findTimeMentions, type TimeMention } from './timeMentions.js';
 
 export type Recognized<Mention> = Mention & { confidence: number };
@@ -28,10 +28,17 @@ const QUANTITY_QUESTION = compilePhrases(`
 
 const NEXT_WEEK = compilePhrases('next week');
 const WEEK_AFTER = compilePhrases('(?:the )?week after(?: next| that)?, the following week');
-const THIS_WEEK = compilePhrases('this week, this \\w+day, tomorrow, sooner, earlier');
+const THIS_WEEK = compilePhrases('this week, this \\w+day, tomorrow, sooner, earlier, by \\w+day');
 const WEEK_EXCLUSION = compilePhrases(`
   not, away, off, holiday, vacation, busy, full, booked up, starts?, due, before, by, till, leave, leaving
 `);
+
+const WEEK_OFFER = compilePhrases(`
+  can, could, would, let's, about, have to be, free, available, availability, better, book, schedule, come, meet,
+  move, anything, looking at, some ?time, early, later
+`);
+const OFFER = compilePhrases('(?:can|could) do, (?:how|what) about, free');
+const MAX_ELLIPTICAL_TOKENS = 5;
 
 /** The number of turns after a mention during which a bare number or weekday refers to it. */
 const TIME_FOCUS_TURNS = 2;
@@ -116,12 +123,17 @@ function expectsTime(clauses: Clause[], clause: Clause, lastMention?: SlotMentio
   );
 }
 
-/** Returns a date in the week that `clause` brings under discussion, if it names one. */
-function findFocusDate(clause: Clause, { today, knownDates }: DayContext): LocalDate | undefined {
-  if (WEEK_EXCLUSION.test(clause.text)) return undefined;
-  if (clause.text.includes('week after next')) return shiftDate(today, 14);
-  if (WEEK_AFTER.test(clause.text)) return shiftDate(knownDates.at(-1) ?? today, 7);
-  return NEXT_WEEK.test(clause.text) ? shiftDate(today, 7) : undefined;
+/** Returns a day in the week that `clause` brings under discussion, if it names one. */
+function findFocus(
+  { text, tokens, isQuestion }: Clause,
+  { today, knownDates }: DayContext,
+): DayValue | undefined {
+  if (WEEK_EXCLUSION.test(text)) return undefined;
+  const isAmbiguous =
+    !isQuestion && tokens.length > MAX_ELLIPTICAL_TOKENS && !WEEK_OFFER.test(text);
+  if (text.includes('week after next')) return { date: shiftDate(today, 14), isAmbiguous };
+  if (WEEK_AFTER.test(text)) return { date: shiftDate(knownDates.at(-1) ?? today, 7), isAmbiguous };
+  return NEXT_WEEK.test(text) ? { date: shiftDate(today, 7), isAmbiguous } : undefined;
 }
 
 /** Finds "a week later" in a clause that moves the only scheduled event and names no other time. */
@@ -149,15 +161,16 @@ export function findSlotMentions(
   let knownDates = scheduledStarts
     .map(({ date }) => date)
     .filter((date) => date <= shiftDate(today, 7));
-  let focus: { date: LocalDate; turnIndex: number } | undefined;
+  let focus: (DayValue & { turnIndex: number }) | undefined;
 
   for (const clause of clauses) {
     const isFocusExpired = focus && clause.turnIndex - focus.turnIndex > WEEK_FOCUS_TURNS;
     if (isFocusExpired || THIS_WEEK.test(clause.text)) focus = undefined;
-    const focusDate = findFocusDate(clause, { today, knownDates });
-    if (focusDate) focus = { date: focusDate, turnIndex: clause.turnIndex };
+    const newFocus = findFocus(clause, { today, knownDates });
+    if (newFocus) focus = { ...newFocus, turnIndex: clause.turnIndex };
 
-    const days = findDayMentions(clause.text, { today, knownDates, focusDate: focus?.date });
+    const isOffer = OFFER.test(clause.text);
+    const days = findDayMentions(clause.text, { today, knownDates, focus, isOffer });
     const times = findTimeMentions(clause, {
       dayMentions: days,
       expectsTime: expectsTime(clauses, clause, mentions.at(-1)),

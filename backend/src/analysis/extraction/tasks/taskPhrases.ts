@@ -93,7 +93,10 @@ const IMPERATIVE_INTRODUCTION = compileSuffixes(
 const DEADLINE = compilePhrases(
   'by, before, today, tomorrow, tonight, (?:on|this|next) \\w+day, this (?:morning|afternoon|evening|week), in \\d+ (?:days|weeks)',
 );
-const APPENDED_REQUEST = compilePrefixes('(?:send|email|text|forward) (?:me|us) \\w+');
+
+/** A task even without a lead-in, after "and" or after words that were not heard. */
+const SENDING = compilePrefixes('(?:send|email|text|forward) (?:me|us|you|the) \\w+');
+const MIN_LEAD_IN_CONFIDENCE = 0.7;
 const TAG_QUESTION = compileSuffixes('(?:would|will|could|can) you, okay, yes, please, all right');
 const COPULA = compilePhrases('is, are, was, were');
 const STANDALONE_LIGHT_VERB = compilePrefixes(
@@ -155,7 +158,13 @@ function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskFo
       LIST_VERBS.has(tokens[index]?.text ?? '') && /^\p{Lu}/u.test(tokens[index + 1]?.source ?? '');
     if (hasObject || hasName) return previous.force;
   }
-  if (precedingText.endsWith(' and') && APPENDED_REQUEST.test(joinTokens(tokens.slice(index))))
+  const hasUnclearLeadIn = tokens
+    .slice(Math.max(index - 2, 0), index)
+    .some(({ confidence }) => confidence < MIN_LEAD_IN_CONFIDENCE);
+  if (
+    (hasUnclearLeadIn || precedingText.endsWith(' and')) &&
+    SENDING.test(joinTokens(tokens.slice(index, index + 3)))
+  )
     return 'imperative';
   return isImperative(clause, index) ? 'imperative' : undefined;
 }

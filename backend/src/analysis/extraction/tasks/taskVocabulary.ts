@@ -50,7 +50,7 @@ const SCHEDULING_ACTION = `
   (?:get|find|book|give|offer) (?:you|me|us|him|her) (?:an?|the|some) (?:\\w+ )?(?:appointment|table|slot|time|discount|minute|second|moment|hand|hint|idea|reservation),
   (?:book|schedule|make|set up|arrange|reserve|confirm|cancel|move|change|get|take|put|find|check|do|finish|complete|update|switch) (?:\\S+ ){0,3}(?:appointments?|booking|reservation|table|slot|visit|viewing|showing|time|date|following),
   (?:remove|take|put|add|pop) (?:\\S+ ){1,3}(?:the|my|your) (?:diary|calendar|schedule|book|system),
-  (?:get|bring) (?:my|our|the) \\w+ in for, put (?:it|that|this) (?:down|in$|as), (?:make|call|leave|move|take) (?:it|that)(?! (?:to|with) (?:the|me)), take the (?:\\w+ )?one,
+  (?:get|bring) (?:my|our|the) \\w+ in for,   (?:drop|send) you a (?:text|reminder|confirmation), put (?:it|that|this) (?:down|in$|as), (?:make|call|leave|move|take) (?:it|that)(?! (?:to|with) (?:the|me)), take the (?:\\w+ )?one,
   (?:do|give you|give me) (?:\\w+day|\\S*\\d\\S*|one|half|quarter|the \\d\\w+), (?:take|pay|get) \\S*\\d\\S*(?: hundred| thousand| dollars| pounds)?(?:$| of)
 `;
 

@@ -13,7 +13,7 @@ import { findAntecedent } from './antecedents.js';
 import { findDeadline, findImpliedDueDate, isBounded } from './taskDeadlines.js';
 import { findTaskPhrases, type TaskPhrase } from './taskPhrases.js';
 import { formatCallbackTitle, formatTaskTitle, selectTitleTokens } from './taskTitles.js';
-import { CALLBACK } from './taskVocabulary.js';
+import { CALLBACK, DELIVERABLE } from './taskVocabulary.js';
 
 export interface Task {
   phrase: TaskPhrase;
@@ -54,7 +54,8 @@ const EXPLICIT_CALLBACK = compilePhrases('(?:call|ring|phone) (?:\\w+ )?back');
 
 /** A request and the promise that answers it are at most this many turns apart. */
 const MAX_REPLY_TURNS = 3;
-const MIN_SUPPORT = { suggested: 0.3, automatic: 0.7 };
+const MIN_OPEN_VOCABULARY_CONFIDENCE = 0.9;
+const MIN_SUPPORT = { suggested: 0.45, automatic: 0.6 };
 
 function getObjectStems(task: Task): string[] {
   return getContentStems(task.titleTokens.slice(1));
@@ -81,6 +82,12 @@ function isContingent({ clause }: TaskPhrase, clauses: Clause[]): boolean {
   );
 }
 
+/** The object matters most: a clear "invoice" makes a doubtful "pay" likely. */
+function getTitleConfidence([verb, ...object]: Token[]): number {
+  const objectConfidences = object.filter(isContentWord).map(({ confidence }) => confidence);
+  return Math.min(1, 2 * (verb?.confidence ?? 0), ...objectConfidences);
+}
+
 function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Task | undefined {
   if (isRefused(phrase, call.clauses) || isContingent(phrase, call.clauses)) return undefined;
   const text = joinTokens(phrase.tokens);
@@ -96,11 +103,7 @@ function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Ta
   return {
     phrase,
     titleTokens,
-    support: Math.min(
-      ...titleTokens
-        .filter((token, index) => index === 0 || isContentWord(token))
-        .map(({ confidence }) => confidence),
-    ),
+    support: getTitleConfidence(titleTokens),
     isCallback: CALLBACK.test(text),
     dueDate:
       deadline?.day?.date ??
@@ -185,6 +188,19 @@ function isActionable(task: Task): boolean {
   return task.dueDate !== undefined || EXPLICIT_CALLBACK.test(task.phrase.clause.text);
 }
 
+/** Misheard speech is full of accidental verb phrases, but rarely of typical errands. */
+function isTypical({ isCallback, titleTokens, dueDate }: Task): boolean {
+  const signs = [
+    ERRAND_VERBS.has(titleTokens[0]?.text ?? ''),
+    DELIVERABLE.test(joinTokens(titleTokens.slice(1))),
+    dueDate,
+  ];
+  const isClear = titleTokens.every(
+    ({ confidence }) => confidence >= MIN_OPEN_VOCABULARY_CONFIDENCE,
+  );
+  return isCallback || signs.filter(Boolean).length >= (isClear ? 1 : 2);
+}
+
 /** Finds the call's tasks. A request and the promise that answers it are one task. */
 export function findTasks(mentions: SlotMention[], call: Call): Task[] {
   const tasks: Task[] = [];
@@ -197,7 +213,10 @@ export function findTasks(mentions: SlotMention[], call: Call): Task[] {
     if (earlier) tasks[index] = mergeTasks(earlier, task);
     else tasks.push(task);
   }
-  return tasks.filter(isActionable);
+  return tasks.filter(
+    (task) =>
+      isActionable(task) && (call.confidence >= MIN_OPEN_VOCABULARY_CONFIDENCE || isTypical(task)),
+  );
 }
 
 export function createTaskItem(task: Task, call: Call): AnalysisItem {

@@ -56,12 +56,15 @@ function findPhraseEnd(tokens: Token[], start: number): number {
   const words = tokens.slice(start, findRunEnd(tokens, runStart));
   const nounFlags = flagNouns(words.map(({ text }) => text));
 
+  // In "is the shower working", the phrase ends before the participle.
+  const isInverted = /^(?:is|are)$/.test(tokens[start - 1]?.text ?? '');
   let length = 0;
   for (const [index, word] of words.entries()) {
     const previous = words[index - 1];
     if (!previous || start + index < runStart) continue;
     const isNoun = nounFlags[index] || previous.punctuation === '-';
-    const isPredicate = isPossessive(previous) ? PARTICIPLE.test(word.text) : length > 0 && !isNoun;
+    const isVerb = !isNoun || (isInverted && word.text.endsWith('ing'));
+    const isPredicate = isPossessive(previous) ? PARTICIPLE.test(word.text) : length > 0 && isVerb;
     if (isPredicate) break;
     if (isNoun) length = index + 1;
   }
