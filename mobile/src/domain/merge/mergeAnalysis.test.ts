@@ -28,6 +28,19 @@ describe('a second analysis of a call', () => {
     });
   });
 
+  it.each(['event_cancel', 'event_update'] as const)(
+    'does not book the time that its own %s freed',
+    (kind) => {
+      const event = buildExtractedEvent();
+      const change = { kind, startAt: FRIDAY_4_PM, existingEventId: event.id };
+      const { items, events } = mergeItems([change], { events: [event] });
+
+      const second = mergeItems([change, viewing], { call: { ...CALL, items }, events });
+
+      expect(second).toEqual({ items, events: [], tasks: [] });
+    },
+  );
+
   it('adds an item that the first analysis missed', () => {
     const task = { kind: 'task', title: 'Send the quote' } as const;
 

@@ -3,7 +3,7 @@ import { applyDecision } from './applyDecision';
 import type { Decision, ItemResult, MergeContext } from './context';
 import { findDuplicateEvent } from './eventMatching';
 import { decideEventItem, type EventRuleContext } from './eventRules';
-import { getItemTime, type Proposal } from './proposals';
+import type { Proposal } from './proposals';
 import { decideTaskItem } from './taskRules';
 import { areTaskTitlesEqual, compareEventTitles } from './titles';
 
@@ -14,9 +14,12 @@ export interface MergeResult {
   tasks: Task[];
 }
 
-/** An analysis can call the same sentence an event in one run and a move in the next. */
+/**
+ * The first run changed the calendar that the server reads, so the second can report a move or a
+ * cancellation as a new event, at the new time or the old one.
+ */
 function getCategory({ kind }: CallItem) {
-  return kind === 'event_update' ? 'event' : kind;
+  return kind === 'task' ? 'task' : 'event';
 }
 
 function isSameItem(item: CallItem, earlier: CallItem, contactName: string | null): boolean {
@@ -24,7 +27,7 @@ function isSameItem(item: CallItem, earlier: CallItem, contactName: string | nul
   if (getCategory(item) !== getCategory(earlier)) return false;
   if (item.kind === 'task') return areTaskTitlesEqual(item.title, earlier.title, contactName);
   return (
-    getItemTime(item) === getItemTime(earlier) &&
+    [earlier.startAt, earlier.previous?.startAt].includes(item.startAt) &&
     (item.rawText === earlier.rawText ||
       compareEventTitles(item.title, earlier.title, contactName) !== 'different')
   );
