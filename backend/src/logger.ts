@@ -3,7 +3,7 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 import { TranscriberUnavailableError } from './analysis/transcription/transcriber.js';
 
 /** Log an error as `{ error }`, with a constant message. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(level: string, destination: DestinationStream): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }
 

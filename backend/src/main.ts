@@ -1,10 +1,13 @@
+import { destination } from 'pino';
+
 import { createDependencies } from './dependencies.js';
 import { parseEnvironment, serverEnvironmentSchema } from './environment.js';
 import { createLogger } from './logger.js';
 import { startServer } from './server.js';
 
 const environment = parseEnvironment(serverEnvironmentSchema, process.env);
-const logger = createLogger(environment.LOG_LEVEL);
+// Asynchronous writes are combined under load. Pino flushes them when the process exits.
+const logger = createLogger(environment.LOG_LEVEL, destination({ sync: false }));
 
 // Node's default handler would print the error's message, which can hold user data.
 process.on('uncaughtException', (error) => {

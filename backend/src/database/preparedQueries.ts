@@ -1,7 +1,10 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from './connection.js';
 import { records, sessions, users } from './schema.js';
+
+const MAX_SESSION_BATCH_SIZE = 100;
 
 export type PreparedQueries = ReturnType<typeof prepareQueries>;
 
@@ -10,17 +13,25 @@ export function prepareQueries(database: Database) {
   return { findSession: prepareFindSession(database), upsertRecord: prepareUpsertRecord(database) };
 }
 
+/**
+ * Finds the sessions of all requests of one event loop iteration in one query. Nothing is cached,
+ * so a revocation on any instance takes effect at once.
+ */
 function prepareFindSession(database: Database) {
-  return database
+  const query = database
     .select()
     .from(sessions)
-    .where(
-      and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-      ),
-    )
-    .prepare('find_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('find_sessions');
+
+  const loader = new DataLoader(
+    async (tokenHashes: readonly Buffer[]) => {
+      const rows = await query.execute({ tokenHashes });
+      return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash.equals(tokenHash)));
+    },
+    { cache: false, batchScheduleFn: setImmediate, maxBatchSize: MAX_SESSION_BATCH_SIZE },
+  );
+  return (tokenHash: Buffer) => loader.load(tokenHash);
 }
 
 /**

@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import { ApiClient } from '../testing/apiClient.js';
 import { test } from '../testing/fixtures.js';
 import { dumpRows } from '../testing/testDatabase.js';
+import { authenticateToken } from './sessions.js';
 
 test('several devices stay signed in', async ({ user, signIn }) => {
   await signIn();
@@ -61,4 +62,22 @@ test('an instance with another SECRET_KEY makes no device clear its data', async
   const instance = await startInstance({ variables: { SECRET_KEY: 'f'.repeat(64) } });
 
   expect((await user.connectTo(instance).get('/sync')).code).toBe('session_expired');
+});
+
+test('tokens that are checked in one batch each get their own result', async ({
+  user,
+  otherUser,
+  instance,
+}) => {
+  const tokens = [otherUser.token, 'unknown', user.token];
+
+  const results = await Promise.allSettled(
+    tokens.map((token) => authenticateToken(instance.dependencies, token)),
+  );
+
+  expect(results).toMatchObject([
+    { value: { userId: (await otherUser.get('/sync')).body.user.id } },
+    { reason: { code: 'session_expired' } },
+    { value: { userId: (await user.get('/sync')).body.user.id } },
+  ]);
 });

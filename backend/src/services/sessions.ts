@@ -41,8 +41,8 @@ export async function authenticateToken(
   const { database, preparedQueries, cipher, getCurrentTime } = dependencies;
   const now = getCurrentTime();
   const tokenHash = hashToken(cipher, token);
-  const [session] = await preparedQueries.findSession.execute({ tokenHash, now });
-  if (!session) {
+  const session = await preparedQueries.findSession(tokenHash);
+  if (!session || session.expiresAt <= now) {
     const userId = getSignedUserId(cipher, token);
     if (userId) await assertUserExists(database, userId);
     throw new ApiError('session_expired');
