@@ -50,12 +50,24 @@ scene('calls without an analysis', async ({ page, phone, capture }) => {
   await openDemoRecord(phone, 'calls', 'unnamedSkipped');
   await capture('call-detail-skipped');
 
+  await phone.setPermission('recordings', false);
+  await phone.completeCall({ sample: 'nothing-to-add.m4a' });
+  await phone.openApp('ringnote://today');
+  await openTab(page, 'Calls');
+  await clickButton(page, /Waiting$/);
+  await expect(page.getByText('Analysis is paused')).toBeVisible();
+  await capture('call-detail-paused');
+
   await phone.setAirplaneMode(true);
+  await phone.setPermission('recordings', true);
   await phone.completeCall({ sample: 'tasks-only.m4a' });
   await phone.openApp('ringnote://today');
   await openTab(page, 'Calls');
   await capture('calls-offline');
-  await clickButton(page, /Processing/);
+  await page
+    .getByRole('button', { name: /Processing$/ })
+    .first()
+    .click();
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
   await capture('call-detail-offline');
 });

@@ -1,3 +1,4 @@
+import { getDemoId } from '../../dev/seed/demoRecords';
 import { openTab } from '../support/appSteps';
 import { breakDatabaseQueries, clickButton, swipeLeft } from '../support/recordScreens';
 import { expect, scene } from '../support/scenes';
@@ -26,6 +27,14 @@ scene('task editor', async ({ page, phone, capture, scrollDown }) => {
   await capture('task-editor');
   await scrollDown();
   await capture('task-editor-scrolled');
+
+  await page.evaluate(
+    async (id) => (await window.device.loadServices()).tasks.deleteTask(id),
+    getDemoId('floorPlan'),
+  );
+  await scrollDown(-10_000);
+  await expect(page.getByText('This was just deleted')).toBeVisible();
+  await capture('task-editor-deleted');
 
   await clickButton(page, 'Close');
   await clickButton(page, 'Add task');

@@ -73,7 +73,7 @@ function getDayColors(day: { isSelected: boolean; isToday: boolean; isPast: bool
   return { textColor: day.isToday ? 'primaryText' : 'text', dotColor: 'primary' };
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   day: {
     width: sizes.touchTarget,
     maxWidth: '100%',
@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
-    paddingTop: spacing.sm,
+    paddingTop: isLargeText ? spacing.xs : spacing.sm,
     paddingBottom: spacing.xs,
     borderRadius: radii.control,
   },

@@ -92,7 +92,7 @@ test('shows an event that was added on the selected day', async () => {
 test('loads the month again after a failure', async () => {
   const app = await openCalendar();
   await screen.findByText('No events');
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   jest.spyOn(app.services.events, 'listEvents').mockRejectedValueOnce(new Error('SQLITE_IOERR'));
   await pressButton('Next month');
 
