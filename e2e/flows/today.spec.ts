@@ -22,6 +22,19 @@ test('a completed task returns with Undo', async ({ page }) => {
   await expect(checkbox).not.toBeChecked();
 });
 
+test('a toast stays above the tab bar after switching tabs', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await page.getByRole('checkbox', { name: /Return the spare keys/ }).click();
+
+  const undoButton = page.getByRole('button', { name: 'Undo' });
+  await undoButton.hover();
+  const undoBox = (await undoButton.boundingBox())!;
+  const tabBarBox = (await page.getByRole('tablist').boundingBox())!;
+  expect(undoBox.y + undoBox.height).toBeLessThan(tabBarBox.y);
+});
+
 test('a link opens its call when it starts the app', async ({ page, phone }) => {
   await phone.closeApp();
 

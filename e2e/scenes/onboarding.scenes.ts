@@ -3,8 +3,8 @@ import {
   noPermissionsGranted,
   type PhoneState,
 } from '../../dev/simulator/phoneState';
-import { expireSession, openSetting, requestCode } from '../support/accountScreens';
-import { signInWithCode } from '../support/appSteps';
+import { expireSession, openSetting } from '../support/accountScreens';
+import { requestCode, signInWithCode } from '../support/appSteps';
 import type { Phone } from '../support/Phone';
 import { expect, scene } from '../support/scenes';
 

@@ -76,7 +76,7 @@ scene('today while loading and failing', async ({ page, phone, capture }) => {
 });
 
 scene('recovery', async ({ page, phone, capture, consoleErrors }) => {
-  consoleErrors.allow(/Invalid time value/);
+  consoleErrors.allow(/Corrupt call/);
   await phone.signInAsDemo();
   await crashToday(phone);
   await expect(page.getByText('Something went wrong')).toBeVisible();

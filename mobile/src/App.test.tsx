@@ -71,7 +71,12 @@ describe('recovery', () => {
 
   test('a restart after a crash opens Today, not the link that crashed', async () => {
     const app = await createTestApp({ initialLink: 'ringnote://events/corrupt' });
-    const corruptEvent = { ...buildEvent({ id: 'corrupt', startAt: 'not a date' }), contact: null };
+    const corruptEvent = {
+      ...buildEvent({ id: 'corrupt' }),
+      get title() {
+        throw new Error('Corrupt event');
+      },
+    };
     jest.spyOn(app.services.events, 'getEvent').mockResolvedValue(corruptEvent);
     await renderApp(app);
 

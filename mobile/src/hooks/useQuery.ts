@@ -16,7 +16,6 @@ export interface Query<Data> {
   /** While a new key loads, this is the previous key's data. */
   data: Data | undefined;
   error: unknown;
-  isLoading: boolean;
   retry(): void;
 }
 
@@ -37,7 +36,6 @@ export function useQuery<Data>({ key, topics, load }: QueryOptions<Data>): Query
   return {
     data: shownResult?.data,
     error: shownResult?.error,
-    isLoading: shownResult === undefined,
     retry: () => void stores.queries.getState().reload(serializedKey),
   };
 }

@@ -2,4 +2,4 @@ export { toneColorNames, type ColorName, type Tone } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export { ThemeProvider, useTheme, type Theme } from './ThemeProvider';
 export { radii, sizes, spacing } from './tokens';
-export { MAX_TEXT_SCALE, type FontWeight, type TextVariant } from './typography';
+export { type FontWeight, type TextVariant } from './typography';

@@ -36,7 +36,7 @@ const variants = {
 export type TextVariant = keyof typeof variants;
 
 /** The largest scale at which the layouts are tested. Body text is then 27 dp. */
-export const MAX_TEXT_SCALE = 1.5;
+const MAX_TEXT_SCALE = 1.5;
 
 /** From this scale, rows stack their metadata and drop decoration. */
 export const LARGE_TEXT_SCALE = 1.3;

@@ -12,7 +12,7 @@ interface ButtonColors {
   background?: ColorName;
 }
 
-export const buttonColors = {
+const buttonColors = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   tonal: { foreground: 'primaryText', background: 'surfaceVariant' },
   text: { foreground: 'primaryText' },

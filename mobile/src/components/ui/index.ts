@@ -20,6 +20,7 @@ export { LightStatusBar } from './screen/LightStatusBar';
 export { PlainScreen } from './screen/PlainScreen';
 export { ListScreen, ScrollScreen } from './screen/Screens';
 export { useTabBarLayout } from './screen/useTabBarLayout';
+export { useToastPosition } from './screen/useToastPosition';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton } from './Skeleton';

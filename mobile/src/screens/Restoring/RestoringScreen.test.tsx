@@ -24,12 +24,16 @@ async function renderFailedRestore() {
 
 test('counts the records restored so far', async () => {
   const app = await createSecondDevice();
-  app.server.addFault({ route: /GET \/sync\?since/, delayMs: 1500 });
+  let sendSecondPage;
+  const secondPage = new Promise((resolve) => (sendSecondPage = resolve));
+  app.server.addFault({ route: /GET \/sync/, count: 1 });
+  app.server.addFault({ route: /GET \/sync/, onRequest: () => secondPage });
   await renderApp(app);
 
   const signIn = app.signIn();
 
   expect(await screen.findByRole('progressbar', { name: '1 item restored' })).toBeOnTheScreen();
+  sendSecondPage();
   await signIn;
 });
 

@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Entrance, Gradient, Icon, Text } from '../../components/ui';
+import { Entrance, Icon, Text, useToastPosition } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
 import { EmailForm } from './EmailForm';
@@ -36,6 +36,7 @@ export function WelcomeScreen() {
   const paddingBottom = safeArea.bottom + spacing.lg;
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollView = useRef<ScrollView>(null);
+  useToastPosition({ bottom: 0, right: 0 });
 
   const expiredEmail = session.status === 'expired' ? session.email : null;
   const showsExample = !expiredEmail && !isLargeText && height >= MIN_HEIGHT_FOR_EXAMPLE;
@@ -78,36 +79,40 @@ export function WelcomeScreen() {
               align="center"
               style={styles.assuranceText}
             >
-              No password. No ads. No tracking.
+              No password. No ads. No&nbsp;tracking.
             </Text>
           </View>
         </View>
       </ScrollView>
-      {isScrolled && (
-        <Gradient circleRadii={[]} style={[styles.statusBarCover, { height: safeArea.top }]} />
-      )}
+      {isScrolled && <View style={[styles.statusBarCover, { height: safeArea.top }]} />}
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  statusBarCover: { position: 'absolute', top: 0, left: 0, right: 0 },
+  statusBarCover: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.gradientStart,
+  },
   column: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
     paddingHorizontal: spacing.xl,
   },
-  form: { gap: spacing.md, paddingTop: spacing.xxl },
+  form: { gap: spacing.md, paddingTop: isLargeText ? spacing.md : spacing.xxl },
   bottomForm: { marginTop: 'auto' },
   assurance: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingTop: spacing.sm,
+    paddingTop: isLargeText ? 0 : spacing.sm,
   },
   assuranceText: { flexShrink: 1 },
 }));

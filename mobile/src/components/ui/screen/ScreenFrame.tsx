@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../../../hooks/useAction';
@@ -7,11 +6,11 @@ import { useServices } from '../../../hooks/useServices';
 import { createThemedStyles, sizes, spacing, useTheme } from '../../../theme';
 import { BackgroundFade } from '../Gradient';
 import { SyncBanner } from '../SyncBanner';
-import { useToastInsets } from '../Toast';
 import { AppBar } from './AppBar';
 import { ScreenHeading } from './ScreenHeading';
 import type { ScreenProps } from './types';
 import { useTabBarLayout } from './useTabBarLayout';
+import { useToastPosition } from './useToastPosition';
 
 const COLLAPSE_OFFSET = 24;
 
@@ -23,7 +22,7 @@ interface ScreenFrameProps extends ScreenProps {
 export function ScreenFrame({ renderContent, ...screen }: ScreenFrameProps) {
   const { variant, footer, floatingButton, showsSyncBanner = variant !== 'stack' } = screen;
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const safeArea = useSafeAreaInsets();
   const tabBar = useTabBarLayout();
   const refresh = useAction(useServices().sync.syncNow);
@@ -33,11 +32,11 @@ export function ScreenFrame({ renderContent, ...screen }: ScreenFrameProps) {
   const bottomInset = variant === 'tab' ? tabBar.top : safeArea.bottom;
   const floatingButtonSpace = floatingButton ? sizes.floatingButton + spacing.md : 0;
   const toastBottom = footer ? footerHeight : bottomInset;
-  useFocusEffect(
-    useCallback(() => {
-      useToastInsets.setState({ bottom: toastBottom, right: floatingButtonSpace });
-      return () => useToastInsets.setState({ bottom: 0, right: 0 });
-    }, [toastBottom, floatingButtonSpace]),
+  // Large text does not fit beside the floating button, so the toast goes above it.
+  useToastPosition(
+    isLargeText
+      ? { bottom: toastBottom + floatingButtonSpace, right: 0 }
+      : { bottom: toastBottom, right: floatingButtonSpace },
   );
 
   const paddingBottom = (footer ? 0 : bottomInset) + floatingButtonSpace + spacing.xl;
