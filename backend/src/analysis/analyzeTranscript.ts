@@ -6,7 +6,6 @@ import { findOutcomes } from './extraction/conversation/outcomes.js';
 import {
   applyRecognitionDoubt,
   electAgreement,
-  isTrackable,
   removeMisrecognitions,
 } from './extraction/conversation/recognition.js';
 import { createEventItems } from './extraction/events/events.js';
@@ -17,7 +16,7 @@ import type { Analysis, AnalysisItem, CallContext, TranscriptSegment } from './t
 
 function extractEvents(slots: SlotMention[], call: Call): AnalysisItem[] {
   const mentions = removeMisrecognitions(classifyMentions(slots, call));
-  const agreements = isTrackable(call)
+  const agreements = call.isClear
     ? findAgreements(trackNegotiations(call.clauses, mentions), mentions, call)
     : electAgreement(mentions, call);
   const checkedAgreements = agreements.map((agreement) =>

@@ -20,11 +20,14 @@ export interface Call {
   topics: Topic[];
   /** The mean word confidence; 1 for exact text. */
   confidence: number;
+  isClear: boolean;
 }
 
 export function parseCall(segments: TranscriptSegment[], context: CallContext): Call {
   const { timeZone, contactName } = context;
   const clauses = splitClauses(segments);
+  const confidence = getMeanConfidence(clauses.flatMap(({ tokens }) => tokens));
+  const isClear = confidence >= MIN_CLEAR_CONFIDENCE;
   const start = toLocalDateTime(context.startedAt, timeZone);
   return {
     clauses,
@@ -38,10 +41,14 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
         titleStems: getContentStems(tokenizeSegment({ text: event.title })),
       }))
       .filter(({ date }) => date >= start.date),
-    topics: findTopics(clauses),
-    confidence: getMeanConfidence(clauses.flatMap(({ tokens }) => tokens)),
+    topics: findTopics(clauses).filter(({ isCorroborated }) => isClear || isCorroborated),
+    confidence,
+    isClear,
   };
 }
+
+/** Below this, too many words are wrong to follow the conversation by its cue phrases. */
+const MIN_CLEAR_CONFIDENCE = 0.7;
 
 /** Noise, music and other languages come out of an English recognizer with low confidence. */
 const MIN_CONFIDENCE = 0.3;

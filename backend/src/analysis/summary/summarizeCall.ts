@@ -12,6 +12,8 @@ import { describeEvents, describeTasks, joinList } from './itemSentences.js';
 export const UNINTELLIGIBLE_SUMMARY = 'This call could not be understood.';
 const NO_ITEMS_SENTENCE = 'No appointments or tasks were found.';
 
+const UNCLEAR_SENTENCE = 'Much of this call could not be understood.';
+
 const WRONG_NUMBER = compilePhrases('wrong number');
 
 /** With items to report, only strong topics earn a sentence. */
@@ -86,7 +88,9 @@ function describeConversation(call: Call): string[] {
   if (containsPhrase(call.clauses, WRONG_NUMBER)) return ['Wrong number.'];
   return [
     describeTopics(call.topics, TOPIC_LIMITS.withoutItems),
-    quoteKeySentence(call) || NO_ITEMS_SENTENCE,
+    ...(call.isClear
+      ? [quoteKeySentence(call) || NO_ITEMS_SENTENCE]
+      : [UNCLEAR_SENTENCE, NO_ITEMS_SENTENCE]),
   ];
 }
 

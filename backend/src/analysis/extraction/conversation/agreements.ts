@@ -4,6 +4,7 @@ import { containsPhrase, selectTurns } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 import {
+  getCurrentProposal,
   hasInheritedTime,
   isAgreed,
   isContradiction,
@@ -22,7 +23,7 @@ export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | '
 interface Candidate {
   proposal: Proposal;
   negotiation: Negotiation;
-  /** The call's mentions that are part of no negotiation and are not refusals. */
+  /** The call's mentions that are part of no negotiation. */
   strayMentions: ClassifiedMention[];
   call: Call;
 }
@@ -153,6 +154,8 @@ const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
   hasUncertainInheritedTime,
   ({ negotiation }) => negotiation.isPossiblyRevised,
   ({ proposal }) => proposal.alternatives.length > 0,
+  ({ proposal }) => proposal.isRevived === true,
+  ({ proposal, negotiation }) => proposal !== getCurrentProposal(negotiation),
   ({ proposal }) => proposal.day?.isAmbiguous === true,
   ({ proposal, call }) =>
     !proposal.time && proposal.status !== 'confirmed' && call.scheduledEvents.length === 0,
@@ -166,7 +169,10 @@ export function findAgreements(
   const trackedMentions = new Set(negotiations.flatMap(getHistory));
   const strayMentions = allMentions.filter(
     (mention) =>
-      !trackedMentions.has(mention) && /^(?:proposed|neutral|incidental)$/.test(mention.role),
+      !trackedMentions.has(mention) &&
+      mention.role !== 'superseded' &&
+      mention.role !== 'ending' &&
+      mention.role !== 'arrival',
   );
   return negotiations.flatMap((negotiation) => {
     const proposal = selectProposal(negotiation);

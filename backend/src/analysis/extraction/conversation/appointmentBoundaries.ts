@@ -1,4 +1,4 @@
-import { findActivities } from '../mentions/activities.js';
+import { findActivities, isAboutOtherActivity } from '../mentions/activities.js';
 import { MOVE_VERB } from '../mentions/slotMentions.js';
 import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
@@ -15,13 +15,13 @@ const CORRECTION = compilePhrases(`
   actually, wait, instead, rather, make (?:it|that), sorry, mean, meant, wrong, mistake, messed up, hang on,
   hold on, oops, scratch that, second thoughts?, never mind, ^(?:oh )?no(?! (?:problem|worries|dramas)),
   unfortunately, better, earlier, later(?! (?:in|that|on)), forgot, reali[sz]ed?, remembered, prefer,
-  (?:different|another|other) (?:time|day|date), only (?:time|slot|day), next available
+  (?:different|another|other) (?:time|day|date), but, give (?:him|her|me|us) till, to be safe, only (?:time|slot|day), next available
 `);
 
 const ADDITION = compilePhrases(`
   as well(?! as), also (?:\\w+ ){0,3}(?:book|need|like|want|due|come|see|schedule|do|get|look), separate(?:ly)?,
   (?:another|other|second|separate|next|different) (?:one|appointment|visit|viewing|session|lesson|job|thing|booking|meeting|dose|flat|house|property),
-  ^and (?:then|for|what about|how about), ^and i (?:\\w+ ){0,2}(?:wonder\\w*|need|like|want), follow up, after that,
+  ^and (?:then|for|what about|how about|the \\w+ (?:one|is)), same again, prep, beforehand, still (?:on|stands), stays, ^and i (?:\\w+ ){0,2}(?:wonder\\w*|need|like|want), follow up, after that,
   while (?:i|we|you) (?:have|am|are), one more (?!change|time)\\w+, come back, back (?:in|again) (?:on|for|to), right after,
   (?:2|3|both) (?:\\w+ )?(?:things|visits|appointments|viewings|sessions|lessons|dates|bookings|jobs)
 `);
@@ -33,7 +33,7 @@ const SEQUENCE = compilePrefixes(
 
 const EXPLICIT_PROPOSAL = compilePhrases(`
   let's, (?:how|what) about, see you, (?:can|could) do, make it, works, say, be (?:there|with you), come, meet,
-  book, you (?:in|down), instead
+  book, you (?:in|down), instead, then$, (?:is|be) (?:\\w+ )?(?:good|fine|better|great), \\w+day (?:the|at), ring you, call you
 `);
 
 interface Transition {
@@ -42,8 +42,10 @@ interface Transition {
   /** The clauses from the previous proposal to the mention. */
   interlude: Clause[];
   isCorrected: boolean;
-  /** The interlude announces a further appointment, in so many words or by naming its purpose. */
+  /** The interlude announces a further appointment in so many words. */
   isAnnounced: boolean;
+  /** The interlude names a purpose that has not come up before. */
+  hasNewPurpose: boolean;
   hasOtherDay: boolean;
 }
 
@@ -68,11 +70,19 @@ function describeTransition(
   const isCorrected = containsPhrase(lead, CORRECTION) || containsPhrase(lead, MOVE_VERB);
   const hasOtherDay = mention.day !== undefined && !hasSameDay(previous, mention);
   const earlierNames = getActivityNames(history);
-  const hasNewActivity = getActivityNames(lead).some((name) => !earlierNames.includes(name));
-  const isAnnounced =
-    (containsPhrase(interlude, ADDITION) && !MOVE_VERB.test(clause.text)) ||
-    (hasNewActivity && !isCorrected && (hasOtherDay || previous.status === 'confirmed'));
-  return { previous, mention, interlude, isCorrected, isAnnounced, hasOtherDay };
+  const hasNewActivity = getActivityNames(
+    lead.filter((other) => other === clause || !isAboutOtherActivity(other)),
+  ).some((name) => !earlierNames.includes(name));
+  return {
+    previous,
+    mention,
+    interlude,
+    isCorrected,
+    hasOtherDay,
+    isAnnounced: containsPhrase(interlude, ADDITION) && !MOVE_VERB.test(clause.text),
+    hasNewPurpose:
+      hasNewActivity && !isCorrected && (hasOtherDay || previous.status === 'confirmed'),
+  };
 }
 
 /** A time that was stated, not asked about, needs no acceptance before the talk moves on. */
@@ -96,29 +106,34 @@ function isNextStep({
   return isAgreed(previous) && hasOtherDay && !isCorrected && containsPhrase(ownTurn, SEQUENCE);
 }
 
-function isAside({ mention: { day, time, clause, start, end } }: Transition): boolean {
-  const isElliptical = clause.tokens.length <= end - start + 2;
-  return (
-    !(day && time) && !isElliptical && !clause.isQuestion && !EXPLICIT_PROPOSAL.test(clause.text)
-  );
+function isAside({ mention: { day, time, clause } }: Transition): boolean {
+  return !(day && time) && !clause.isQuestion && !EXPLICIT_PROPOSAL.test(clause.text);
+}
+
+function isAnnouncedAddition(transition: Transition): boolean {
+  const { isAnnounced, isCorrected, previous } = transition;
+  return isAnnounced && isSettled(transition) && (isAgreed(previous) || !isCorrected);
+}
+
+/** A new purpose starts a new appointment after an agreed one, or within one speaker's list. */
+function isNewPurpose(transition: Transition): boolean {
+  const { hasNewPurpose, previous, mention } = transition;
+  const isListed = previous.lastClause.turnIndex === mention.clause.turnIndex;
+  return hasNewPurpose && isSettled(transition) && (isAgreed(previous) || isListed);
+}
+
+function isUndecided(transition: Transition): boolean {
+  return transition.isCorrected || !isAgreed(transition.previous) || !isSettled(transition);
 }
 
 /** The first rule that applies gives the relation. */
 const RELATION_RULES: [Relation, (transition: Transition) => boolean][] = [
   ['revision', ({ previous }) => previous.status === 'refused' || !previous.day],
-  [
-    'separate',
-    (transition) =>
-      transition.isAnnounced &&
-      isSettled(transition) &&
-      (isAgreed(transition.previous) || !transition.isCorrected),
-  ],
+  ['separate', isAnnouncedAddition],
+  ['separate', isNewPurpose],
   ['separate', isNextStep],
-  [
-    'revision',
-    (transition) =>
-      transition.isCorrected || !isAgreed(transition.previous) || !isSettled(transition),
-  ],
+  ['unclear', (transition) => transition.hasNewPurpose && isSettled(transition)],
+  ['revision', isUndecided],
   ['aside', isAside],
   ['unclear', ({ hasOtherDay }) => hasOtherDay],
 ];

@@ -8,7 +8,7 @@ export const CANCELLATION = compilePhrases(`
   not (?:be )?(?:attending|attend|needing|going ahead|coming|happening), (?:best|better) not come, count (?:me|us) out,
   give (?:it|\\w+day) a miss, no longer (?:required|needed|interested|want|available), rain ?check,
   (?:will not|no longer|do not) (?:be )?need(?:ing)? (?:you|me|us|the (?:appointment|table|visit|booking)|to come),
-  no need (?:for you )?to come, (?:\\w+day|tomorrow|tonight|it|meeting) is off, do not (?:bother )?com(?:e|ing)
+  no need (?:for you )?to come, (?:\\w+day|tomorrow|tonight|it|that|meeting|viewing) is off, do not (?:bother )?com(?:e|ing)
 `);
 
 /** Cancellations that are negated, hypothetical, or of something other than an appointment. */
@@ -22,7 +22,7 @@ export const NON_CANCELLATION = compilePhrases(`
 
 export const RETENTION = compilePhrases(`
   (?:keep|leave) (?:it|that|things|the \\w+|\\w+day)(?: \\w+)? (?:as|where|at|for(?! now)|on|then), (?:let's|will|just|better) keep,
-  (?:stick|stay) (?:with|to), no change, unchanged, not affected, leave me (?:on|in|down), as planned, still on, stays
+  (?:stick|stay) (?:with|to), no change, unchanged, not affected, leave me (?:on|in|down), as planned, still on, stays, still stands, leave (?:the )?\\w+ alone, going ahead
 `);
 
 /** Asks for another time without a verb of moving. */

@@ -13,7 +13,7 @@ export type DialogueAct =
   'fail' | 'object' | 'withdraw' | 'book' | 'confirm' | 'accept' | 'decline';
 
 const INABILITY =
-  '(?:unable|not (?:been |be )?able|not possible|failed|failure|(?:can|could|did) not|trouble|problem|error)';
+  '(?:unable|not (?:been |be )?able|not possible|failed|failure|(?:can|could|did) not|trouble|problem|issue|error)';
 const BOOKING = '(?:appointments?|bookings?|reservations?|visit|request|attempt)';
 
 const FAILURE = compilePhrases(`
@@ -31,13 +31,13 @@ const FAILURE = compilePhrases(`
 
 const OBJECTION = compilePhrases(`
   (?:that|it|this|neither)(?: time| day)? (?:does|will|would|is) not (?:going to )?(?:work|suit), (?:that|it) is no good,
-  (?:too|bit|little) (?:early|late|tight|soon), (?:can|could) not (?:do|make) (?:it|that|then|either), neither,
-  (?:am|are|is|be) (?:busy|away|working|closed|out|out of town) (?:then|that \\w+), ^i can not$, not quite$
+  (?:too|bit|little) (?:early|late|tight|soon), that is (?:not right|wrong|incorrect), (?:can|could) not (?:do|make) (?:it|that|then|either), neither,
+  (?:am|are|is|be) (?:busy|away|working|closed|out|out of town) (?:then|that \\w+), ^(?:ah |oh )?(?:then )?(?:i|we) can not$, not quite$, also (?:full|booked|out), ^(?:i am )?afraid (?:i|we), (?:am|are) (?:travell?ing|away|working|in \\w+$|at an? \\w+)
 `);
 
 const WITHDRAWAL = compilePhrases(`
   (?:let's|will|better|just) (?:leave|forget|skip) it, leave it for now, hold off, forget (?:it|about it),
-  not interested, do not bother, (?:will|let me|have to|need to) (?:think about|think it over|sleep on),
+  not interested, do not bother$, no point, thanks anyway, worth a try, no appointment, (?:do not want to|will not) put anything, no hard feelings, (?:will|let me|have to|need to) (?:think about|think it over|sleep on),
   (?:try|go|look|call) (?:somewhere else|elsewhere|someone else|another place), will pass,
   (?:do not|not to|no need to) (?:want to )?(?:book|schedule|reserve|come$), play it by ear,
   (?:maybe|perhaps) (?:another|some other|next) time, not (?:ready|going) to (?:book|commit),
@@ -67,7 +67,7 @@ const ACCEPTANCE = compilePhrases(`
   ideal, works, suits, (?:will|would|should) (?:do|work|suit), (?:can|could) (?:do|make|manage) (?:that|it),
   correct, right, exactly, absolutely, definitely, certainly, of course, go on, go ahead, please do, deal,
   done, sold, agreed?, (?:will|we) take, let's do, no (?:problem|worries|dramas|bother), too easy, better,
-  book (?:it|that), it is$, got it, thanks, thank you, cheers, see (?:you|ya), i confirm, ^please$, spot on, smashing
+  book (?:it|that), it is$, got it, thanks, thank you, cheers, see (?:you|ya), i confirm, ^please$, spot on, smashing, grab (?:it|that), (?:put|book) (?:us|me) (?:down|in), (?:we|you) are (?:in|on)$, righto, legend, amazing, marvellous, splendid, let's go$
 `);
 const NEGATION = compilePhrases('(?<!why )not(?! a problem)');
 

@@ -10,7 +10,7 @@ export const SCHEDULING = compilePhrases(`
 
 export const SUGGESTION = compilePhrases(`
   (?:how|what) about, how (?:is|does|would), let's, shall we, say, make (?:it|that), instead, try, prefer,
-  (?:can|could|would|will|should) (?:i|we|you|he|she|they), any chance, want, hoping, thinking, anything,
+  (?:can|could|would|will|should) (?:i|we|you|he|she|they), any chance, want, hoping, thinking, anything, offer(?:ed)?, mentioned, (?:we|you) said, given (?:me|us), (?:am|is|are) open, got time, let (?:us|you) in(?:to)?, seat you, still,
   (?:can|could) (?:\\w+ )?(?:do|come|make|get|fit|see|be|look|take|offer|squeeze|have|manage),
   (?:would|will) (?:like|love|be|work|suit|do|take|come|have|go), works?, suits?, sounds?, free, any good,
   (?:is|be|looks) (?:\\w+ )?(?:good|fine|great|perfect|better|best|okay|all right|ideal|open|clear|dry),
@@ -60,7 +60,7 @@ export const FACT_QUESTION = compilePhrases(`
 
 export const BOUND_INTRODUCTION = compileSuffixes(`
   (?<!(?:come|stop|swing|drop|pop|there|in|off|here) )by(?: about| around)?, before, (?<!(?:days?|weeks?) )after,
-  till, since, through, (?:later|earlier) than, as of, every
+  (?<!(?:give|it|wait) (?:\\w+ )?)till, since, through, (?:later|earlier) than, as of, every
 `);
 
 export const ARRIVAL_INTRODUCTION = compilePhrases(`
@@ -84,40 +84,40 @@ export const NEGATION = compileSuffixes('(?<!why )not(?: on| at| this| the)?');
 export const UNSUITABLE = compilePrefixes(`
   (?:\\w+ ){0,2}(?:is|are|was|would be|will be|looks) (?:\\w+ ){0,2}(?:no good|a no go|full|out|gone|taken|off|holiday),
   (?:\\w+ ){0,2}(?:is|are|would be|looks) (?:\\w+ ){0,2}(?:booked (?:up|out|solid)|fully booked|busy|packed|slammed|chockers|mad|crazy),
-  (?:\\w+ ){0,2}(?:is|are|would be|will be) (?:\\w+ ){0,2}(?:bad|tricky|difficult|hard|tight|impossible|unavailable|a nightmare|a problem),
+  (?:\\w+ ){0,2}(?:is|are|would be|will be) (?:\\w+ ){0,2}(?:bad|worse|tricky|difficult|hard|tight|impossible|unavailable|a nightmare|a problem),
   (?:\\w+ ){0,2}(?:is|are|does|will|would) not(?! a problem| bad| too), no good, clashes,
   (?:\\w+ )?(?:is|would be|might be) (?:a bit|too|a little|pushing|cutting) \\w+
 `);
 
 /** Says that a speaker or a business is not available. */
 export const UNAVAILABLE = compilePhrases(`
-  (?:can|could|will) not(?! wait), unable, unavailable, nothing, except, apart from, other than, conflict, clash,
+  (?:am|are) not \\w+ing, no point, forget, (?:can|could|will) not(?! wait| remember| recall| believe), unable, unavailable, nothing, except, apart from, other than, conflict, clash,
   (?:not|never) (?:be )?(?:free|available|around|here|in|home|open|able|going to|possible),
   (?:do|does) not (?:have|work|do|open|think), no (?:\\w+ )?(?:availability|openings?|slots?|appointments?|tables?|space|room),
   (?:fully|all|already) booked, booked (?:up|out|solid), (?:they|shop|we|he|she) (?:is|are) booked(?! in),
   (?:am|are|is|be) (?:all |still |also |going to be )?(?:gone|away|busy|off|out|closed|shut|full|working|travell?ing|tied up|flat out),
-  (?:am|are|is|be) (?:on (?:holiday|vacation|leave|call|a \\w+)|at (?:work|a|an|my)|in (?:court|meetings|surgery|a|another)),
+  (?:am|are|is|be) (?:back at work|on (?:\\w+ )?duty|on nights|on trial|on (?:holiday|vacation|leave|call|a \\w+)|at (?:work|a|an|my)|in (?:court|meetings|surgery|a|another)),
   (?:i|he|she|we) (?:work|works|finish|leave|fly|teach), (?:have|has|got) to (?:work|be (?:at|in|back|home)|go|pick|take|leave|get|attend)
 `);
 
 export const POSSESSION = compilePhrases(
-  '(?:i|we|he|she) (?:\\w+ )??(?:have|has)(?: got)?(?: (?:an?|the|my|another|his|her|this))? (?<thing>(?!got)[a-z].*)',
+  '(?:i|we|he|she) (?:(?!can|could|will|would)\\w+ )??(?:have|has)(?: got)?(?: (?:an?|the|my|another|his|her|this))? (?<thing>(?!got)[a-z].*)',
 );
 
 /** Things that one "has" on a day in order to offer it. */
 export const VACANCY = compilePhrases(`
   slots?, openings?, spots?, cancellation, gap, table, space, window, appointments?, booking, reservation,
-  viewing, availab\\w+, free, open, time, room, technician, engineer, crew, date, lot, plenty
+  viewing, schedule, availab\\w+, free, open, time, room, technician, engineer, crew, date for, lot, plenty
 `);
 
 export const PAST_AUXILIARY = compilePhrases(`
   (?:was|were)(?! (?:hoping|thinking|wondering|looking|going|able|after|wanting|just|planning)),
-  did(?! you (?:say|want|mean)), had(?! a cancellation| an opening), ago, been(?! \\w+ed| set| made)
+  did(?! you (?:still )?(?:say|want|mean)| we say| not), had(?! a cancellation| an opening), ago, would have, been(?! \\w+ed| set| made)
 `);
 
 /** Past-tense verbs that report a plan for the future. */
 export const PLANNING_VERB = compilePhrases(`
   booked, (?:re)?scheduled, confirmed, reserved, agreed, arranged, said, got, set, put, moved, changed, pushed,
   pencill?ed, wanted, needed, meant, preferred, requested, planned, decided, made, let, thought, fit, shut, cut,
-  read, hit, wondered, mentioned, asked, suggested, fixed, locked, switched, shifted, bumped, brought, cancell?ed
+  read, hit, wondered, mentioned, asked, suggested, fixed, locked, switched, shifted, bumped, brought, cancell?ed, offered, given
 `);

@@ -26,6 +26,7 @@ export interface ClassifiedMention extends SlotMention {
 
 interface MentionContext {
   mention: SlotMention;
+  previousMention?: SlotMention;
   call: Call;
   /** The clause's text before the mention, from the previous mention on. */
   before: string;
@@ -46,9 +47,13 @@ const PAST_VERB_SUBJECT = compilePhrases(
 const FUTURE_MARKER = compilePhrases('tomorrow, next');
 const DESTINATION = compilePhrases('to, till, for');
 const DURATION_UNIT = compilePhrases('days?, weeks?, fortnight');
+const REMARK_OPENING = compilePrefixes('is, i, we, he, she, they, the, my');
 const ORIGIN = compileSuffixes('from');
 const AVAILABILITY = compilePhrases('availab\\w+, free');
 const TOPIC_OPENING = /^(?:and|but|so|well|oh|no|sorry)?$/;
+
+/** A refusal reaches this many words ahead. */
+const NEGATION_SCOPE = 9;
 
 function isPast({ mention: { day, clause }, comment, call }: MentionContext): boolean {
   if (day && day.date < call.start.date) return true;
@@ -90,11 +95,12 @@ function isRefused({ mention, before, after, comment, call }: MentionContext): b
   if (cues.NEGATION.test(before) || cues.UNSUITABLE.test(after)) return true;
   if (cues.OFFER_INTRODUCTION.test(before) || AVAILABILITY.test(after)) return false;
   const nextWords = after.startsWith('and ') ? '' : after.split(' ').slice(0, 3).join(' ');
+  const lastWords = before.split(' ').slice(-NEGATION_SCOPE).join(' ');
   const isScheduled =
     mention.time && call.scheduledEvents.some((event) => refersToEvent(mention, event));
   return (
-    [before, comment, nextWords].some((text) => cues.UNAVAILABLE.test(text)) ||
-    (!isScheduled && [before, comment].some(namesOtherCommitment))
+    [lastWords, comment, nextWords].some((text) => cues.UNAVAILABLE.test(text)) ||
+    (!isScheduled && [lastWords, comment].some(namesOtherCommitment))
   );
 }
 
@@ -109,15 +115,28 @@ function isEnding({ mention: { day, time }, before, question }: MentionContext):
 
 /** A mention that is nearly the whole clause, as in "Two o'clock?", is itself a proposal. */
 function isElliptical({ mention: { day, time, clause }, before, after }: MentionContext): boolean {
-  const otherWords = `${before} ${after}`
-    .split(' ')
-    .filter((word) => word && !isFunctionWord(word));
-  return otherWords.length <= (time && (day || clause.isQuestion) ? 2 : 0);
+  return countContentWords(`${before} ${after}`) <= (time && (day || clause.isQuestion) ? 2 : 0);
 }
 
 function isSuggested({ before, after, comment }: MentionContext): boolean {
   const patterns = [cues.SCHEDULING, cues.SUGGESTION, MOVE_VERB];
   return [before, after, comment].some((text) => patterns.some((pattern) => pattern.test(text)));
+}
+
+/** A reply that takes up a proposed day only to say what else it holds: "Friday's our party". */
+function isExcuse(context: MentionContext): boolean {
+  const { mention, before, after, comment, previousMention } = context;
+  const isEcho =
+    mention.day?.date === previousMention?.day?.date &&
+    mention.clause.turnIndex === (previousMention?.clause.turnIndex ?? NaN) + 1;
+  const remark = `${after} ${comment}`.trim();
+  const isRemark =
+    TOPIC_OPENING.test(before) && REMARK_OPENING.test(remark) && countContentWords(remark) > 0;
+  return isEcho && !mention.time && isRemark && !isSuggested(context) && !mention.clause.isQuestion;
+}
+
+function countContentWords(text: string): number {
+  return text.split(' ').filter((word) => word !== '' && !isFunctionWord(word)).length;
 }
 
 function isRecordDate({ mention: { clause } }: MentionContext): boolean {
@@ -136,6 +155,7 @@ const ROLE_RULES: [MentionRole, (context: MentionContext) => boolean][] = [
   ['ending', isEnding],
   ['incidental', isBound],
   ['refused', isRefused],
+  ['refused', isExcuse],
   ['incidental', isPast],
   ['proposed', isElliptical],
   ['proposed', isSuggested],
@@ -170,6 +190,7 @@ export function classifyMentions(mentions: SlotMention[], call: Call): Classifie
     const previousTurn = selectTurns(call.clauses, clause, -1, -1);
     const context: MentionContext = {
       mention,
+      previousMention: previous,
       call,
       before: getText(previous?.clause === clause ? previous.end : 0, mention.start),
       after: getText(mention.end, next?.clause === clause ? next.start : undefined),

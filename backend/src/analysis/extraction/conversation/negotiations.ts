@@ -1,3 +1,4 @@
+import type { LocalDate } from '../mentions/calendar.js';
 import type { Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import { classifyRelation, type Relation } from './appointmentBoundaries.js';
@@ -8,6 +9,7 @@ import {
   getCurrentProposal,
   hasInheritedTime,
   hasSameDay,
+  hasSameTime,
   isAgreed,
   isContradiction,
   isRestatement,
@@ -42,10 +44,11 @@ function createProposal(
   relation: Relation,
 ): Proposal {
   const inheritsTime = relation !== 'separate' || SAME_TIME.test(mention.clause.text);
+  const addsTime = mention.time && !(previous?.time?.meridiem && hasSameTime(mention, previous));
   const isAlternative = previous && relation === 'revision' && isOfferedWith(previous, mention);
   return {
     day: mention.day ?? previous?.day,
-    time: mention.time ?? (inheritsTime ? previous?.time : undefined),
+    time: (inheritsTime && !addsTime ? previous?.time : undefined) ?? mention.time,
     endTime: mention.endTime,
     status: 'open',
     mentions: [mention],
@@ -60,6 +63,9 @@ class ConversationTracker {
   private negotiation?: Negotiation;
   /** The proposals of the last offer that named several. */
   private options: Proposal[] = [];
+
+  /** The days that were refused outright, which a later time cannot belong to. */
+  private readonly refusedDates = new Set<LocalDate>();
 
   constructor(private readonly clauses: Clause[]) {}
 
@@ -81,7 +87,10 @@ class ConversationTracker {
 
   private applyAct(act: DialogueAct, clause: Clause): void {
     const { proposal } = this;
-    if (proposal) proposal.status = getStatusAfterAct(proposal, act, clause, this.clauses);
+    if (!proposal) return;
+    proposal.isRevived ||=
+      proposal.status === 'refused' && act === 'book' && proposal.lastClause !== clause;
+    proposal.status = getStatusAfterAct(proposal, act, clause, this.clauses);
   }
 
   private applyMention(mention: ClassifiedMention): void {
@@ -103,6 +112,7 @@ class ConversationTracker {
   }
 
   private proposeSlot(mention: ClassifiedMention): void {
+    if (mention.role === 'proposed' && mention.day) this.refusedDates.delete(mention.day.date);
     const { proposal } = this;
     if (!proposal) return this.addProposal(mention, 'separate');
     if (!isContradiction(mention, proposal)) return extendProposal(proposal, mention);
@@ -117,7 +127,8 @@ class ConversationTracker {
         lastClause: mention.clause,
       });
     }
-    if ((mention.day || isAgreed(proposal)) && this.resumeNegotiation(mention)) return;
+    const isRecap = mention.role === 'proposed' || Boolean(mention.day && mention.time);
+    if (isRecap && (mention.day || isAgreed(proposal)) && this.resumeNegotiation(mention)) return;
 
     const relation = classifyRelation(proposal, mention, this.clauses);
     if (relation !== 'aside' && !isPassingRemark(mention, proposal))
@@ -144,6 +155,11 @@ class ConversationTracker {
 
   private addProposal(mention: ClassifiedMention, relation: Relation): void {
     const proposal = createProposal(mention, this.proposal, relation);
+    if (!mention.day && proposal.day && this.refusedDates.has(proposal.day.date)) {
+      proposal.day = this.negotiation?.proposals.findLast(
+        ({ day }) => day && !this.refusedDates.has(day.date),
+      )?.day;
+    }
     if (proposal.alternatives.length > 0) this.options = [...proposal.alternatives, proposal];
     if (this.negotiation && relation === 'revision') {
       this.negotiation.proposals.push(proposal);
@@ -155,6 +171,8 @@ class ConversationTracker {
   }
 
   private refuseSlot(mention: ClassifiedMention): void {
+    if (mention.role === 'refused' && mention.day && !mention.time)
+      this.refusedDates.add(mention.day.date);
     const { proposal } = this;
     if (!proposal) return;
     proposal.alternatives = proposal.alternatives.filter(

@@ -13,7 +13,7 @@ export type Outcome =
 
 const SEPARATE_APPOINTMENT = compilePhrases(`
   (?:different|another|separate|similar|second|extra|additional|new) (?!time|day|date|week|slot|go|look|offer)\\w+,
-  as well, on top of, while (?:i|we) (?:have|am|are), also (?:like|need|want|book|look), follow up,
+  as well, on top of, (?:come|came) (?:on|in) at, while (?:i|we) (?:have|am|are), also (?:like|need|want|book|look), follow up,
   (?:the|my|your|our|his|her) next (?:one|appointment|session|lesson|visit), one after that
 `);
 
@@ -141,8 +141,17 @@ export function findOutcomes(
     const ownOutcomes = outcomes.filter(
       (outcome) => outcome.kind !== 'booking' && outcome.event === event,
     );
-    const move = ownOutcomes.findLast(({ kind }) => kind === 'move');
-    return move ?? findCancellation(event, requests, mentions, call) ?? ownOutcomes.at(-1) ?? [];
+    const move = ownOutcomes.findLast(
+      (outcome) =>
+        outcome.kind === 'move' &&
+        !isKept(event, getClauseRange(outcome.agreement)[1] + 1, mentions, call),
+    );
+    return (
+      move ??
+      findCancellation(event, requests, mentions, call) ??
+      ownOutcomes.findLast(({ kind }) => kind === 'repeat') ??
+      []
+    );
   });
   return [...eventOutcomes, ...outcomes.filter(({ kind }) => kind === 'booking')];
 }

@@ -8,6 +8,8 @@ type Slot = Pick<ClassifiedMention, 'day' | 'time'>;
 /** One candidate time. A counter-offer inherits the day or time that it does not name. */
 export interface Proposal extends Pick<ClassifiedMention, 'day' | 'time' | 'endTime'> {
   status: ProposalStatus;
+  /** The proposal was refused, and then a booking was reported without naming a time. */
+  isRevived?: boolean;
   mentions: ClassifiedMention[];
   /** The clause of the latest mention. */
   lastClause: Clause;
@@ -65,7 +67,8 @@ function getStatusAfterMention(
 ): ProposalStatus {
   const isEcho = isRestated && lastClause.turnIndex !== mention.clause.turnIndex;
   if (status === 'refused') return 'open';
-  if (status === 'open' && isEcho && !mention.clause.isQuestion) return 'accepted';
+  if (status === 'open' && isEcho && !mention.clause.isQuestion && mention.role === 'proposed')
+    return 'accepted';
   // A time that is added to an accepted day needs an answer of its own.
   return status === 'accepted' && !isRestated ? 'open' : status;
 }
@@ -85,6 +88,7 @@ export function extendProposal(proposal: Proposal, mention: ClassifiedMention): 
   if (!proposal.day || proposal.day.isAmbiguous) proposal.day = mention.day ?? proposal.day;
   if (!proposal.time?.meridiem) proposal.time = mention.time ?? proposal.time;
   proposal.endTime = mention.endTime ?? proposal.endTime;
+  proposal.isRevived &&= !(mention.day && mention.time);
   proposal.mentions.push(mention);
   proposal.lastClause = mention.clause;
 }

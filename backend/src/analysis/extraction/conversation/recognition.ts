@@ -11,9 +11,6 @@ type Slot = Pick<ClassifiedMention, Field>;
 const FIELDS: Field[] = ['day', 'time'];
 const HAS_SAME_VALUE = { day: hasSameDay, time: hasSameTime };
 
-/** Below this mean word confidence, too many cue words are wrong to follow the conversation. */
-const MIN_TRACKING_CONFIDENCE = 0.7;
-
 /** Thresholds on support: the summed confidence of all the mentions of one day or time. */
 const SUPPORT = {
   /** Below this, a value is taken for a recognition error. */
@@ -33,10 +30,6 @@ function getSupport(field: Field, slot: Slot, mentions: ClassifiedMention[]): nu
   return mentions
     .filter((mention) => HAS_SAME_VALUE[field](mention, slot))
     .reduce((sum, mention) => sum + (mention[field]?.confidence ?? 0), 0);
-}
-
-export function isTrackable(call: Call): boolean {
-  return call.confidence >= MIN_TRACKING_CONFIDENCE;
 }
 
 /** Removes each day and time that the recognizer doubted and no repetition supports. */

@@ -24,12 +24,17 @@ const POLITE_REFUSAL = compilePhrases(
   'no good, not, thanks?, (?:am|are) (?:all )?(?:good|okay|fine|right)',
 );
 
-const FIRST_OPTION = compilePhrases(
-  'the (?:first|earlier|early|earliest|sooner|former|morning), (?:first|earlier|morning) one, sooner the better',
-);
-const LAST_OPTION = compilePhrases(
-  'the (?:second|later|late|latter|last|afternoon), (?:second|later|afternoon) one',
-);
+const OPTION_REFERENCES: [index: number, pattern: RegExp][] = [
+  [
+    0,
+    compilePhrases(
+      'the (?:first|earlier|early|earliest|sooner|former|morning$), (?:first|earlier|morning) one, sooner the better',
+    ),
+  ],
+  [1, compilePhrases('the second, (?:second|middle) one, the middle')],
+  [-1, compilePhrases('the (?:later|late|latter|last|afternoon$), (?:later|last|afternoon) one')],
+];
+const OPTION_EXCLUSION = compilePhrases('not the, in the (?:morning|afternoon)');
 
 /** True when `clause` is in the turn that answers `proposal`, and not some other question. */
 function isReplyTo(proposal: Proposal, clause: Clause, clauses: Clause[]): boolean {
@@ -89,6 +94,10 @@ export function getStatusAfterAct(
 /** Resolves "the first one" and "the later one" among the options of the previous turn. */
 export function findChosenOption(options: Proposal[], clause: Clause): Proposal | undefined {
   if (options[0]?.mentions[0]?.clause.turnIndex !== clause.turnIndex - 1) return undefined;
-  if (FIRST_OPTION.test(clause.text)) return options[0];
-  return LAST_OPTION.test(clause.text) ? options.at(-1) : undefined;
+  const [index] = OPTION_REFERENCES.find(([, pattern]) => pattern.test(clause.text)) ?? [];
+  const option = index === undefined ? undefined : options.at(index);
+  if (!option || !OPTION_EXCLUSION.test(clause.text)) return option;
+  return clause.text.includes('not the') && options.length === 2
+    ? options.find((other) => other !== option)
+    : undefined;
 }

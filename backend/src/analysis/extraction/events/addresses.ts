@@ -55,7 +55,9 @@ function findStreetName(precedingTokens: Token[], streetType: Token): Token[] {
       )
     : takeTrailing(
         precedingTokens,
-        (token) => (isContentWord(token) && !isPastTenseVerb(token.text)) || isNumbered(token),
+        (token) =>
+          (isContentWord(token) && !isPastTenseVerb(token.text) && !SCALES.has(token.text)) ||
+          isNumbered(token),
       ).slice(-MAX_NAME_WORDS.lowerCase);
 }
 

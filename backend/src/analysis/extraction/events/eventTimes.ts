@@ -61,8 +61,11 @@ export function resolveStart(
   if (minuteOfDay < NIGHT_END && clause.text.includes('night'))
     return { ...start, date: shiftDate(date, 1) };
   if (!hasPassed(start, call)) {
-    const isSeven = Math.floor(minuteOfDay / MINUTES_PER_HOUR) === FIRST_MORNING_HOUR;
-    return { ...start, isAssumed: isDayAssumed || (isDefault && isSeven) };
+    const hour = Math.floor(time.minuteOfHalfDay / MINUTES_PER_HOUR);
+    const isBorderline =
+      hour === FIRST_MORNING_HOUR ||
+      (hour === FIRST_MORNING_HOUR - 1 && time.minuteOfHalfDay % MINUTES_PER_HOUR > 0);
+    return { ...start, isAssumed: isDayAssumed || (isDefault && isBorderline) };
   }
   if (isDefault && minuteOfDay < NOON) return { ...start, minuteOfDay: minuteOfDay + NOON };
   return day ? start : { ...start, date: shiftDate(date, 1), isAssumed: true };

@@ -1,5 +1,5 @@
 import { getShortName, type Call } from '../call.js';
-import { findActivities } from '../mentions/activities.js';
+import { findActivities, isAboutOtherActivity } from '../mentions/activities.js';
 import type { Topic } from '../mentions/topics.js';
 import type { Clause } from '../text/clauses.js';
 import { isCapitalized, isContentWord } from '../text/nounPhrases.js';
@@ -25,12 +25,6 @@ const TRADE = compilePhrases(`
 const REQUEST = compilePhrases(`
   book, schedule, arrange, set up, plan, need, needs, like, want, due, (?:in|come|coming|calling|ringing) for,
   (?:can|could|shall) (?:i|we), let's, am after
-`);
-
-/** An activity in these clauses is in the past, declined, or a speaker's other commitment. */
-const OTHER_ACTIVITY = compilePhrases(`
-  (?:was|were)(?! (?:hoping|wondering|thinking|looking)), had, did, ago, last, not, no longer, cancel, (?:after|before) (?:your|my|the),
-  (?:am|is|are) (?:at|in|on) (?:a|an|the), (?:i|he|she|we) (?:\\w+ )?(?:have|has)(?: got)? (?:an?|my|to)(?! (?:\\S+ ){0,3}(?:booked|available|for you))
 `);
 
 const BONUS = { request: 1, proximity: 1, repetition: 0.5 };
@@ -68,7 +62,7 @@ function findPractitionerName(clauses: Clause[]): string | undefined {
 /** Names the activity that `clauses` arrange; `anchors` are the clauses that name its time. */
 function findActivityName(clauses: Clause[], anchors: Clause[]): string {
   const candidates = clauses
-    .filter((clause) => anchors.includes(clause) || !OTHER_ACTIVITY.test(clause.text))
+    .filter((clause) => anchors.includes(clause) || !isAboutOtherActivity(clause))
     .flatMap((clause) => findActivities(clause).map((activity) => ({ ...activity, clause })));
   const scoredCandidates = candidates.flatMap(({ name, score, isSpecific, clause }) => {
     const isRequested = REQUEST.test(clause.text);

@@ -29,7 +29,7 @@ const VENUES = createWordSet(`
   bar bistro diner bakery station airport terminal park branch bank plant factory yard site garage
   workshop dealership apartments club courthouse gallery museum theatre theater cinema mall market marina
   farm nursery headquarters house entrance gate stadium lab pharmacy tavern grill inn lounge property
-  flat beach dock boardroom
+  flat beach dock boardroom cottage crematorium
 `);
 
 /** These name a place only with a modifier: "the Lakewood location". */
@@ -50,9 +50,12 @@ const PERSON = compilePrefixes(HONORIFIC);
 
 /** Clauses that name a place where the appointment is not. */
 const OTHER_PLACE = compilePhrases(`
-  (?:send|mail|post|ship|email|forward) .* to, used to, (?:was|were) (?:at|in|on|outside), this is, speaking,
+  (?:send|mail|post|ship|email|forward) .* to, used to, (?:spoke|met|talked) at, (?:was|were) (?:at|in|on|outside), this is, speaking,
   calling from, for calling, welcome to
 `);
+const CALLER_AFFILIATION = compilePrefixes(
+  '(?:it is |hi |hello )?(?:(?!meet|come|see|be|is|are|am|table|lunch|dinner|viewing|appointment|\\w+day)[a-z]+ ){1,4}at (?!\\d)\\S+(?: \\w+){0,2}$',
+);
 const WHERE_QUESTION = compilePhrases(
   'where, whereabouts, (?:which|what) (?:branch|office|location|place|venue|restaurant)',
 );
@@ -111,10 +114,15 @@ function findVenues({ tokens }: Clause, answersWhere: boolean): Place[] {
   });
 }
 
+/** "Lou, Janine at Corbin Fasteners" says where the caller works. */
+function isIntroduction({ turnIndex, text }: Clause): boolean {
+  return turnIndex <= 2 && CALLER_AFFILIATION.test(text);
+}
+
 /** Finds each place that the call names. */
 export function findLocations(clauses: Clause[]): Location[] {
   return clauses
-    .filter(({ text }) => !OTHER_PLACE.test(text))
+    .filter((clause) => !OTHER_PLACE.test(clause.text) && !isIntroduction(clause))
     .flatMap((clause) => {
       const answersWhere = WHERE_QUESTION.test(clauses[clause.index - 1]?.text ?? '');
       const addresses = findAddresses(clause).map(({ hasHouseNumber, ...address }) => ({

@@ -118,6 +118,12 @@ const DOCUMENT_CONTINUATION = compilePrefixes(
   'off, fees?, card, report, results?, history, charge, costs?',
 );
 
+/** An activity in these clauses is in the past, declined, or a speaker's other commitment. */
+const OTHER_ACTIVITY = compilePhrases(`
+  (?:was|were)(?! (?:hoping|wondering|thinking|looking)), had, did, ago, last, not, no longer, cancel, (?:after|before) (?:your|my|the),
+  (?:am|is|are) (?:at|in|on) (?:a|an|the), (?:i|he|she|we) (?:\\w+ )?(?:have|has)(?: got)? (?:an?|my|to)(?! (?:\\S+ ){0,3}(?:booked|available|for you))
+`);
+
 const MIN_CONFIDENCE = 0.75;
 const MAX_MODIFIERS = 2;
 
@@ -175,4 +181,8 @@ export function findActivities(clause: Clause): Activity[] {
       ({ name, score }) => ({ name, score, isSpecific: score >= SCORES.common }),
     ),
   ];
+}
+
+export function isAboutOtherActivity({ text }: Clause): boolean {
+  return OTHER_ACTIVITY.test(text);
 }

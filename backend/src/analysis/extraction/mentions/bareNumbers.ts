@@ -35,19 +35,24 @@ const TIME_INTRODUCTION = compileSuffixes(
 const WEAK_INTRODUCTION = compileSuffixes(`
   around, about, say, make (?:it|that), call it, do, for, to, till, from, between, by, before, after, or, and,
   got, have, take, try, is, be, not, it, with, maybe, than, of, mean, meant, still, prefer, like, go, nearer,
-  manage, offer, you in, would, does, said
+  manage, offer, you in, there,  would, does, said
 `);
 
 /** After any other word, "one" is a pronoun. */
 const ONE_INTRODUCTION = compileSuffixes('^, say, around, till, between, from, by, then, maybe');
 
 const QUANTITY_INTRODUCTION = compileSuffixes(`
-  (?:table|party|reservation|booking|room|sold|tickets?|seats?) (?:for|of), that, this, which, an?, number(?: is)?,
-  (?:price|rate|fee|cost|rent|total|balance|code|age) (?:is|of|was), (?:priced|valued|listed|look|looking) at
+  (?:sold|bought|paid) (?:it )?for, that, this, which, number(?: is)?,
+  (?:price|rate|fee|cost|rent|total|balance|code|age) (?:is|of|was), (?:priced|valued|listed|look|looking|(?:came|comes|come) in|(?:we|they) are) at, we are, order, offered, unit, ticket
 `);
 
+const PARTY_SIZE_INTRODUCTION = compileSuffixes(
+  '(?:table|party|reservation|booking|room|tickets?|seats?) (?:for|of)',
+);
+const SLOT_NOUN = compilePrefixes('appointment, slot, opening, start, booking, reservation');
+
 const QUANTITY_CONTINUATION = compilePrefixes(`
-  of (?!course)\\w+, (?:a|an|per|each) (?:month|week|year|hour|day|night|head|person), and a half, dollars, pounds,
+  of (?!course)\\w+, (?:a|an|per) (?!bit|little|good|problem|lot|better|bad|stretch|possib)\\w+, each, for the (?:part|night|lot|whole), all in, plus, including, and a half, dollars, pounds,
   (?:or|to|and) \\d+ (?:days|weeks|months|years|hours|minutes|people), (?:\\w+ ){1,2}${STREET_TYPE}$,
   \\d\\S*, one, hundred, thousand, point, percent, people, minutes, hours, days, weeks, months, years
 `);
@@ -63,6 +68,7 @@ const APPROVAL = compilePrefixes(
   '(?:is|would be|sounds) (?:fine|good|great|perfect|better), works, suits, it is$',
 );
 const RANGE_END = compilePrefixes('(?:to|till) (?:[1-9]|1[0-2])(?:$| [ap]m)');
+const ARTICLE = compileSuffixes('the, an?');
 const DIGIT_GROUP = compileSuffixes('\\d\\S*, one, hundred, thousand, point');
 const EARLIER_TIME = compilePhrases('\\S*\\d\\S*, [ap]m, noon');
 const TIME_ALTERNATIVE = compileSuffixes("(?:[ap]m|o'clock|\\d+:\\d+) (?:or|and|to)");
@@ -87,7 +93,13 @@ function isExpected({ before, expectsTime, followsPause, isRound }: BareNumber):
 /** The first rule that applies says whether the number is a time. */
 const BARE_NUMBER_RULES: [isTime: boolean, applies: (number: BareNumber) => boolean][] = [
   [false, ({ before }) => QUANTITY_INTRODUCTION.test(before)],
-  [false, ({ before, isKnown }) => before.endsWith('the') && !isKnown],
+  [false, ({ before, hasMinutes }) => PARTY_SIZE_INTRODUCTION.test(before) && !hasMinutes],
+  [
+    true,
+    ({ before, after, hasMinutes }) =>
+      hasMinutes && (PARTY_SIZE_INTRODUCTION.test(before) || SLOT_NOUN.test(after)),
+  ],
+  [false, ({ before, isKnown }) => ARTICLE.test(before) && !isKnown],
   [
     false,
     ({ before, followsDay, followsPause }) =>

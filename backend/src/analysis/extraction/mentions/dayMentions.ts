@@ -22,6 +22,7 @@ import {
   shiftDate,
   type LocalDate,
 } from './calendar.js';
+import { findNamedDays } from './namedDays.js';
 
 export interface DayValue {
   date: LocalDate;
@@ -175,6 +176,12 @@ const DAY_RULES: DayRule[] = [
     }),
   },
   {
+    pattern: compilePhrases(`the ${WEEKDAY} before(?: that)?(?=$| then| at)`),
+    resolve: ({ weekday }, { today, knownDates }) => ({
+      date: findNextWeekday(shiftDate(knownDates.at(-1) ?? today, -8), parseWeekday(weekday)),
+    }),
+  },
+  {
     pattern: compilePhrases(`(?:last|this past) ${WEEKDAY}`),
     resolve: ({ weekday }, { today }) => ({
       date: findNextWeekday(shiftDate(today, -8), parseWeekday(weekday)),
@@ -206,7 +213,7 @@ const DAY_RULES: DayRule[] = [
       date: findNextWeekday(shiftDate(today, -1), parseWeekday(weekday)),
     }),
   },
-  { pattern: compilePhrases(WEEKDAY), resolve: resolveWeekday },
+  { pattern: compilePhrases(`${WEEKDAY}(?! street| road| lane)`), resolve: resolveWeekday },
   createOffsetRule('(?:the )?day after tomorrow', 2),
   createOffsetRule('tomorrow week', 8),
   createOffsetRule(
@@ -239,8 +246,14 @@ const DAY_RULES: DayRule[] = [
     }),
   },
   {
-    pattern: compilePhrases('the (?:next|following) day, the day after(?! the| that)'),
-    resolve: (_, { today, knownDates }) => ({ date: shiftDate(knownDates.at(-1) ?? today, 1) }),
+    pattern: compilePhrases(`
+      the (?:next|following) (?:day|morning|evening|night),
+      (?:the |^)(?:day|morning|evening|night) (?:after|(?<before>before))(?! (?:the|my|your|his|her|our|i|you|we|it)(?: |$))
+    `),
+    resolve: ({ before }, { knownDates }) => {
+      const lastDate = knownDates.at(-1);
+      return lastDate ? { date: shiftDate(lastDate, before ? -1 : 1) } : undefined;
+    },
   },
   {
     pattern: compilePhrases(`(?:the |^)(?<day>\\d\\d?(?:st|nd|rd|th))(?! ${COUNTED_NOUN}(?: |$))`),
@@ -256,7 +269,7 @@ const DAY_RULES: DayRule[] = [
 
 /** Finds the phrases of normalized `text` that name one calendar day, in order. */
 export function findDayMentions(text: string, context: DayContext): DayMention[] {
-  const mentions: DayMention[] = [];
+  const mentions = findNamedDays(text, context.today);
   for (const { pattern, resolve } of DAY_RULES) {
     for (const { start, end, groups } of findMatches(text, pattern)) {
       if (mentions.some((mention) => hasOverlap(mention, { start, end }))) continue;

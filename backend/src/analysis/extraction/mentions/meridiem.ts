@@ -10,7 +10,7 @@ export interface ResolvedTime {
 }
 
 const MORNING_CUE = compilePhrases(`
-  (?<!good )morning, breakfast, brunch, first thing, before (?:work|school), (?<!bit |too )early, drop off, sunrise, \\d+ am
+  (?<!good )morning, breakfast, brunch, first thing, before (?:work|school), (?<!bit |too )early, drop off, sunrise, dawn, \\d+ am
 `);
 const EVENING_CUE = compilePhrases(`
   (?<!good )evening, tonight, (?<!last |good )night, dinner, supper, drinks, after (?:work|school), table,

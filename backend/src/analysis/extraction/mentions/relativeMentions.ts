@@ -1,42 +1,89 @@
-import type { Clause } from '../text/clauses.js';
 import { parseNumber } from '../text/numberWords.js';
 import { compilePhrases, findMatches } from '../text/phrases.js';
-import { MINUTES_PER_HOUR, NOON, shiftDate, type LocalDateTime } from './calendar.js';
+import { MINUTES_PER_HOUR, NOON, shiftDate, type LocalDate } from './calendar.js';
 import type { DayMention } from './dayMentions.js';
-import type { TimeMention } from './timeMentions.js';
+import { parseMinuteOffset, type ClockTime, type TimeMention } from './timeMentions.js';
 
-const DURATION = compilePhrases(
-  '(?<!in |for |takes? )(?<count>half an|an?|one|\\d\\d?) (?<unit>minutes|hours?|days?|weeks?|fortnight)(?! ago| early| notice)',
-);
-const EARLIER = compilePhrases('forward, earlier, sooner, (?:move|bump) (?:\\w+ ){1,2}up');
+const MINUTE_DURATION =
+  '(?<!in |for |takes? )(?<count>half an|an|one|\\d\\d?) (?<unit>minutes|hours?)';
+const DAY_DURATION = '(?<!in |for |takes? )(?<count>a|one|\\d) (?<unit>days?|weeks?|fortnight)';
+const COMPARISON = '(?:earlier|later|sooner|(?:before|after) that)';
 
-const UNIT_MINUTES = new Map([
+const TIME_SHIFT = {
+  compared: compilePhrases(`${MINUTE_DURATION} ${COMPARISON}`),
+  moved: compilePhrases(`${MINUTE_DURATION}(?! ago| early| notice)`),
+};
+
+const DAY_SHIFT = {
+  compared: compilePhrases(`
+    ${DAY_DURATION} (?:${COMPARISON}|(?:before|after)(?! the| my| your| his| her| our| i| you| we| it| \\w+day))
+  `),
+  moved: compilePhrases(`${DAY_DURATION}(?! ago| early| notice)`),
+};
+
+/** "Quarter past" without an hour, which belongs to the hour under discussion. */
+const HOURLESS_TIME = compilePhrases(`
+  (?<!\\d )(?:a )?(?<offset>quarter|half|5|10|20|25) (?<direction>past|to|after)(?=$| (?:then|to be|is|would|if|yes|okay|please|instead|so|and))
+`);
+
+const EARLIER = compilePhrases('forward, earlier, sooner, before, (?:move|bump) (?:\\w+ ){1,2}up');
+
+const UNIT_SIZES = new Map([
   ['minute', 1],
   ['hour', MINUTES_PER_HOUR],
-]);
-const UNIT_DAYS = new Map([
   ['day', 1],
   ['week', 7],
   ['fortnight', 14],
 ]);
 
-/** Resolves the "a week" of "push it back a week" against the start of the event being moved. */
-export function findRelativeMentions(
-  clause: Clause,
-  start: LocalDateTime,
-): { days: DayMention[]; times: TimeMention[] } {
-  const [match] = findMatches(clause.text, DURATION);
-  if (!match) return { days: [], times: [] };
-  const { count = '', unit = '' } = match.groups;
-  const span = { start: match.start, end: match.end };
+/** Returns the signed size of a matched duration, in minutes or in days. */
+function parseShift(
+  text: string,
+  { count = '', unit = '' }: Partial<Record<string, string>>,
+): number {
   const magnitude = count === 'half an' ? 0.5 : parseNumber(count) || 1;
-  const amount = EARLIER.test(clause.text) ? -magnitude : magnitude;
-  const singularUnit = unit.replace(/s$/, '');
+  const size = magnitude * (UNIT_SIZES.get(unit.replace(/s$/, '')) ?? 0);
+  return EARLIER.test(text) ? -size : size;
+}
 
-  const unitDays = UNIT_DAYS.get(singularUnit);
-  if (unitDays)
-    return { days: [{ ...span, date: shiftDate(start.date, amount * unitDays) }], times: [] };
-  const minuteOfDay = start.minuteOfDay + amount * (UNIT_MINUTES.get(singularUnit) ?? 0);
-  const meridiem = minuteOfDay < NOON ? 'am' : 'pm';
-  return { days: [], times: [{ ...span, minuteOfHalfDay: minuteOfDay % NOON, meridiem }] };
+/** Resolves "two days earlier", and in a request to move, a bare "a week", against `date`. */
+export function findRelativeDays(text: string, date: LocalDate, isMove: boolean): DayMention[] {
+  return findMatches(text, isMove ? DAY_SHIFT.moved : DAY_SHIFT.compared).map(
+    ({ start, end, groups }) => ({
+      start,
+      end,
+      date: shiftDate(date, parseShift(text, groups)),
+    }),
+  );
+}
+
+function shiftTime({ minuteOfHalfDay, meridiem }: ClockTime, minuteCount: number): ClockTime {
+  const minutes = minuteOfHalfDay + minuteCount;
+  const staysInHalfDay = minutes >= 0 && minutes < NOON;
+  return {
+    minuteOfHalfDay: (minutes + 2 * NOON) % NOON,
+    meridiem: staysInHalfDay ? meridiem : undefined,
+  };
+}
+
+/** Resolves "an hour later" and "quarter past", and in a request to move, "an hour", against `time`. */
+export function findRelativeTimes(text: string, time: ClockTime, isMove: boolean): TimeMention[] {
+  const minute = time.minuteOfHalfDay % MINUTES_PER_HOUR;
+  const shifts = findMatches(text, isMove ? TIME_SHIFT.moved : TIME_SHIFT.compared).map(
+    ({ start, end, groups }) => ({
+      start,
+      end,
+      ...shiftTime(time, parseShift(text, groups)),
+    }),
+  );
+  const hourlessTimes = findMatches(text, HOURLESS_TIME).map(({ start, end, groups }) => {
+    const offset = parseMinuteOffset(groups);
+    const isBeforeNextHour = offset < 0 && minute > MINUTES_PER_HOUR / 2;
+    return {
+      start,
+      end,
+      ...shiftTime(time, offset - minute + (isBeforeNextHour ? MINUTES_PER_HOUR : 0)),
+    };
+  });
+  return [...shifts, ...hourlessTimes];
 }

@@ -1,10 +1,10 @@
 import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
-import { compilePhrases, type Span } from '../text/phrases.js';
+import { compilePhrases, hasOverlap, type Span } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens, sliceTokens } from '../text/tokens.js';
-import { findRelativeMentions } from './relativeMentions.js';
+import { findRelativeDays, findRelativeTimes } from './relativeMentions.js';
 import { NOON, shiftDate, type LocalDate, type LocalDateTime } from './calendar.js';
 import { findDayMentions, type DayContext, type DayMention, type DayValue } from './dayMentions.js';
-import { findTimeMentions, type TimeMention } from './timeMentions.js';
+import { findTimeMentions, type ClockTime, type TimeMention } from './timeMentions.js';
 
 export type Recognized<Mention> = Mention & { confidence: number };
 
@@ -22,7 +22,7 @@ const TIME_QUESTION = compilePhrases(`
 `);
 
 const QUANTITY_QUESTION = compilePhrases(`
-  how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, price, prices, cost, rate, fee, charge,
+  how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, prices?, costs?, rates?, fee, charge, pay(?:ing)?, dollars, pounds, quid, percent, gap, salary,
   address, size, (?:what|which) (?:year|model|floor), date of birth, code
 `);
 
@@ -47,10 +47,8 @@ const WEEK_FOCUS_TURNS = 3;
 export const MOVE_VERB = compilePhrases(`
   mov(?:e|ed|ing), push(?:ed|ing)?, (?<!(?:the|that|oil|tire|tyre|no) )chang(?:e|ed|ing), reschedul(?:e|ed|ing), shift(?:ed|ing)(?: it)?,
   shift (?:it|that|the|our|my|your|you), switch(?:ed|ing)?, bump(?:ed)?, swap(?:ped)?, slide, postpon(?:e|ed|ing),
-  rearrang(?:e|ed|ing), rebook(?:ed)?, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back)
+  rearrang(?:e|ed|ing), rebook(?:ed)?, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back), (?:knock|go|set) (?:\\S+ )?back (?:an?|by|half|to)
 `);
-
-const RELATIVE_MOVE = compilePhrases('(?:make|do|come|start) (?:\\S+ ){1,5}(?:later|earlier)');
 
 function getTextBetween(clause: Clause, left: Span, right: Span): string {
   return joinTokens(clause.tokens.slice(left.end, right.start));
@@ -136,18 +134,31 @@ function findFocus(
   return NEXT_WEEK.test(text) ? { date: shiftDate(today, 7), isAmbiguous } : undefined;
 }
 
-/** Finds "a week later" in a clause that moves the only scheduled event and names no other time. */
-function findMoveByDuration(
+/** The day and time that "a day later" and "an hour earlier" count from. */
+interface Anchor {
+  date?: LocalDate;
+  time?: ClockTime;
+}
+
+function findRelativeSlots(
   clause: Clause,
   slots: SlotMention[],
-  starts: LocalDateTime[],
+  { date, time }: Anchor,
 ): SlotMention[] {
-  const [start] = starts;
-  if (!start || starts.length > 1) return [];
-  const isMove = MOVE_VERB.test(clause.text) || RELATIVE_MOVE.test(clause.text);
-  if (!isMove || slots.some(({ day, time }) => time || day?.date !== start.date)) return [];
-  const { days, times } = findRelativeMentions(clause, start);
-  return groupMentions(clause, days, times);
+  const { text } = clause;
+  const isMove = MOVE_VERB.test(text);
+  const hasOtherDay = slots.some(({ day }) => day && day.date !== date);
+  const hasTime = slots.some((slot) => slot.time);
+  const days = date && !hasOtherDay ? findRelativeDays(text, date, isMove) : [];
+  const times = time && !(hasTime && isMove) ? findRelativeTimes(text, time, isMove) : [];
+  const isUnclaimed = (span: Span) => slots.every((slot) => !hasOverlap(slot, span));
+  return groupMentions(clause, days.filter(isUnclaimed), times.filter(isUnclaimed));
+}
+
+function getInitialAnchor([start, ...otherStarts]: LocalDateTime[]): Anchor {
+  if (!start || otherStarts.length > 0) return {};
+  const meridiem = start.minuteOfDay < NOON ? 'am' : 'pm';
+  return { date: start.date, time: { minuteOfHalfDay: start.minuteOfDay % NOON, meridiem } };
 }
 
 /** Finds every day and time of the call. A bare weekday can refer to one of `scheduledStarts`. */
@@ -161,6 +172,8 @@ export function findSlotMentions(
   let knownDates = scheduledStarts
     .map(({ date }) => date)
     .filter((date) => date <= shiftDate(today, 7));
+  const initialAnchor = getInitialAnchor(scheduledStarts);
+  let anchor = initialAnchor;
   let focus: (DayValue & { turnIndex: number }) | undefined;
 
   for (const clause of clauses) {
@@ -177,7 +190,16 @@ export function findSlotMentions(
       knownTimes,
     });
     const slots = groupMentions(clause, days, times);
-    mentions.push(...slots, ...findMoveByDuration(clause, slots, scheduledStarts));
+    // "Push it back a week" counts from the scheduled event; "a week later", from the last day named.
+    const base = MOVE_VERB.test(clause.text) ? { ...anchor, ...initialAnchor } : anchor;
+    const allSlots = [...slots, ...findRelativeSlots(clause, slots, base)].sort(
+      (left, right) => left.start - right.start,
+    );
+    mentions.push(...allSlots);
+    anchor = {
+      date: days.findLast(({ date }) => date > today)?.date ?? anchor.date,
+      time: allSlots.findLast(({ time }) => time)?.time ?? anchor.time,
+    };
 
     const futureDates = days.map(({ date }) => date).filter((date) => date > today);
     knownDates = [...knownDates.filter((date) => !futureDates.includes(date)), ...futureDates];

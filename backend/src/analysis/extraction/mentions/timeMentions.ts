@@ -55,6 +55,9 @@ const TIME_RULES: TimeRule[] = [
   createRule(HOUR, { isAmbiguous: true }),
 ];
 
+/** "Am" and "pm" sound alike, so an unclear one counts for less than the hour's usual half. */
+const MIN_PERIOD_CONFIDENCE = 0.4;
+
 const NAMED_OFFSETS = new Map([
   ['half', 30],
   ['quarter', 15],
@@ -67,16 +70,21 @@ function parseMeridiem({ hour = '', period, named }: PhraseMatch['groups']): Mer
   return hour.startsWith('0') ? 'am' : undefined;
 }
 
+/** Returns the signed minutes of "quarter past" or "ten to". */
+export function parseMinuteOffset({
+  offset = '0',
+  direction = 'past',
+}: PhraseMatch['groups']): number {
+  const minutes = NAMED_OFFSETS.get(offset) ?? Number(offset);
+  return direction === 'past' || direction === 'after' ? minutes : -minutes;
+}
+
 function parseClockTime(groups: PhraseMatch['groups']): ClockTime {
-  const { hour = '12', minute = '0', offset = '0', direction = 'past' } = groups;
-  const offsetMinutes = NAMED_OFFSETS.get(offset) ?? Number(offset);
-  const isBeforeHour = direction !== 'past' && direction !== 'after';
-  const minutes =
-    parseNumber(hour) * MINUTES_PER_HOUR +
-    Number(minute) +
-    (isBeforeHour ? -offsetMinutes : offsetMinutes);
+  const { hour = '12', minute = '0' } = groups;
+  const offset = parseMinuteOffset(groups);
+  const minutes = parseNumber(hour) * MINUTES_PER_HOUR + Number(minute) + offset;
   // "Quarter to twelve in the afternoon" is in the morning.
-  const isBeforeNoon = hour === '12' && isBeforeHour;
+  const isBeforeNoon = hour === '12' && offset < 0;
   return {
     minuteOfHalfDay: minutes % NOON,
     meridiem: isBeforeNoon ? undefined : parseMeridiem(groups),
@@ -92,7 +100,8 @@ export function findTimeMentions(clause: Clause, context: TimeContext): TimeMent
       const span = { start, end };
       if (claimedSpans.some((claimedSpan) => hasOverlap(claimedSpan, span))) continue;
       claimedSpans.push(span);
-      const time = parseClockTime(groups);
+      const isPeriodUnclear = (clause.tokens[end - 1]?.confidence ?? 1) < MIN_PERIOD_CONFIDENCE;
+      const time = parseClockTime(isPeriodUnclear ? { ...groups, period: undefined } : groups);
       const isMarked = !isAmbiguous || groups.marker || groups.period;
       if (isMarked || isBareNumberTime(span, time.minuteOfHalfDay, clause, context)) {
         mentions.push({ ...time, ...span });

@@ -14,6 +14,8 @@ export interface Topic {
   score: number;
   /** A speaker gave it as the reason for the call or the appointment. */
   isReason: boolean;
+  /** The topic has several words or came up again, which a recognition error rarely does. */
+  isCorroborated: boolean;
 }
 
 /** Nouns that occur in calls on any subject. */
@@ -28,7 +30,7 @@ const GENERIC_NOUNS = createWordSet(`
   relief trouble hurry case fact sense nightmare joke dear love mate star legend lifesaver ton go try
   pen area city text link list job work home price cost total spelling reminder chat favor favour past
   surname website column table customer team following service type shop office fee file sign dot gap
-  directions telephone neighborhood holiday weight ad dozen
+  directions telephone neighborhood holiday weight ad dozen hundred thousand
 `);
 const GENERIC_STEMS = new Set([...GENERIC_NOUNS, ...RELATIONS].map(getStem));
 
@@ -129,7 +131,16 @@ function createTopic(
     WEIGHTS.reason * Number(isReason) +
     WEIGHTS.interest * Number(INTEREST_INTRODUCTION.test(lead)) +
     WEIGHTS.indefinite * Number(/^an?$/.test(opener.text));
-  return [{ name: formatTopicName(opener, words), stems, clause, score, isReason }];
+  return [
+    {
+      name: formatTopicName(opener, words),
+      stems,
+      clause,
+      score,
+      isReason,
+      isCorroborated: stems.length > 1 || Math.max(...counts) > 1,
+    },
+  ];
 }
 
 /** Ranks the call's topics, the best first, without near-duplicates. */

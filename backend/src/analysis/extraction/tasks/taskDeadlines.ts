@@ -26,7 +26,9 @@ const MAX_CLAUSE_DISTANCE = 5;
 const MAX_TURN_DISTANCE = 2;
 
 export function isBounded({ clause, start }: SlotMention): boolean {
-  return /(?:^| )(?:by|before|due)(?: \S+)?$/.test(joinTokens(clause.tokens.slice(0, start)));
+  return /(?:^| )(?:by|before|due|us till|me till)(?: \S+)?$/.test(
+    joinTokens(clause.tokens.slice(0, start)),
+  );
 }
 
 /** "Take pictures and send them tomorrow" gives both verbs one deadline. */
@@ -51,7 +53,7 @@ function isLaterDeadline(mention: SlotMention, phrase: TaskPhrase, clauses: Clau
   const isElliptical = clause.tokens.length - (mention.end - mention.start) <= 3;
   return (
     ANAPHORIC_DEADLINE.test(clause.text) ||
-    (isElliptical && isBounded(mention)) ||
+    (isElliptical && (isBounded(mention) || /^(?:let's )?say /.test(clause.text))) ||
     containsPhrase(clauses.slice(phrase.clause.index, clause.index), DEADLINE_QUESTION)
   );
 }

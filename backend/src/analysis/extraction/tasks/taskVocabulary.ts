@@ -22,7 +22,7 @@ export const NON_TASK_VERBS = createWordSet(`
   miss spell repeat start begin use feel mean bet admit guess believe imagine understand live survive
   manage pass consider remember forget enjoy appreciate receive notice show explain suggest recommend
   offer fit squeeze pencil arrive stop swing head visit join connect continue sit stand expect watch
-  lose end note search categorize summarize describe thank scratch skip knock stick shuffle prefer
+  lose end note search categorize summarize describe thank scratch skip knock stick shuffle prefer invent
 `);
 
 /** Things that people send, sign, pay or fetch for each other. */
@@ -60,12 +60,12 @@ const IN_CALL_ACTION = `
   (?:check|look at|look in|grab|get|pull up|open|bring up|find|look up) (?:the|my|our|your|his|her|a) (?:\\w+ )?(?:diary|calendar|book|schedule|system|availability|pen|screen|record|account|file|details),
   (?:have|take) a (?:\\w+ )?(?:look(?! at (?:the|your))|seat|think|moment|minute|second|note|day|one|weekend|chat|word$),
   tell (?:you|me|us), ask (?:you|what|who|why|how|when|where|if|for), give (?:you|me) (?:that|it|this),
-  (?:phone|order|file|invoice) number, (?:email|post) (?:address|code), check (?:to see|if|whether|out|that$),
+  (?:phone|order|file|invoice) number, (?:confirm|verify|check) (?:that|you|the details|these|this|me|\\w+day|tomorrow), (?:email|post) (?:address|code), check (?:to see|if|whether|out|that$),
   get (?:it|that|this|you) (?:\\w+ )?(?:booked|(?:re)?scheduled|set up|confirmed|reserved|in$)
 `;
 
 const IDIOM = `
-  take (?:care(?! of)|your time), make (?:sure|do|sense|a note|a start), have (?:to|been|you), turn up,
+  take (?:care(?! of)|your time), tell a lie, leave the (?:day|time), make (?:sure|do|sense|a note|a start), have (?:to|been|you), turn up,
   get (?:there|here|in|going|started|to(?! (?:it|that))|through|home|away|on|by|out|off|lost|well|back$),
   look (?:forward|after|like|out|for|good), work (?!out|up|on)\\w+, give (?:it|that) a (?:go|try|shot|miss),
   run (?:late|through|over|to), (?:speak|talk)(?! (?:to|with) (?!you|ya|me|us|some)), sort through,

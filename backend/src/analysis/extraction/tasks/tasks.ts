@@ -26,10 +26,10 @@ export interface Task {
   deadlines: SlotMention[];
 }
 
-/** At a clock time, these are appointments. */
-const ATTENDANCE = compilePrefixes(`
-  call, ring, phone, give, pick, collect, drop, bring, deliver, take, get, look, do, have, check, fix, install,
-  measure, book, put, try, grab, add, send (?:someone|somebody|a technician|an engineer), pop, speak, talk
+/** At a clock time, only these are tasks; anything else that happens then is an appointment. */
+const DESK_WORK = compilePrefixes(`
+  send (?!someone|somebody|an? (?:technician|engineer))\\w+, email, text, post, mail, forward, pay, transfer, wire,
+  submit, upload, print, order, remind, publish
 `);
 
 /** By a clock time, these are appointments too. */
@@ -48,7 +48,7 @@ const OBJECT_PRONOUN = /^(?:it|that|them|those|one|this)$/;
 
 /** With a pronoun, these verbs refer to the appointment or to the whole request. */
 const NON_REFERRING_VERB = compilePrefixes(
-  'book, take, put, do, make, leave, move, check, pull, look, find, cancel, change, pop, add, confirm',
+  'book, take, put, do, make, leave, move, check, pull, look, find, cancel, change, pop, add, confirm, amend, update, sort, fix',
 );
 const EXPLICIT_CALLBACK = compilePhrases('(?:call|ring|phone) (?:\\w+ )?back');
 
@@ -92,7 +92,9 @@ function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Ta
   if (isRefused(phrase, call.clauses) || isContingent(phrase, call.clauses)) return undefined;
   const text = joinTokens(phrase.tokens);
   const deadline = findDeadline(phrase, mentions, call.clauses);
-  if (deadline?.time && (isBounded(deadline) ? ARRIVAL : ATTENDANCE).test(text)) return undefined;
+  const isAppointment =
+    deadline?.time && (isBounded(deadline) ? ARRIVAL.test(text) : !DESK_WORK.test(text));
+  if (isAppointment) return undefined;
 
   const deadlineIndex = phrase.tokens.findIndex(
     (token) => token === deadline?.clause.tokens[deadline.start],

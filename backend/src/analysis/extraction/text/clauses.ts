@@ -1,7 +1,14 @@
 import type { TranscriptSegment } from '../../types.js';
 import { compilePrefixes, compileSuffixes, createWordSet, joinPhrases } from './phrases.js';
 import { joinTokens, tokenizeSegment, type Token } from './tokens.js';
-import { AUXILIARIES, DETERMINERS, HONORIFIC, PREPOSITIONS, ERRAND_VERBS } from './vocabulary.js';
+import {
+  AUXILIARIES,
+  DETERMINERS,
+  HONORIFIC,
+  MONTHS,
+  PREPOSITIONS,
+  ERRAND_VERBS,
+} from './vocabulary.js';
 
 export interface Clause {
   tokens: Token[];
@@ -17,7 +24,8 @@ export interface Clause {
 const QUESTION_OPENING = joinPhrases(`
   (?:can|could|would|will|shall|should|may|do|did|are) (?:i|you|we|he|she|they), have you, is there, any chance,
   (?:does|would|will) (?:that|it|this) (?:not )?(?:work|suit|be|sound|help|do), is (?:that|it|this),
-  (?:would|does) (?:\\d\\S*|\\w+day|tomorrow), how (?:about|is|does|much|many|long), what (?:about|time|day|date|is)
+  (?:would|does) (?:\\d\\S*|\\w+day|tomorrow|the \\d\\w+|${MONTHS.join('|')}), what do you,
+  how (?:about|is|does|much|many|long), what (?:about|time|day|date|is)
 `);
 
 /** A sentence is split before these phrases. */
@@ -31,7 +39,7 @@ const CLAUSE_OPENING = compilePrefixes(`
 /** A clause continues after these words, even where an opening phrase follows. */
 const CLAUSE_CONTINUATION = compileSuffixes(`
   and, but, so, or, because, if, unless, when, although, till, by, about, maybe, perhaps, really, very,
-  can, could, would, will, shall, should, may, do, did, am, is, are, have, (?:can|could|would|will) (?:i|you|we),
+  can, could, would, will, shall, should, may, do, did, (?<!\\d )am, is, are, have, (?:can|could|would|will) (?:i|you|we),
   where, (?:what|which|how)(?: \\w+)?, any chance, see, thank, make sure, think, afraid, let, let's, need
 `);
 

@@ -2,7 +2,8 @@ import { selectSentence, type Clause } from './clauses.js';
 import { createWordSet, type Span } from './phrases.js';
 import { capitalize, formatTokens } from './spelling.js';
 import type { Token } from './tokens.js';
-import { isFunctionWord } from './vocabulary.js';
+import { isContentWord } from './nounPhrases.js';
+import { ERRAND_VERBS, isFunctionWord } from './vocabulary.js';
 
 const MAX_QUOTE_WORDS = 26;
 
@@ -31,6 +32,11 @@ function takeClearTokens(tokens: Token[], maxCount: number): Token[] {
   return clearTokens.slice(0, clearTokens.findLastIndex(({ text }) => !isFunctionWord(text)) + 1);
 }
 
+/** Words of the quoted day, time or task, which stay even when they are unclear. */
+function isKeyword({ text }: Token): boolean {
+  return ERRAND_VERBS.has(text) || text === 'half' || text === 'quarter' || text === 'past';
+}
+
 function formatSentence(tokens: Token[], isQuestion: boolean): string {
   return capitalize(formatTokens(tokens)) + (isQuestion ? '?' : '.');
 }
@@ -44,7 +50,10 @@ export function createQuote(clause: Clause, span: Span, clauses: Clause[]): stri
   }
 
   const { tokens } = clause;
-  const core = tokens.slice(span.start, span.end).slice(0, MAX_QUOTE_WORDS);
+  const core = tokens
+    .slice(span.start, span.end)
+    .filter((token) => !(isUnclear(token) && isContentWord(token) && !isKeyword(token)))
+    .slice(0, MAX_QUOTE_WORDS);
   const marginSize = (MAX_QUOTE_WORDS - core.length) / 2;
   const lead = takeClearTokens(tokens.slice(0, span.start).reverse(), marginSize).reverse();
   const tail = takeClearTokens(tokens.slice(span.end), marginSize);

@@ -10,7 +10,7 @@ export const DETERMINERS = createWordSet(
 );
 
 export const PRONOUNS = createWordSet(`
-  i you he she we they it me him us them ya one ones something anything everything nothing someone
+  i you he she we they it me him us them em ya one ones something anything everything nothing someone
   somebody anyone everyone myself yourself mine yours ours theirs
 `);
 
@@ -35,7 +35,7 @@ export const DISCOURSE_WORDS = createWordSet(`
   brilliant cool awesome excellent wonderful hi hello hey hiya bye goodbye cheers ta mate just also
   too really actually maybe perhaps probably definitely still already again anyway now there here
   very quite only even instead asap soon later earlier honestly basically obviously straight away
-  sir ma'am love dear yet ever never always shortly know sometime together beforehand afterwards first
+  sir ma'am love dear yet ever never always shortly done meanwhile know sometime together beforehand afterwards first
 `);
 
 const FUNCTION_WORDS = new Set(
