@@ -55,7 +55,7 @@ scene('calls without an analysis', async ({ page, phone, capture }) => {
   await phone.openApp('ringnote://today');
   await openTab(page, 'Calls');
   await clickButton(page, /Waiting$/);
-  await expect(page.getByText('Analysis is paused')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Analysis is paused' })).toBeVisible();
   await capture('call-detail-paused');
 
   await phone.setAirplaneMode(true);

@@ -77,7 +77,7 @@ export function DateTimeField(props: DateTimeFieldProps) {
     <View style={styles.field}>
       <View style={styles.row}>
         <View style={styles.label}>
-          <Text>{label}</Text>
+          <Text weight="semibold">{label}</Text>
           {optional && value !== null && (
             <View style={styles.removeButton}>
               <IconButton
