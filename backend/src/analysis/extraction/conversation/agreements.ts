@@ -2,15 +2,9 @@ import type { Call } from '../call.js';
 import { findActivities } from '../mentions/activities.js';
 import { containsPhrase, selectTurns } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
+import { isDoubtful, isUnanswered, type Candidate } from './doubts.js';
 import type { ClassifiedMention } from './mentionRoles.js';
-import {
-  getCurrentProposal,
-  hasInheritedTime,
-  isAgreed,
-  isContradiction,
-  type Negotiation,
-  type Proposal,
-} from './proposals.js';
+import { isAgreed, type Negotiation, type Proposal } from './proposals.js';
 
 /** The outcome of a negotiation that ended with a time to meet. */
 export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | 'mentions'> {
@@ -18,14 +12,6 @@ export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | '
   history: ClassifiedMention[];
   isConfirmed: boolean;
   isDoubtful: boolean;
-}
-
-interface Candidate {
-  proposal: Proposal;
-  negotiation: Negotiation;
-  /** The call's mentions that are part of no negotiation. */
-  strayMentions: ClassifiedMention[];
-  call: Call;
 }
 
 const MEETING_INTENT = compilePhrases(`
@@ -41,12 +27,9 @@ const DEFERRAL = compilePhrases(`
   (?:let me|will|have to|need to) (?:check|ask|talk|speak) (?:with|to|my)
 `);
 
-const HEDGE = compilePhrases(`
-  tentative(?:ly)?, provisional(?:ly)?, pencil(?:l?ed)?, might, depends, depending, weather permitting, subject to,
-  (?:will|to) (?:confirm|let you know|get back to you|double check) (?:later|tomorrow|tonight|by|closer|nearer|on|once|when),
-  (?:need|have|got) to (?:check|ask) (?:with )?(?:my|the|her|his), check with (?:my|the|her|his),
-  not (?:100|a hundred|sure yet|certain), can not promise, no promises
-`);
+const NEGATIVE_REPLY = compilePhrases(
+  'not, no(?! (?:problem|worries|dramas)), none, sorry, afraid, unfortunately',
+);
 
 /** Returns the last proposal, or an earlier confirmed one that the last failed to replace. */
 function selectProposal({ proposals }: Negotiation): Proposal | undefined {
@@ -83,14 +66,6 @@ function lacksMeetingIntent({ proposal, call }: Candidate): boolean {
   );
 }
 
-/** A statement needs no answer in a voicemail or a dictated note, where nobody can give one. */
-function isUnanswered({ proposal: { status, lastClause, mentions }, call }: Candidate): boolean {
-  if (status !== 'open') return false;
-  const isLastTurn = call.clauses.at(-1)?.turnIndex === lastClause.turnIndex;
-  const isStatedInFull = mentions.some(({ day, time }) => day && time);
-  return mentions.some(({ clause }) => clause.isQuestion) || !(isLastTurn || isStatedInFull);
-}
-
 function isDeferred({ proposal, call }: Candidate): boolean {
   const laterClauses = selectTurns(call.clauses, proposal.lastClause, 0, 2);
   return (
@@ -98,42 +73,18 @@ function isDeferred({ proposal, call }: Candidate): boolean {
   );
 }
 
-function isHedged({ proposal, call }: Candidate): boolean {
-  return containsPhrase(selectTurns(call.clauses, proposal.lastClause, 0, 1), HEDGE);
-}
-
-function getLaterMentions({ proposal, strayMentions }: Candidate): ClassifiedMention[] {
-  return strayMentions.filter(
-    ({ clause }) => clause.index >= (proposal.mentions[0]?.clause.index ?? 0),
+/** The reply has no word of acceptance, and a negative one: "We only do weekdays, sorry". */
+function isDeclinedIndirectly({ proposal, call }: Candidate): boolean {
+  return (
+    proposal.status === 'open' &&
+    containsPhrase(selectTurns(call.clauses, proposal.lastClause, 1, 1), NEGATIVE_REPLY)
   );
-}
-
-/** A different time came up afterwards, and no rule could tell what it was for. */
-function isContradictedLater(candidate: Candidate): boolean {
-  const { proposal } = candidate;
-  return getLaterMentions(candidate).some(
-    (mention) =>
-      mention.clause.index > proposal.lastClause.index &&
-      mention.role !== 'incidental' &&
-      mention.time !== undefined &&
-      isContradiction(mention, proposal),
-  );
-}
-
-/** The appointment has only a day, although the speakers went on to name a time. */
-function lacksSpokenTime(candidate: Candidate): boolean {
-  return !candidate.proposal.time && getLaterMentions(candidate).some(({ time }) => time);
-}
-
-/** The day changed, and it is not clear which of several times went with it. */
-function hasUncertainInheritedTime({ proposal, negotiation }: Candidate): boolean {
-  const times = new Set(negotiation.proposals.flatMap(({ time }) => time?.minuteOfHalfDay ?? []));
-  return hasInheritedTime(proposal) && times.size > 1;
 }
 
 /** Any of these means that the negotiation arranged nothing. */
 const REJECTION_RULES: ((candidate: Candidate) => boolean)[] = [
   isDeferred,
+  isDeclinedIndirectly,
   ({ negotiation, proposal }) => negotiation.isPossiblyRevised && proposal.status !== 'confirmed',
   (candidate) =>
     isUnproposed(candidate) && (!isComplete(candidate) || lacksMeetingIntent(candidate)),
@@ -144,50 +95,38 @@ const REJECTION_RULES: ((candidate: Candidate) => boolean)[] = [
     candidate.call.scheduledEvents.length === 0,
 ];
 
-/** Any of these means that the user should confirm the appointment. */
-const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
-  isUnanswered,
-  isUnproposed,
-  isHedged,
-  isContradictedLater,
-  lacksSpokenTime,
-  hasUncertainInheritedTime,
-  ({ negotiation }) => negotiation.isPossiblyRevised,
-  ({ proposal }) => proposal.alternatives.length > 0,
-  ({ proposal }) => proposal.isRevived === true,
-  ({ proposal, negotiation }) => proposal !== getCurrentProposal(negotiation),
-  ({ proposal }) => proposal.day?.isAmbiguous === true,
-  ({ proposal, call }) =>
-    !proposal.time && proposal.status !== 'confirmed' && call.scheduledEvents.length === 0,
-];
-
 export function findAgreements(
   negotiations: Negotiation[],
   allMentions: ClassifiedMention[],
   call: Call,
 ): Agreement[] {
-  const trackedMentions = new Set(negotiations.flatMap(getHistory));
-  const strayMentions = allMentions.filter(
-    (mention) =>
-      !trackedMentions.has(mention) &&
-      mention.role !== 'superseded' &&
-      mention.role !== 'ending' &&
-      mention.role !== 'arrival',
+  const owners = new Map(
+    negotiations.flatMap((negotiation) =>
+      getHistory(negotiation).map((mention) => [mention, negotiation] as const),
+    ),
+  );
+  const upcomingMentions = allMentions.filter(
+    ({ day, time, role }) =>
+      !day ||
+      day.date > call.start.date ||
+      (day.date === call.start.date && (time || role !== 'incidental')),
   );
   return negotiations.flatMap((negotiation) => {
     const proposal = selectProposal(negotiation);
     if (!proposal) return [];
-    const candidate = { proposal, negotiation, strayMentions, call };
+    const mentions = upcomingMentions.filter(
+      (mention) => (owners.get(mention) ?? negotiation) === negotiation,
+    );
+    const candidate = { proposal, negotiation, mentions, call };
     if (REJECTION_RULES.some((applies) => applies(candidate))) return [];
-    const { day, time, endTime, mentions } = proposal;
     return {
-      day,
-      time,
-      endTime,
-      mentions,
+      day: proposal.day,
+      time: proposal.time,
+      endTime: proposal.endTime,
+      mentions: proposal.mentions,
       history: getHistory(negotiation),
       isConfirmed: proposal.status === 'confirmed',
-      isDoubtful: DOUBT_RULES.some((applies) => applies(candidate)),
+      isDoubtful: isUnproposed(candidate) || isDoubtful(candidate),
     };
   });
 }

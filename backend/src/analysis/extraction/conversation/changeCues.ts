@@ -1,7 +1,7 @@
 import { compilePhrases } from '../text/phrases.js';
 
 export const CANCELLATION = compilePhrases(`
-  cancel, cancell?(?:ed|ing), call(?:ed|ing)? (?:\\S+ ){0,3}off, (?:pull|back)(?:ing)? out, withdraw\\w*, bail,
+  cancel, cancell?(?:ed|ing), call(?:ed|ing)? (?:\\S+ ){0,3}off, (?:pull|back)(?:ing)? out, withdraw\\w*, bail, vacated, deal is (?:dead|off), you do not (?:need to )?(?:go|come),
   (?:scratch|scrap|skip|scrub|drop|forget) (?:it|that one|the|our|\\w+day|tomorrow)(?! (?:off|in|round|over|by)),
   (?:take|taken|cross|crossed|remove|removed) (?:\\S+ ){1,2}(?:off|out of|from) (?:the|your|my) (?:diary|calendar|schedule|books?|list|system),
   (?:take|taken|cross|crossed) (?:it|that|you|me) (?:off|out)$, (?:give|free|release) (?:up )?(?:my|the|our|your) (?:slot|spot|table),
@@ -29,7 +29,7 @@ export const RETENTION = compilePhrases(`
 export const OTHER_TIME = compilePhrases(`
   instead, rather than, make it (?:\\d\\S*|one|half|quarter|\\w+day|later|earlier), (?:different|another|new|other) (?:time|day|date),
   (?:bit|any|come|little|hour|anything|something) (?:later|earlier|sooner), running (?:\\w+ ){0,4}(?:late|behind),
-  (?:meant|supposed|due) to, delayed, held up, (?:release|free up) (?:the|your|\\w+day), (?:wait|waiting|cancellation) list
+  (?:meant|supposed|due) to, delayed, held up, (?:is|are|be) late, (?:release|free up) (?:the|your|\\w+day), (?:wait|waiting|cancellation) list
 `);
 
 export const NON_MOVE = compilePhrases(`

@@ -32,7 +32,7 @@ const FAILURE = compilePhrases(`
 const OBJECTION = compilePhrases(`
   (?:that|it|this|neither)(?: time| day)? (?:does|will|would|is) not (?:going to )?(?:work|suit), (?:that|it) is no good,
   (?:too|bit|little) (?:early|late|tight|soon), that is (?:not right|wrong|incorrect), (?:can|could) not (?:do|make) (?:it|that|then|either), neither,
-  (?:am|are|is|be) (?:busy|away|working|closed|out|out of town) (?:then|that \\w+), ^(?:ah |oh )?(?:then )?(?:i|we) can not$, not quite$, also (?:full|booked|out), ^(?:i am )?afraid (?:i|we), (?:am|are) (?:travell?ing|away|working|in \\w+$|at an? \\w+)
+  (?:am|are|is|be) (?:busy|away|working|closed|out|out of town) (?:then|that \\w+), ^(?:ah |oh )?(?:then )?(?:i|we) can not$, not quite$, also (?:full|booked|out), ^(?:i am )?afraid (?:i|we), (?:i am|we are) (?:travell?ing|away|working|at an? \\w+)
 `);
 
 const WITHDRAWAL = compilePhrases(`

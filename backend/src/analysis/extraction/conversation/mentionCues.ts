@@ -10,7 +10,8 @@ export const SCHEDULING = compilePhrases(`
 
 export const SUGGESTION = compilePhrases(`
   (?:how|what) about, how (?:is|does|would), let's, shall we, say, make (?:it|that), instead, try, prefer,
-  (?:can|could|would|will|should) (?:i|we|you|he|she|they), any chance, want, hoping, thinking, anything, offer(?:ed)?, mentioned, (?:we|you) said, given (?:me|us), (?:am|is|are) open, got time, let (?:us|you) in(?:to)?, seat you, still,
+  (?:can|could|would|will|should) (?:i|we|you|he|she|they), any chance, want, hoping, thinking, anything, offer(?:ed)?, mentioned, (?:we|you) said, given (?:me|us), (?:am|is|are) (?:open|home|around),
+  (?:i|we) have(?: got)? (?:\\d\\S*|half|quarter|noon), got time, let (?:us|you) in(?:to)?, seat you, still,
   (?:can|could) (?:\\w+ )?(?:do|come|make|get|fit|see|be|look|take|offer|squeeze|have|manage),
   (?:would|will) (?:like|love|be|work|suit|do|take|come|have|go), works?, suits?, sounds?, free, any good,
   (?:is|be|looks) (?:\\w+ )?(?:good|fine|great|perfect|better|best|okay|all right|ideal|open|clear|dry),
@@ -85,6 +86,7 @@ export const UNSUITABLE = compilePrefixes(`
   (?:\\w+ ){0,2}(?:is|are|was|would be|will be|looks) (?:\\w+ ){0,2}(?:no good|a no go|full|out|gone|taken|off|holiday),
   (?:\\w+ ){0,2}(?:is|are|would be|looks) (?:\\w+ ){0,2}(?:booked (?:up|out|solid)|fully booked|busy|packed|slammed|chockers|mad|crazy),
   (?:\\w+ ){0,2}(?:is|are|would be|will be) (?:\\w+ ){0,2}(?:bad|worse|tricky|difficult|hard|tight|impossible|unavailable|a nightmare|a problem),
+  is (?:my|our|his|her) \\w+(?<!only|best|first|last|free|day),
   (?:\\w+ ){0,2}(?:is|are|does|will|would) not(?! a problem| bad| too), no good, clashes,
   (?:\\w+ )?(?:is|would be|might be) (?:a bit|too|a little|pushing|cutting) \\w+
 `);
@@ -96,7 +98,7 @@ export const UNAVAILABLE = compilePhrases(`
   (?:do|does) not (?:have|work|do|open|think), no (?:\\w+ )?(?:availability|openings?|slots?|appointments?|tables?|space|room),
   (?:fully|all|already) booked, booked (?:up|out|solid), (?:they|shop|we|he|she) (?:is|are) booked(?! in),
   (?:am|are|is|be) (?:all |still |also |going to be )?(?:gone|away|busy|off|out|closed|shut|full|working|travell?ing|tied up|flat out),
-  (?:am|are|is|be) (?:back at work|on (?:\\w+ )?duty|on nights|on trial|on (?:holiday|vacation|leave|call|a \\w+)|at (?:work|a|an|my)|in (?:court|meetings|surgery|a|another)),
+  (?:am|are|is|be) (?:back at work|in (?!the|on|at|for|all|from|till|by|to|until|\\w+day|tomorrow)[a-z]+$|on (?:\\w+ )?duty|on nights|on trial|on (?:holiday|vacation|leave|call|a \\w+)|at (?:work|a|an|my)|in (?:court|meetings|surgery|a|another)),
   (?:i|he|she|we) (?:work|works|finish|leave|fly|teach), (?:have|has|got) to (?:work|be (?:at|in|back|home)|go|pick|take|leave|get|attend)
 `);
 
@@ -112,7 +114,7 @@ export const VACANCY = compilePhrases(`
 
 export const PAST_AUXILIARY = compilePhrases(`
   (?:was|were)(?! (?:hoping|thinking|wondering|looking|going|able|after|wanting|just|planning)),
-  did(?! you (?:still )?(?:say|want|mean)| we say| not), had(?! a cancellation| an opening), ago, would have, been(?! \\w+ed| set| made)
+  did(?! you (?:still )?(?:say|want|mean)| we say| not), had(?! a cancellation| an opening), ago, been(?! \\w+ed| set| made)
 `);
 
 /** Past-tense verbs that report a plan for the future. */

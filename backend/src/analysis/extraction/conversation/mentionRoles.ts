@@ -45,6 +45,7 @@ const PAST_VERB_SUBJECT = compilePhrases(
   'i, we, you, he, she, they, it, have, has, only, just, who',
 );
 const FUTURE_MARKER = compilePhrases('tomorrow, next');
+const COUNTERFACTUAL = compilePhrases('would have (?:had|\\w+ed|been|come)');
 const DESTINATION = compilePhrases('to, till, for');
 const DURATION_UNIT = compilePhrases('days?, weeks?, fortnight');
 const REMARK_OPENING = compilePrefixes('is, i, we, he, she, they, the, my');
@@ -58,6 +59,7 @@ const NEGATION_SCOPE = 9;
 function isPast({ mention: { day, clause }, comment, call }: MentionContext): boolean {
   if (day && day.date < call.start.date) return true;
   const statement = `${clause.text} ${comment}`;
+  if (COUNTERFACTUAL.test(statement)) return true;
   if (FUTURE_MARKER.test(statement) || cues.SCHEDULING.test(statement)) return false;
   const hasPastVerb = clause.tokens.some(
     ({ text }, index) =>

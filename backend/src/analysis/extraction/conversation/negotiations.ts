@@ -22,6 +22,8 @@ const OPTION_CONNECTIVE = compilePhrases('or, and, either, also, otherwise');
 const SAME_TIME = compilePhrases('same time');
 const NEGATION = compilePhrases('not');
 
+const MAX_SHORT_CLAUSE_TOKENS = 4;
+
 function isOfferedWith({ status, lastClause }: Proposal, { clause }: ClassifiedMention): boolean {
   return (
     status === 'open' &&
@@ -33,9 +35,19 @@ function isOfferedWith({ status, lastClause }: Proposal, { clause }: ClassifiedM
 /** A day or time that is named in passing does not replace a complete proposal. */
 function isPassingRemark(mention: ClassifiedMention, proposal: Proposal): boolean {
   const isPartial = !(mention.day && mention.time);
-  const isComplete = proposal.day && proposal.time && !(mention.time && hasInheritedTime(proposal));
+  const hasField = mention.day
+    ? proposal.day
+    : proposal.time && proposal.day && !hasInheritedTime(proposal);
+  const isLongClause =
+    mention.day !== undefined && mention.clause.tokens.length > MAX_SHORT_CLAUSE_TOKENS;
   const isUnmarked = mention.role === 'neutral' && !mention.clause.isQuestion;
-  return isUnmarked && isPartial && Boolean(isComplete) && proposal.status !== 'refused';
+  return (
+    isUnmarked &&
+    isPartial &&
+    Boolean(hasField) &&
+    (proposal.status !== 'refused' || isLongClause) &&
+    (Boolean(proposal.time) || isLongClause)
+  );
 }
 
 function createProposal(

@@ -69,6 +69,7 @@ const APPROVAL = compilePrefixes(
 );
 const RANGE_END = compilePrefixes('(?:to|till) (?:[1-9]|1[0-2])(?:$| [ap]m)');
 const ARTICLE = compileSuffixes('the, an?');
+const HOURLESS_DIRECTION = compilePrefixes('(?:to|past)(?:$| is| then| would)');
 const DIGIT_GROUP = compileSuffixes('\\d\\S*, one, hundred, thousand, point');
 const EARLIER_TIME = compilePhrases('\\S*\\d\\S*, [ap]m, noon');
 const TIME_ALTERNATIVE = compileSuffixes("(?:[ap]m|o'clock|\\d+:\\d+) (?:or|and|to)");
@@ -106,6 +107,7 @@ const BARE_NUMBER_RULES: [isTime: boolean, applies: (number: BareNumber) => bool
       DIGIT_GROUP.test(before) && !followsDay && !followsPause,
   ],
   [false, ({ after }) => QUANTITY_CONTINUATION.test(after)],
+  [false, ({ after }) => HOURLESS_DIRECTION.test(after)],
   [false, isFollowedByNoun],
   [true, isIntroduced],
   // The party size of "7 pm for 2".

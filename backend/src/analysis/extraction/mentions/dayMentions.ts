@@ -152,7 +152,7 @@ const DAY_RULES: DayRule[] = [
   },
   {
     pattern: compilePhrases(
-      `${COUNT} (?<unit>weeks?|fortnight|days?) (?:from |on |after )?(?:this )?(?:${WEEKDAY}|(?<anchor>today|tomorrow|now))`,
+      `(?:${COUNT} |(?=fortnight))(?<unit>weeks?|fortnight|days?) (?:from |on |after )?(?:this )?(?:${WEEKDAY}|(?<anchor>today|tomorrow|now))`,
     ),
     resolve: ({ count, unit, weekday, anchor }, { today }) => {
       const anchorDate = weekday

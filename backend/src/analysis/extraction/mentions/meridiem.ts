@@ -13,7 +13,7 @@ const MORNING_CUE = compilePhrases(`
   (?<!good )morning, breakfast, brunch, first thing, before (?:work|school), (?<!bit |too )early, drop off, sunrise, dawn, \\d+ am
 `);
 const EVENING_CUE = compilePhrases(`
-  (?<!good )evening, tonight, (?<!last |good )night, dinner, supper, drinks, after (?:work|school), table,
+  (?<!good )evening, tonight, (?<!last |good |that )night, dinner, supper, drinks, after (?:work|school), table,
   restaurant, pub, movie, film, concert, party
 `);
 const DAY_WORD = compilePhrases('\\w+day, tomorrow, tonight, this (?:morning|afternoon|evening)');

@@ -47,7 +47,7 @@ const WEEK_FOCUS_TURNS = 3;
 export const MOVE_VERB = compilePhrases(`
   mov(?:e|ed|ing), push(?:ed|ing)?, (?<!(?:the|that|oil|tire|tyre|no) )chang(?:e|ed|ing), reschedul(?:e|ed|ing), shift(?:ed|ing)(?: it)?,
   shift (?:it|that|the|our|my|your|you), switch(?:ed|ing)?, bump(?:ed)?, swap(?:ped)?, slide, postpon(?:e|ed|ing),
-  rearrang(?:e|ed|ing), rebook(?:ed)?, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back), (?:knock|go|set) (?:\\S+ )?back (?:an?|by|half|to)
+  rearrang(?:e|ed|ing), rebook(?:ed)?, amended, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back), (?:knock|go|set) (?:\\S+ )?back (?:an?|by|half|to)
 `);
 
 function getTextBetween(clause: Clause, left: Span, right: Span): string {
@@ -201,7 +201,9 @@ export function findSlotMentions(
       time: allSlots.findLast(({ time }) => time)?.time ?? anchor.time,
     };
 
-    const futureDates = days.map(({ date }) => date).filter((date) => date > today);
+    const futureDates = allSlots
+      .flatMap(({ day }) => day?.date ?? [])
+      .filter((date) => date > today);
     knownDates = [...knownDates.filter((date) => !futureDates.includes(date)), ...futureDates];
     times.forEach((time) => knownTimes.add(time.minuteOfHalfDay));
   }
