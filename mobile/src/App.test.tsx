@@ -1,8 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from './App';
-import { buildEvent, buildTask } from './testing/recordBuilders';
-import { fillField, pressButton, renderApp } from './testing/renderApp';
-import { createTestApp } from './testing/testApp';
+import { buildEvent, buildTask } from '../testing/recordBuilders';
+import { fillField, pressButton, renderApp } from '../testing/renderApp';
+import { createTestApp } from '../testing/testApp';
 
 afterEach(() => jest.restoreAllMocks());
 

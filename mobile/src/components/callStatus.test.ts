@@ -1,5 +1,5 @@
 import type { Call, CallItem } from '../domain/records';
-import { buildCall, buildCallItem, getInstant, TEST_NOW } from '../testing/recordBuilders';
+import { buildCall, buildCallItem, getInstant, TEST_NOW } from '../../testing/recordBuilders';
 import { describeCallStatus } from './callStatus';
 
 const buildItem = (values: Partial<CallItem>) => buildCallItem({ callId: 'call', ...values });

@@ -1,4 +1,4 @@
-import { buildEvent, buildTask, getInstant } from '../testing/recordBuilders';
+import { buildEvent, buildTask, getInstant } from '../../testing/recordBuilders';
 import { doEventsOverlap, getEventStatus, isTaskOverdue } from './schedule';
 
 const getDate = (dayOffset: number, time: string) => new Date(getInstant(dayOffset, time));

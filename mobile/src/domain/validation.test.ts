@@ -1,4 +1,4 @@
-import { buildEvent, getInstant } from '../testing/recordBuilders';
+import { buildEvent, getInstant } from '../../testing/recordBuilders';
 import {
   emailSchema,
   eventDraftSchema,

@@ -1,4 +1,4 @@
-import { createTestApp, DANA } from '../testing/testApp';
+import { createTestApp, DANA } from '../../testing/testApp';
 
 it('finds the contact of an earlier call by a typed number, and keeps its name', async () => {
   const app = await createTestApp();

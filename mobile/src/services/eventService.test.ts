@@ -1,5 +1,5 @@
-import { buildEvent, getInstant } from '../testing/recordBuilders';
-import { createTestApp } from '../testing/testApp';
+import { buildEvent, getInstant } from '../../testing/recordBuilders';
+import { createTestApp } from '../../testing/testApp';
 
 const listTitles = (events) => events.map(({ title }) => title);
 

@@ -1,5 +1,5 @@
-import { buildCall, buildContact, getInstant } from '../testing/recordBuilders';
-import { createTestApp } from '../testing/testApp';
+import { buildCall, buildContact, getInstant } from '../../testing/recordBuilders';
+import { createTestApp } from '../../testing/testApp';
 
 const zoe = buildContact({ displayName: "Zoë O'Brien", phoneE164: '+442079460958' });
 const soren = buildContact({ displayName: 'Søren Kjær', phoneE164: '+12025550102' });

@@ -1,4 +1,4 @@
-import { createTestApp } from '../testing/testApp';
+import { createTestApp } from '../../testing/testApp';
 
 it("syncs the account's settings and keeps the device's own", async () => {
   const app = await createTestApp();

@@ -1,5 +1,5 @@
-import { buildTask, getInstant } from '../testing/recordBuilders';
-import { createTestApp } from '../testing/testApp';
+import { buildTask, getInstant } from '../../testing/recordBuilders';
+import { createTestApp } from '../../testing/testApp';
 
 const listTitles = (tasks) => tasks.map(({ title }) => title);
 

@@ -1,4 +1,4 @@
-import { createTestApp } from '../testing/testApp';
+import { createTestApp } from '../../testing/testApp';
 import { connectStores, createStores } from './createStores';
 
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve));

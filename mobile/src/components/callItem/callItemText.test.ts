@@ -1,5 +1,5 @@
 import type { CallItem } from '../../domain/records';
-import { buildCallItem, buildEvent, getInstant, TEST_NOW } from '../../testing/recordBuilders';
+import { buildCallItem, buildEvent, getInstant, TEST_NOW } from '../../../testing/recordBuilders';
 import { describeOutcome, formatItemTime, formatTimeChange } from './callItemText';
 
 const locale = { languageTag: 'en-GB', phoneRegion: 'GB', uses24HourClock: true };

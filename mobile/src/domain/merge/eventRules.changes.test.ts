@@ -4,8 +4,8 @@ import {
   FRIDAY_4_PM,
   mergeItems,
   MONDAY_11_AM,
-} from '../../testing/mergeFixtures';
-import { buildCallItem, getInstant } from '../../testing/recordBuilders';
+} from '../../../testing/mergeFixtures';
+import { buildCallItem, getInstant } from '../../../testing/recordBuilders';
 
 const viewing = buildExtractedEvent();
 const move = { kind: 'event_update', startAt: FRIDAY_4_PM, existingEventId: viewing.id } as const;

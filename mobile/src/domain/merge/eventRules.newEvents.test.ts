@@ -5,8 +5,8 @@ import {
   FRIDAY_4_PM,
   mergeItems,
   MONDAY_11_AM,
-} from '../../testing/mergeFixtures';
-import { getInstant } from '../../testing/recordBuilders';
+} from '../../../testing/mergeFixtures';
+import { getInstant } from '../../../testing/recordBuilders';
 
 describe('a new event', () => {
   it('is added with the contact, source call, location and default reminder', () => {

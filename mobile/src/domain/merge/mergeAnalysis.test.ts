@@ -5,8 +5,8 @@ import {
   FRIDAY_2_PM,
   FRIDAY_4_PM,
   mergeItems,
-} from '../../testing/mergeFixtures';
-import { getInstant } from '../../testing/recordBuilders';
+} from '../../../testing/mergeFixtures';
+import { getInstant } from '../../../testing/recordBuilders';
 
 describe('a second analysis of a call', () => {
   const viewing = { startAt: FRIDAY_2_PM };

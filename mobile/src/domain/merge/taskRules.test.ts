@@ -1,5 +1,5 @@
-import { FRIDAY_2_PM, mergeItems } from '../../testing/mergeFixtures';
-import { buildTask, getInstant } from '../../testing/recordBuilders';
+import { FRIDAY_2_PM, mergeItems } from '../../../testing/mergeFixtures';
+import { buildTask, getInstant } from '../../../testing/recordBuilders';
 
 const quote = { kind: 'task', title: 'Send the quote' } as const;
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { CalendarEvent } from '../../domain/records';
-import { buildEvent, getInstant } from '../../testing/recordBuilders';
-import { fillField, pressButton, renderApp } from '../../testing/renderApp';
-import { createTestApp, type TestAppOptions } from '../../testing/testApp';
+import { buildEvent, getInstant } from '../../../testing/recordBuilders';
+import { fillField, pressButton, renderApp } from '../../../testing/renderApp';
+import { createTestApp, type TestAppOptions } from '../../../testing/testApp';
 
 async function openCalendar(events: CalendarEvent[] = [], options?: TestAppOptions) {
   const app = await createTestApp(options);

@@ -1,5 +1,5 @@
 import { startOfMonth } from 'date-fns';
-import { buildEvent, getInstant, TEST_NOW } from '../../testing/recordBuilders';
+import { buildEvent, getInstant, TEST_NOW } from '../../../testing/recordBuilders';
 import { groupEventsByDay } from './eventsByDay';
 
 function listDays(startAt: string, endAt: string | null) {

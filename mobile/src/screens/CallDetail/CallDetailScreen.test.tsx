@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { getInstant } from '../../testing/recordBuilders';
-import { fillField, pressButton, renderApp, waitForTextToDisappear } from '../../testing/renderApp';
-import { createTestApp, DANA, type TestApp, type TestCall } from '../../testing/testApp';
+import { getInstant } from '../../../testing/recordBuilders';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  waitForTextToDisappear,
+} from '../../../testing/renderApp';
+import { createTestApp, DANA, type TestApp, type TestCall } from '../../../testing/testApp';
 
 let app: TestApp;
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildContact, buildEvent, getInstant } from '../../testing/recordBuilders';
-import { pressButton, renderApp } from '../../testing/renderApp';
-import { pickDateOrTime } from '../../testing/systemPicker';
-import { createTestApp, type TestApp, type TestCall } from '../../testing/testApp';
+import { buildContact, buildEvent, getInstant } from '../../../testing/recordBuilders';
+import { pressButton, renderApp } from '../../../testing/renderApp';
+import { pickDateOrTime } from '../../../testing/systemPicker';
+import { createTestApp, type TestApp, type TestCall } from '../../../testing/testApp';
 
 const viewing = { kind: 'event', title: 'Viewing', startAt: getInstant(3, '14:00') } as const;
 const move = { ...viewing, kind: 'event_update', startAt: getInstant(3, '16:00') } as const;

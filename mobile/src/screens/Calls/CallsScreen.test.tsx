@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import type { Call } from '../../domain/records';
-import { buildCall, buildContact, getInstant } from '../../testing/recordBuilders';
-import { fillField, pressButton, renderApp, waitForTextToDisappear } from '../../testing/renderApp';
-import { createTestApp } from '../../testing/testApp';
+import { buildCall, buildContact, getInstant } from '../../../testing/recordBuilders';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  waitForTextToDisappear,
+} from '../../../testing/renderApp';
+import { createTestApp } from '../../../testing/testApp';
 
 const dana = buildContact({ lastCallAt: getInstant(0, '09:00') });
 const tomas = buildContact({

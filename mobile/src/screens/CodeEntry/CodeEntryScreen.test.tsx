@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import { fillField, pressButton, renderApp } from '../../testing/renderApp';
-import { createTestApp, TEST_EMAIL, type TestApp } from '../../testing/testApp';
+import { fillField, pressButton, renderApp } from '../../../testing/renderApp';
+import { createTestApp, TEST_EMAIL, type TestApp } from '../../../testing/testApp';
 
 let app: TestApp;
 const getMailedCode = () => app.server.getCode(TEST_EMAIL);

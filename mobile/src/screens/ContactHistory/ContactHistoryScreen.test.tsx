@@ -6,9 +6,9 @@ import {
   buildEvent,
   buildTask,
   getInstant,
-} from '../../testing/recordBuilders';
-import { fillField, pressButton, renderApp } from '../../testing/renderApp';
-import { createTestApp } from '../../testing/testApp';
+} from '../../../testing/recordBuilders';
+import { fillField, pressButton, renderApp } from '../../../testing/renderApp';
+import { createTestApp } from '../../../testing/testApp';
 
 const dana = buildContact();
 const contactId = dana.id;

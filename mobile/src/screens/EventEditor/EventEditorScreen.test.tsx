@@ -1,16 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import type { CalendarEvent, RecordChanges } from '../../domain/records';
 import { UserFacingError } from '../../domain/userFacingError';
-import { buildCall, buildContact, buildEvent, getInstant } from '../../testing/recordBuilders';
+import { buildCall, buildContact, buildEvent, getInstant } from '../../../testing/recordBuilders';
 import {
   fillField,
   pressButton,
   pressControl,
   renderApp,
   waitForTextToDisappear,
-} from '../../testing/renderApp';
-import { pickDateOrTime } from '../../testing/systemPicker';
-import { createTestApp, type TestApp } from '../../testing/testApp';
+} from '../../../testing/renderApp';
+import { pickDateOrTime } from '../../../testing/systemPicker';
+import { createTestApp, type TestApp } from '../../../testing/testApp';
 
 const EVENT_ID = buildEvent().id;
 

@@ -1,4 +1,4 @@
-import { getInstant, TEST_NOW } from '../../testing/recordBuilders';
+import { getInstant, TEST_NOW } from '../../../testing/recordBuilders';
 import { createEventDraft, setEventAllDay, setEventEnd } from './eventDraft';
 
 const defaults = { now: TEST_NOW, contactId: null, reminderMin: null };

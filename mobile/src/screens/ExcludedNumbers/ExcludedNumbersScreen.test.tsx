@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildContact } from '../../testing/recordBuilders';
-import { fillField, pressButton, renderApp } from '../../testing/renderApp';
-import { createTestApp, DANA } from '../../testing/testApp';
+import { buildContact } from '../../../testing/recordBuilders';
+import { fillField, pressButton, renderApp } from '../../../testing/renderApp';
+import { createTestApp, DANA } from '../../../testing/testApp';
 
 async function renderExcludedNumbers(excludedNumbers: string[] = []) {
   const app = await createTestApp();

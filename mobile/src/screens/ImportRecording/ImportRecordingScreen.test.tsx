@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createPlaceholderAudio } from '../../../../dev/simulator/recordings';
-import { buildCall, buildContact, getInstant } from '../../testing/recordBuilders';
-import { pressButton, pressControl, renderApp } from '../../testing/renderApp';
-import { pickDateOrTime } from '../../testing/systemPicker';
-import { createTestApp, type TestApp } from '../../testing/testApp';
+import { buildCall, buildContact, getInstant } from '../../../testing/recordBuilders';
+import { pressButton, pressControl, renderApp } from '../../../testing/renderApp';
+import { pickDateOrTime } from '../../../testing/systemPicker';
+import { createTestApp, type TestApp } from '../../../testing/testApp';
 
 const dana = buildContact();
 

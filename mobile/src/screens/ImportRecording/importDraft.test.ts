@@ -1,4 +1,4 @@
-import { getInstant, TEST_NOW } from '../../testing/recordBuilders';
+import { getInstant, TEST_NOW } from '../../../testing/recordBuilders';
 import { estimateCallStart } from './importDraft';
 
 const file = { uri: 'content://call', name: 'call.m4a', sizeBytes: 1024, durationSec: 300 };

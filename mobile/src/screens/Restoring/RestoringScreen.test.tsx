@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildTask, getInstant } from '../../testing/recordBuilders';
-import { pressButton, renderApp } from '../../testing/renderApp';
-import { createTestApp } from '../../testing/testApp';
+import { buildTask, getInstant } from '../../../testing/recordBuilders';
+import { pressButton, renderApp } from '../../../testing/renderApp';
+import { createTestApp } from '../../../testing/testApp';
 
 /** A signed-out phone, and an account with two tasks that arrive in separate pages. */
 async function createSecondDevice() {

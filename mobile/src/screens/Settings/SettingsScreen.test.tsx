@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { buildTask } from '../../testing/recordBuilders';
-import { fillField, pressButton, pressControl, renderApp } from '../../testing/renderApp';
-import { createTestApp, TEST_EMAIL, type TestAppOptions } from '../../testing/testApp';
+import { buildTask } from '../../../testing/recordBuilders';
+import { fillField, pressButton, pressControl, renderApp } from '../../../testing/renderApp';
+import { createTestApp, TEST_EMAIL, type TestAppOptions } from '../../../testing/testApp';
 import { darkColors } from '../../theme/colors';
 
 async function renderSettings(options: TestAppOptions = {}) {

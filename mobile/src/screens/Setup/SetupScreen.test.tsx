@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../../testing/renderApp';
-import { createTestApp, type TestAppOptions } from '../../testing/testApp';
+import { pressButton, renderApp } from '../../../testing/renderApp';
+import { createTestApp, type TestAppOptions } from '../../../testing/testApp';
 
 const withoutOverlay = { phone: true, recordings: true, notifications: true, overlay: false };
 

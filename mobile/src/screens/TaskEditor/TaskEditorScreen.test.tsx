@@ -1,16 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import type { RecordChanges, Task } from '../../domain/records';
-import { buildCall, buildContact, buildTask, getInstant } from '../../testing/recordBuilders';
+import { buildCall, buildContact, buildTask, getInstant } from '../../../testing/recordBuilders';
 import {
   fillField,
   pressButton,
   pressControl,
   renderApp,
   waitForTextToDisappear,
-} from '../../testing/renderApp';
-import { pickDateOrTime } from '../../testing/systemPicker';
-import { createTestApp, type TestApp, type TestAppOptions } from '../../testing/testApp';
+} from '../../../testing/renderApp';
+import { pickDateOrTime } from '../../../testing/systemPicker';
+import { createTestApp, type TestApp, type TestAppOptions } from '../../../testing/testApp';
 
 async function openTask(
   values: Partial<Task> = {},

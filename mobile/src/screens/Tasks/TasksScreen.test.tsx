@@ -2,15 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import type { Task } from '../../domain/records';
 import { UserFacingError } from '../../domain/userFacingError';
-import { buildTask, getInstant } from '../../testing/recordBuilders';
+import { buildTask, getInstant } from '../../../testing/recordBuilders';
 import {
   fillField,
   pressButton,
   pressControl,
   renderApp,
   waitForTextToDisappear,
-} from '../../testing/renderApp';
-import { createTestApp } from '../../testing/testApp';
+} from '../../../testing/renderApp';
+import { createTestApp } from '../../../testing/testApp';
 
 async function openTasks(tasks: Task[]) {
   const app = await createTestApp();

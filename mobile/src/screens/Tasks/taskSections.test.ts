@@ -1,5 +1,5 @@
 import type { Task } from '../../domain/records';
-import { buildTask, getInstant, TEST_NOW } from '../../testing/recordBuilders';
+import { buildTask, getInstant, TEST_NOW } from '../../../testing/recordBuilders';
 import { createTaskListEntries } from './taskSections';
 
 test.each<[Partial<Task>, string]>([

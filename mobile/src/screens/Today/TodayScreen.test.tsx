@@ -7,14 +7,14 @@ import {
   buildEvent,
   buildTask,
   getInstant,
-} from '../../testing/recordBuilders';
+} from '../../../testing/recordBuilders';
 import {
   pressButton,
   pressControl,
   renderApp,
   waitForTextToDisappear,
-} from '../../testing/renderApp';
-import { createTestApp, type TestAppOptions } from '../../testing/testApp';
+} from '../../../testing/renderApp';
+import { createTestApp, type TestAppOptions } from '../../../testing/testApp';
 
 async function renderToday(records: RecordChanges = {}, options: TestAppOptions = {}) {
   const app = await createTestApp(options);

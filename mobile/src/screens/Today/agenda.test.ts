@@ -1,4 +1,4 @@
-import { buildEvent, getInstant, TEST_NOW } from '../../testing/recordBuilders';
+import { buildEvent, getInstant, TEST_NOW } from '../../../testing/recordBuilders';
 import { createAgenda } from './agenda';
 
 // `TEST_NOW` is 10:00.

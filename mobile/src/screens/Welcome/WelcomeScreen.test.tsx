@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildTask } from '../../testing/recordBuilders';
-import { fillField, pressButton, renderApp } from '../../testing/renderApp';
-import { createTestApp, TEST_EMAIL } from '../../testing/testApp';
+import { buildTask } from '../../../testing/recordBuilders';
+import { fillField, pressButton, renderApp } from '../../../testing/renderApp';
+import { createTestApp, TEST_EMAIL } from '../../../testing/testApp';
 
 test('mails a code to an address typed with capitals and spaces', async () => {
   const app = await createTestApp({ session: 'signedOut' });

@@ -1,12 +1,12 @@
-import { runUntilKilled } from '../../testing/killablePlatform';
+import { runUntilKilled } from '../../../testing/killablePlatform';
 import {
   buildCall,
   buildEvent,
   buildTask,
   QUOTE_ITEM,
   VIEWING_ITEM,
-} from '../../testing/recordBuilders';
-import { createTestApp, stopTestApps, TEST_EMAIL, type TestApp } from '../../testing/testApp';
+} from '../../../testing/recordBuilders';
+import { createTestApp, stopTestApps, TEST_EMAIL, type TestApp } from '../../../testing/testApp';
 
 const AUDIO_ROUTE = /POST .*\/audio/;
 

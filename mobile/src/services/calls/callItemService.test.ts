@@ -1,5 +1,5 @@
-import { getInstant, QUOTE_ITEM, VIEWING_ITEM } from '../../testing/recordBuilders';
-import { createTestApp, type TestApp, type TestCall } from '../../testing/testApp';
+import { getInstant, QUOTE_ITEM, VIEWING_ITEM } from '../../../testing/recordBuilders';
+import { createTestApp, type TestApp, type TestCall } from '../../../testing/testApp';
 
 const FRIDAY_4_PM = getInstant(3, '16:00');
 const MOVE_ITEM = { kind: 'event_update', title: 'Viewing', startAt: FRIDAY_4_PM } as const;

@@ -1,5 +1,5 @@
 import { createPlaceholderAudio } from '../../../../dev/simulator/recordings';
-import { createTestApp, DANA } from '../../testing/testApp';
+import { createTestApp, DANA } from '../../../testing/testApp';
 
 const MINUTE_MS = 60_000;
 const MARCUS = { number: '+12025550102', name: 'Marcus Bell' };

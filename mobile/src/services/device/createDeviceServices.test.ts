@@ -1,5 +1,5 @@
-import { getInstant } from '../../testing/recordBuilders';
-import { createTestApp } from '../../testing/testApp';
+import { getInstant } from '../../../testing/recordBuilders';
+import { createTestApp } from '../../../testing/testApp';
 
 const items = [
   { kind: 'event', title: 'Viewing', startAt: getInstant(3, '14:00') },

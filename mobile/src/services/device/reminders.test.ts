@@ -1,5 +1,5 @@
-import { buildEvent, buildTask, getInstant } from '../../testing/recordBuilders';
-import { createTestApp } from '../../testing/testApp';
+import { buildEvent, buildTask, getInstant } from '../../../testing/recordBuilders';
+import { createTestApp } from '../../../testing/testApp';
 
 const MINUTE_MS = 60_000;
 

@@ -1,4 +1,4 @@
-import { createTestApp } from '../../testing/testApp';
+import { createTestApp } from '../../../testing/testApp';
 
 const MINUTE_MS = 60_000;
 

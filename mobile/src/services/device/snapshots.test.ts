@@ -1,6 +1,6 @@
 import { selectWidgetContent } from '../../../../dev/simulator/widgetContent';
-import { buildContact, buildEvent, buildTask, getInstant } from '../../testing/recordBuilders';
-import { createTestApp, DANA } from '../../testing/testApp';
+import { buildContact, buildEvent, buildTask, getInstant } from '../../../testing/recordBuilders';
+import { createTestApp, DANA } from '../../../testing/testApp';
 
 const dana = buildContact();
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { buildTask } from '../../testing/recordBuilders';
-import { createTestApp, stopTestApps, type TestApp } from '../../testing/testApp';
+import { buildTask } from '../../../testing/recordBuilders';
+import { createTestApp, stopTestApps, type TestApp } from '../../../testing/testApp';
 
 const DEVICE_COUNT = 3;
 const HOUR_MS = 3_600_000;

@@ -1,5 +1,5 @@
-import { buildContact, buildTask, TEST_NOW } from '../../testing/recordBuilders';
-import { createTestApp, type TestApp } from '../../testing/testApp';
+import { buildContact, buildTask, TEST_NOW } from '../../../testing/recordBuilders';
+import { createTestApp, type TestApp } from '../../../testing/testApp';
 
 const HOUR_MS = 3_600_000;
 const TASK_ROUTE = /PUT \/tasks/;

@@ -1,5 +1,5 @@
-import { getInstant, QUOTE_ITEM, VIEWING_ITEM } from '../../testing/recordBuilders';
-import { createTestApp, DANA } from '../../testing/testApp';
+import { getInstant, QUOTE_ITEM, VIEWING_ITEM } from '../../../testing/recordBuilders';
+import { createTestApp, DANA } from '../../../testing/testApp';
 
 const AUDIO_ROUTE = /POST .*\/audio/;
 

@@ -1,6 +1,6 @@
-import { runUntilKilled } from '../../testing/killablePlatform';
-import { QUOTE_ITEM, VIEWING_ITEM } from '../../testing/recordBuilders';
-import { createTestApp, DANA, stopTestApps } from '../../testing/testApp';
+import { runUntilKilled } from '../../../testing/killablePlatform';
+import { QUOTE_ITEM, VIEWING_ITEM } from '../../../testing/recordBuilders';
+import { createTestApp, DANA, stopTestApps } from '../../../testing/testApp';
 
 const AUDIO_ROUTE = /POST .*\/audio/;
 const MINUTE_MS = 60_000;

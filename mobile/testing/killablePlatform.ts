@@ -1,6 +1,6 @@
-import type { Platform } from '../platform';
-import { createServices } from '../services/createServices';
-import type { Services } from '../services/types';
+import type { Platform } from '../src/platform';
+import { createServices } from '../src/services/createServices';
+import type { Services } from '../src/services/types';
 
 /**
  * Runs `task` in a process that is killed after `effectCount` writes and requests: every later one

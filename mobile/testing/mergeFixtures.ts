@@ -1,7 +1,7 @@
-import type { MergeContext } from '../domain/merge/context';
-import { mergeProposals } from '../domain/merge/mergeAnalysis';
-import { type AnalysisItem, createProposals } from '../domain/merge/proposals';
-import type { CalendarEvent } from '../domain/records';
+import type { MergeContext } from '../src/domain/merge/context';
+import { mergeProposals } from '../src/domain/merge/mergeAnalysis';
+import { type AnalysisItem, createProposals } from '../src/domain/merge/proposals';
+import type { CalendarEvent } from '../src/domain/records';
 import { buildCall, buildEvent, getInstant, TEST_NOW } from './recordBuilders';
 
 export const FRIDAY_2_PM = getInstant(3, '14:00');

@@ -1,5 +1,5 @@
 import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { App } from '../App';
+import { App } from '../src/App';
 import type { TestApp } from './testApp';
 
 configure({ asyncUtilTimeout: 15_000 });

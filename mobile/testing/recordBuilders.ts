@@ -1,6 +1,6 @@
 import { addDays, set } from 'date-fns';
-import { createId, deriveContactId } from '../domain/ids';
-import type { CalendarEvent, Call, CallItem, Contact, Instant, Task } from '../domain/records';
+import { createId, deriveContactId } from '../src/domain/ids';
+import type { CalendarEvent, Call, CallItem, Contact, Instant, Task } from '../src/domain/records';
 
 /** Tuesday 12 January 2027, 10:00 local time. */
 export const TEST_NOW = new Date(2027, 0, 12, 10);

@@ -1,14 +1,14 @@
-import type { SimulatedCall } from '../../../dev/simulator/calls';
+import type { SimulatedCall } from '../../dev/simulator/calls';
 import {
   createSimulatedPhone,
   type SimulatedPhoneOptions,
-} from '../../../dev/simulator/createSimulatedPhone';
-import { startStubServer, type StubServer } from '../../../dev/stub-server/startStubServer';
-import { createRepositories, type RecordTables } from '../database/repositories';
-import { deriveCallId } from '../domain/ids';
-import type { AnalysisItem } from '../domain/merge/proposals';
-import { type RecordChanges, TABLE_NAMES, type TableName } from '../domain/records';
-import { createServices } from '../services/createServices';
+} from '../../dev/simulator/createSimulatedPhone';
+import { startStubServer, type StubServer } from '../../dev/stub-server/startStubServer';
+import { createRepositories, type RecordTables } from '../src/database/repositories';
+import { deriveCallId } from '../src/domain/ids';
+import type { AnalysisItem } from '../src/domain/merge/proposals';
+import { type RecordChanges, TABLE_NAMES, type TableName } from '../src/domain/records';
+import { createServices } from '../src/services/createServices';
 import { TEST_NOW } from './recordBuilders';
 
 export const TEST_EMAIL = 'sam@example.com';

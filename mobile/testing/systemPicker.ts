@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import type { Instant } from '../domain/records';
+import type { Instant } from '../src/domain/records';
 import { pressButton } from './renderApp';
 import type { TestApp } from './testApp';
 
