@@ -12,10 +12,6 @@ import type { AnalysisItem } from '../types.js';
 
 const MAX_LISTED_ITEMS = 3;
 
-export function joinList(parts: string[]): string {
-  return parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
-}
-
 function formatClockTime(minuteOfDay: number): string {
   const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR) % 12 || 12;
   const minute = minuteOfDay % MINUTES_PER_HOUR;

@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import { analyzeText, FRIDAY_VIEWING } from '../extraction/testing/transcripts.js';
 
-test('states the appointment, then the tasks, then the other topics', () => {
+test('states the appointment, then the tasks, then the reason for the call', () => {
   const { summary } = analyzeText(
-    "My boiler is leaking. | I can inspect it tomorrow at two. | Yes, please. | I'll email the quote by Friday.",
+    "My boiler is leaking again. | I can inspect it tomorrow at two. | Yes, please. | I'll email the quote by Friday.",
   );
 
   expect(summary).toBe(
-    'Inspection set for Tuesday, Jan 12 at 2 pm. To do: email the quote by Friday, Jan 15. Talked about the boiler.',
+    'Inspection set for Tuesday, Jan 12 at 2 pm. To do: email the quote by Friday, Jan 15. “My boiler is leaking again.”',
   );
 });
 
@@ -39,7 +39,19 @@ test('quotes the key sentence of a call without items', () => {
     'Hello. | My bill went up and nobody told me. | Sorry about that.',
   );
 
-  expect(summary).toBe('Talked about the bill. “My bill went up and nobody told me.”');
+  expect(summary).toBe(
+    '“My bill went up and nobody told me.” No appointments or tasks were found.',
+  );
+});
+
+test('lists topics where unpunctuated text has no sentence to quote', () => {
+  const { summary } = analyzeText(
+    'i am calling about the kitchen renovation | meet friday at two for lunch',
+  );
+
+  expect(summary).toBe(
+    'Lunch set for Friday, Jan 15 at 2 pm. Talked about the kitchen renovation.',
+  );
 });
 
 test('quotes no sentence with a relative day', () => {

@@ -3,7 +3,7 @@ import { MOVE_VERB } from '../mentions/slotMentions.js';
 import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
 import type { ClassifiedMention } from './mentionRoles.js';
-import { hasSameDay, isAgreed, type Proposal } from './proposals.js';
+import { hasInheritedTime, hasSameDay, isAgreed, type Proposal } from './proposals.js';
 
 /**
  * How a new day or time relates to the proposal before it. An `aside` is about something else, and
@@ -106,7 +106,8 @@ function isNextStep({
   return isAgreed(previous) && hasOtherDay && !isCorrected && containsPhrase(ownTurn, SEQUENCE);
 }
 
-function isAside({ mention: { day, time, clause } }: Transition): boolean {
+function isAside({ previous, mention: { day, time, clause } }: Transition): boolean {
+  if (time && hasInheritedTime(previous)) return false;
   return !(day && time) && !clause.isQuestion && !EXPLICIT_PROPOSAL.test(clause.text);
 }
 

@@ -6,6 +6,7 @@ test.each([
   ['I was unable to make the booking.', 'fail'],
   ["We're fully booked.", 'fail'],
   ["That's a bit early.", 'object'],
+  ["I'm travelling.", 'excuse'],
   ["Let's leave it for now.", 'withdraw'],
   ['Your appointment has been booked.', 'book'],
   ['See you then.', 'confirm'],

@@ -4,13 +4,14 @@ import { compilePhrases, compilePrefixes } from '../text/phrases.js';
 /**
  * - `fail`: the booking could not be made, or the slot is taken.
  * - `object`: the time that was just named does not suit.
+ * - `excuse`: a reason not to come, which refuses a proposal unless it was accepted first.
  * - `withdraw`: a speaker declines or defers the appointment itself.
  * - `book`: the booking is reported as made.
  * - `confirm`: the appointment is treated as settled.
  * - `accept`, `decline`: a yes or a no, which counts only in reply to a proposal.
  */
 export type DialogueAct =
-  'fail' | 'object' | 'withdraw' | 'book' | 'confirm' | 'accept' | 'decline';
+  'fail' | 'object' | 'excuse' | 'withdraw' | 'book' | 'confirm' | 'accept' | 'decline';
 
 const INABILITY =
   '(?:unable|not (?:been |be )?able|not possible|failed|failure|(?:can|could|did) not|trouble|problem|issue|error)';
@@ -32,8 +33,12 @@ const FAILURE = compilePhrases(`
 const OBJECTION = compilePhrases(`
   (?:that|it|this|neither)(?: time| day)? (?:does|will|would|is) not (?:going to )?(?:work|suit), (?:that|it) is no good,
   (?:too|bit|little) (?:early|late|tight|soon), that is (?:not right|wrong|incorrect), (?:can|could) not (?:do|make) (?:it|that|then|either), neither,
-  (?:am|are|is|be) (?:busy|away|working|closed|out|out of town) (?:then|that \\w+), ^(?:ah |oh )?(?:then )?(?:i|we) can not$, not quite$, also (?:full|booked|out), ^(?:i am )?afraid (?:i|we), (?:i am|we are) (?:travell?ing|away|working|at an? \\w+)
+  (?:am|are|is|be) (?:busy|away|working|closed|out|out of town) (?:then|that \\w+), ^(?:ah |oh )?(?:then )?(?:i|we) can not$, not quite$, also (?:full|booked|out)
 `);
+
+const EXCUSE = compilePhrases(
+  '^(?:i am )?afraid (?:i|we), (?:i am|we are) (?:travell?ing|away|working|at an? \\w+)',
+);
 
 const WITHDRAWAL = compilePhrases(`
   (?:let's|will|better|just) (?:leave|forget|skip) it, leave it for now, hold off, forget (?:it|about it),
@@ -90,6 +95,7 @@ function isAffirmation(clause: Clause): boolean {
 const ACT_RULES: [DialogueAct, RegExp, (clause: Clause) => boolean][] = [
   ['fail', FAILURE, isStatement],
   ['object', OBJECTION, isStatement],
+  ['excuse', EXCUSE, isStatement],
   ['withdraw', WITHDRAWAL, ({ isQuestion }) => !isQuestion],
   ['book', COMPLETED_BOOKING, isAffirmation],
   ['confirm', CONFIRMATION, isAffirmation],

@@ -67,9 +67,10 @@ function hasUnresolvedReference({ proposal, call }: Candidate): boolean {
 
 /** A different time came up afterwards, and no rule could tell what it was for. */
 function isContradictedLater({ proposal, mentions }: Candidate): boolean {
+  const timeMention = proposal.mentions.findLast(({ time }) => time) ?? proposal.mentions[0];
   return mentions.some(
     (mention) =>
-      mention.clause.index > proposal.lastClause.index &&
+      mention.clause.index > (timeMention?.clause.index ?? 0) &&
       mention.role !== 'incidental' &&
       mention.role !== 'ending' &&
       mention.time !== undefined &&
@@ -101,14 +102,17 @@ function hasInterveningDay({ proposal, mentions }: Candidate): boolean {
     .some(({ day, role }) => day && role !== 'superseded');
 }
 
-/** Among several days, the agreed one was never plainly proposed. */
-function hasUnsupportedDay({ proposal, mentions }: Candidate): boolean {
-  const dayMentions = mentions.filter((mention) => hasSameDay(mention, proposal));
+/** Among several days, the agreed day or time was never plainly proposed. */
+function hasUnproposedPart({ proposal, mentions }: Candidate): boolean {
+  const proposals = mentions.filter(({ role }) => role === 'proposed' || role === 'arrival');
   const hasOtherDay = mentions.some(
     ({ day, role }) => day && day.date !== proposal.day?.date && role !== 'superseded',
   );
-  const isProposed = dayMentions.some(({ role }) => role === 'proposed' || role === 'arrival');
-  return proposal.day !== undefined && hasOtherDay && !isProposed;
+  const isDayUnproposed =
+    proposal.day && !proposals.some((mention) => hasSameDay(mention, proposal));
+  const isTimeUnproposed =
+    hasInheritedTime(proposal) && !proposals.some((mention) => hasSameTime(mention, proposal));
+  return hasOtherDay && Boolean(isDayUnproposed || isTimeUnproposed);
 }
 
 /** Any of these means that the user should confirm the appointment. */
@@ -130,7 +134,7 @@ const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
 const ASSEMBLY_DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
   hasUncertainTime,
   hasInterveningDay,
-  hasUnsupportedDay,
+  hasUnproposedPart,
   hasUnresolvedReference,
 ];
 

@@ -49,6 +49,7 @@ const COUNTERFACTUAL = compilePhrases('would have (?:had|\\w+ed|been|come)');
 const DESTINATION = compilePhrases('to, till, for');
 const DURATION_UNIT = compilePhrases('days?, weeks?, fortnight');
 const REMARK_OPENING = compilePrefixes('is, i, we, he, she, they, the, my');
+const OWN_ROUTINE = compilePhrases('i am (?:up|out|off|back|done)');
 const ORIGIN = compileSuffixes('from');
 const AVAILABILITY = compilePhrases('availab\\w+, free');
 const TOPIC_OPENING = /^(?:and|but|so|well|oh|no|sorry)?$/;
@@ -117,7 +118,8 @@ function isEnding({ mention: { day, time }, before, question }: MentionContext):
 
 /** A mention that is nearly the whole clause, as in "Two o'clock?", is itself a proposal. */
 function isElliptical({ mention: { day, time, clause }, before, after }: MentionContext): boolean {
-  return countContentWords(`${before} ${after}`) <= (time && (day || clause.isQuestion) ? 2 : 0);
+  const maxWordCount = time ? (day || clause.isQuestion ? 2 : 1) : 0;
+  return !OWN_ROUTINE.test(before) && countContentWords(`${before} ${after}`) <= maxWordCount;
 }
 
 function isSuggested({ before, after, comment }: MentionContext): boolean {
@@ -175,8 +177,7 @@ function findComment(
     TOPIC_OPENING.test(joinTokens(clause.tokens.slice(0, mention.start)));
   const runsOn =
     clause.tokens.at(-1)?.punctuation === '' && nextClause?.sentenceIndex === clause.sentenceIndex;
-  const hasOwnTopic =
-    next?.clause === nextClause && Boolean((time && next?.time) || (day && next?.day));
+  const hasOwnTopic = next?.clause === nextClause && Boolean(next?.time ?? (day && next?.day));
   return isWholeClause && runsOn && !(day && time) && !hasOwnTopic && SUBJECT.test(nextClause.text)
     ? nextClause.text
     : '';
@@ -194,7 +195,11 @@ export function classifyMentions(mentions: SlotMention[], call: Call): Classifie
       mention,
       previousMention: previous,
       call,
-      before: getText(previous?.clause === clause ? previous.end : 0, mention.start),
+      // In "Monday is full Tuesday at two", "is full" belongs to the previous mention.
+      before:
+        previous?.clause === clause
+          ? getText(previous.end, mention.start).replace(cues.UNSUITABLE, '').trim()
+          : getText(0, mention.start),
       after: getText(mention.end, next?.clause === clause ? next.start : undefined),
       beforeTime: getText(0, mention.time?.start ?? 0),
       comment: findComment(mention, next, call.clauses),

@@ -40,6 +40,36 @@ describe('the agreed time', () => {
     ],
     ['accepts "No, that\'s fine"', "Can we meet Friday at two? | No, that's fine.", '01-15 14:00'],
     [
+      'resolves "not the early one"',
+      "I've got Thursday at nine or Friday at two. | Not the early one.",
+      '01-15 14:00',
+    ],
+    [
+      'counts a day from the last one named',
+      "Can we meet Thursday at two? | Thursday's no good. The day after? | Yes.",
+      '01-15 14:00',
+    ],
+    [
+      'counts a time from the last one named',
+      'Can we meet Friday at three? | An hour earlier? | Yes.',
+      '01-15 14:00',
+    ],
+    [
+      'takes the hour of "quarter past" from the last time',
+      'Can we meet Friday at two? | Quarter past? | Yes.',
+      '01-15 14:15',
+    ],
+    [
+      'leaves a day that got an excuse',
+      "Can we meet Friday? Or Thursday? | Thursday's our stocktake. | Two o'clock? | Yes.",
+      '01-15 14:00',
+    ],
+    [
+      'is not replaced by a price',
+      "Can we meet Friday at two? | Yes. | It's one forty-five each.",
+      '01-15 14:00',
+    ],
+    [
       'ignores a "no" to another question',
       'Can we meet Friday at two? | Yes. | Anything else? | No.',
       '01-15 14:00',
@@ -63,6 +93,7 @@ describe('no appointment', () => {
   test.each([
     ['a declined offer', 'Could I come by on Friday at two? | No, thank you.'],
     ['a failed booking', "A table on Friday at six, please. | Okay. | Sorry, we're fully booked."],
+    ['an indirect refusal', "Can we meet Friday at two? | We don't do house calls."],
     ['a deferred decision', 'Can we meet Friday at two? | Let me check with my wife.'],
     ['a voicemail that awaits an answer', 'I could come Friday at two. Let me know if that works.'],
     ['a day without any intent to meet', 'Which day is the election? | Tuesday. | Thanks.'],
@@ -110,6 +141,11 @@ describe('confirmation', () => {
       'We could meet Thursday at two or Friday at three. | Okay.',
     ],
     ['an ambiguous day', 'Can we meet next Friday at two? | Yes.'],
+    [
+      'another day between the day and the time',
+      'Can we meet Friday? | My van goes in for its repairs Thursday. | Two? | Yes.',
+    ],
+    ['an unresolved reference', 'Can we meet Friday? | Two your time? | Yes.'],
     ['a time without a day', 'Can we meet at two? | Yes.'],
     ["seven o'clock without a half of the day", 'Can we meet Friday at seven? | Yes.'],
     ['a day without a time', 'Can we meet on Friday? | Yes.'],

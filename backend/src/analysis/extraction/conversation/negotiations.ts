@@ -22,6 +22,7 @@ const OPTION_CONNECTIVE = compilePhrases('or, and, either, also, otherwise');
 const SAME_TIME = compilePhrases('same time');
 const NEGATION = compilePhrases('not');
 
+const REFUSING_ACTS = new Set<DialogueAct>(['decline', 'fail', 'object', 'excuse']);
 const MAX_SHORT_CLAUSE_TOKENS = 4;
 
 function isOfferedWith({ status, lastClause }: Proposal, { clause }: ClassifiedMention): boolean {
@@ -85,7 +86,7 @@ class ConversationTracker {
     // The act of a clause that refuses a named slot is about that slot only.
     const act = mentions.some(({ role }) => role === 'refused') ? undefined : classifyAct(clause);
     // A refusal answers the previous proposal; an acceptance also covers the clause's own.
-    const isRefusal = act === 'decline' || act === 'fail' || act === 'object';
+    const isRefusal = act !== undefined && REFUSING_ACTS.has(act);
     if (isRefusal) this.applyAct(act, clause);
     const option = mentions.length === 0 ? findChosenOption(this.options, clause) : undefined;
     if (option) this.acceptOption(option);

@@ -82,6 +82,8 @@ export function getStatusAfterAct(
       return 'refused';
     case 'object':
       return clause.turnIndex - lastClause.turnIndex <= 1 ? 'refused' : status;
+    case 'excuse':
+      return status === 'open' && isReplyTo(proposal, clause, clauses) ? 'refused' : status;
     case 'accept':
       return isReplyTo(proposal, clause, clauses) ? 'accepted' : status;
     case 'decline':

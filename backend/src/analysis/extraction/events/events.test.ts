@@ -90,6 +90,7 @@ describe('the location', () => {
     ["Meet Friday at two at the office. | Where's that? | 12 Bridge Street.", '12 Bridge Street'],
     ['meet friday at two p m at four hundred eighteen larkspur lane', '418 Larkspur Lane'],
     ['Meet Friday at two. | Where? | The town hall.', 'Town hall'],
+    ['Meet Friday at two on Zoom.', 'Zoom'],
     ['Meet Friday at two. Send the form to 12 Bridge Street.', undefined],
     ['meet friday at two p m at the bakery~0.2', undefined],
   ])('of "%s" is %s', (transcript, expected) => {

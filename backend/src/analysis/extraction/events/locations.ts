@@ -6,9 +6,10 @@ import {
   compilePrefixes,
   compileSuffixes,
   createWordSet,
+  findMatches,
 } from '../text/phrases.js';
 import { capitalize, formatName, formatTokens } from '../text/spelling.js';
-import { getMeanConfidence, joinTokens, type Token } from '../text/tokens.js';
+import { getMeanConfidence, joinTokens, sliceTokens, type Token } from '../text/tokens.js';
 import { HONORIFIC } from '../text/vocabulary.js';
 import { findAddresses } from './addresses.js';
 
@@ -46,6 +47,9 @@ const VENUE_INTRODUCTION = compileSuffixes(
   "(?:meet|be|is|are|you|\\S*\\d\\S*|[ap]m|o'clock|\\w+day) in, visit, view, viewing, see",
 );
 const TIME_SUFFIX = compileSuffixes("\\S*\\d, [ap]m, o'clock");
+const VIDEO_SERVICE = compilePhrases(
+  '(?<=(?:on|over|via|a) )(?:zoom|teams|google meet|facetime|skype)',
+);
 const PERSON = compilePrefixes(HONORIFIC);
 
 /** Clauses that name a place where the appointment is not. */
@@ -114,6 +118,17 @@ function findVenues({ tokens }: Clause, answersWhere: boolean): Place[] {
   });
 }
 
+function findVideoServices({ text, tokens }: Clause): Place[] {
+  return findMatches(text, VIDEO_SERVICE).map((span) => {
+    const nameTokens = sliceTokens(tokens, span);
+    return {
+      name: formatName(nameTokens),
+      tokens: nameTokens,
+      specificity: SPECIFICITY.namedVenue,
+    };
+  });
+}
+
 /** "Lou, Janine at Corbin Fasteners" says where the caller works. */
 function isIntroduction({ turnIndex, text }: Clause): boolean {
   return turnIndex <= 2 && CALLER_AFFILIATION.test(text);
@@ -129,10 +144,12 @@ export function findLocations(clauses: Clause[]): Location[] {
         ...address,
         specificity: hasHouseNumber ? SPECIFICITY.address : SPECIFICITY.street,
       }));
-      return [...addresses, ...findVenues(clause, answersWhere)].map((place) => ({
-        ...place,
-        clause,
-      }));
+      return [...addresses, ...findVenues(clause, answersWhere), ...findVideoServices(clause)].map(
+        (place) => ({
+          ...place,
+          clause,
+        }),
+      );
     })
     .filter(({ tokens }) => getMeanConfidence(tokens) >= MIN_CONFIDENCE);
 }

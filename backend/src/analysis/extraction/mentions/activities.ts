@@ -33,7 +33,7 @@ const SCORES = {
 
 /** Nouns that name an appointment wherever they occur. */
 const DISTINCT_NOUN = compilePhrases(`
-  viewing, showing(?! (?:up|me|you|a|the)), inspection, appraisal, valuation, consultation, consult, interview,
+  viewing, (?<=(?:a|the|your|our|private|group) )showing, inspection, appraisal, valuation, consultation, consult, interview,
   check ?up, tune ?up, haircut, massage, facial, manicure, pedicure, test drive, oil change, walk ?through,
   kickoff, (?<=(?:the|a) )kick off, demo, audition, rehearsal, mri, x ray, ultrasound, vaccinations?,
   blood test, mot, installation, orientation, mediation, deposition, open house, root canal, photo ?shoot,

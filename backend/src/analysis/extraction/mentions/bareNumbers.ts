@@ -109,6 +109,7 @@ const BARE_NUMBER_RULES: [isTime: boolean, applies: (number: BareNumber) => bool
   [false, ({ after }) => QUANTITY_CONTINUATION.test(after)],
   [false, ({ after }) => HOURLESS_DIRECTION.test(after)],
   [false, isFollowedByNoun],
+  [false, ({ text, before }) => text === 'one' && /(?:morning|afternoon|evening)$/.test(before)],
   [true, isIntroduced],
   // The party size of "7 pm for 2".
   [

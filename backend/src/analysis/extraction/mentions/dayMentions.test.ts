@@ -41,6 +41,8 @@ test.each([
   ['the 5th', '2027-02-05'],
   ['on the first', '2027-02-01'],
   ['the 20th of next month', '2027-02-20'],
+  ["Valentine's Day", '2027-02-14'],
+  ['the first Monday in March', '2027-03-01'],
   ['Saturday the 20th', '2027-02-20'],
 ])('on a Monday, resolves "%s" to %s', (text, date) => {
   expect(findDays(text)).toMatchObject([{ date }]);

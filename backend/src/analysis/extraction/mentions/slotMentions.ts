@@ -64,8 +64,11 @@ function isRange(clause: Clause, first: TimeMention, second: TimeMention): boole
 /** Words between a day and a time that put them in different slots. */
 const SLOT_SEPARATOR = compilePhrases('or, and, instead, not, rather, than');
 
+const MAX_SLOT_GAP = 5;
+
 function canCombine(slot: SlotMention, next: SlotMention): boolean {
   if ((slot.day && next.day) || (slot.time && next.time)) return false;
+  if (next.start - slot.end > MAX_SLOT_GAP) return false;
   const separator = getTextBetween(slot.clause, slot, next);
   const isMoveTarget = /(?:^| )to$/.test(separator) && MOVE_VERB.test(slot.clause.text);
   return !isMoveTarget && !SLOT_SEPARATOR.test(separator);

@@ -94,8 +94,10 @@ const DEADLINE = compilePhrases(
   'by, before, today, tomorrow, tonight, (?:on|this|next) \\w+day, this (?:morning|afternoon|evening|week), in \\d+ (?:days|weeks)',
 );
 
-/** A task even without a lead-in, after "and" or after words that were not heard. */
-const SENDING = compilePrefixes('(?:send|email|text|forward) (?:me|us|you|the) \\w+');
+/** A task even without a lead-in, after "and", "just" or words that were not heard. */
+const SENDING = compilePrefixes(
+  '(?:send|email|text|forward) (?:me|us|you|the) \\w+, get (?:me|us) (?:the|your)',
+);
 const MIN_LEAD_IN_CONFIDENCE = 0.7;
 const TAG_QUESTION = compileSuffixes('(?:would|will|could|can) you, okay, yes, please, all right');
 const COPULA = compilePhrases('is, are, was, were');
@@ -162,7 +164,7 @@ function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskFo
     .slice(Math.max(index - 2, 0), index)
     .some(({ confidence }) => confidence < MIN_LEAD_IN_CONFIDENCE);
   if (
-    (hasUnclearLeadIn || precedingText.endsWith(' and')) &&
+    (hasUnclearLeadIn || /(?:^| )(?:and|just)$/.test(precedingText)) &&
     SENDING.test(joinTokens(tokens.slice(index, index + 3)))
   )
     return 'imperative';

@@ -1,11 +1,13 @@
 import type { Clause } from './clauses.js';
-import { flagNouns } from './partsOfSpeech.js';
+import { canBeVerb, flagNouns } from './partsOfSpeech.js';
 import { createWordSet, type Span } from './phrases.js';
 import type { Token } from './tokens.js';
 import { DETERMINERS, isCalendarWord, isFunctionWord } from './vocabulary.js';
 
 const MAX_PHRASE_WORDS = 4;
 const QUANTIFIERS = createWordSet('any another each every both all');
+const OBJECT_OPENERS = createWordSet('my your our me us');
+const VERB_COMPLEMENTS = createWordSet('on off out up my your our me us i we it');
 const NUMERIC_MODIFIER = /^(?:\d+|percent)$/;
 const SMALL_COUNT = /^[2-9]$/;
 
@@ -22,7 +24,7 @@ export function isCapitalized(token: Token): boolean {
 }
 
 export function isPossessive({ text }: Token): boolean {
-  return text.endsWith("'s") && isContentWord({ text: text.slice(0, -2) });
+  return text.endsWith("'s") && text !== "let's" && isContentWord({ text: text.slice(0, -2) });
 }
 
 /** Returns the end of the run of content words at `start`; punctuation ends the run. */
@@ -49,6 +51,17 @@ function opensNounPhrase(token: Token, index: number, tokens: Token[]): boolean 
   return isPossessive(token) || (SMALL_COUNT.test(token.text) && isPlural);
 }
 
+/** True for the "hit" of "a rock hit my car" and the "saying" of "a notice saying I owe". */
+function isFollowedByObject(tokens: Token[], index: number): boolean {
+  const [word, next] = tokens.slice(index);
+  if (!word || !next || word.punctuation !== '') return false;
+  const isInflected = /(?:s|ing)$/.test(word.text) && canBeVerb(getStem(word.text));
+  return (
+    (isInflected && VERB_COMPLEMENTS.has(next.text)) ||
+    (canBeVerb(word.text) && OBJECT_OPENERS.has(next.text))
+  );
+}
+
 /** Returns the index after the last noun of the phrase that `start` opens, or `start`. */
 function findPhraseEnd(tokens: Token[], start: number): number {
   let runStart = start + 1;
@@ -63,7 +76,10 @@ function findPhraseEnd(tokens: Token[], start: number): number {
     const previous = words[index - 1];
     if (!previous || start + index < runStart) continue;
     const isNoun = nounFlags[index] || previous.punctuation === '-';
-    const isVerb = !isNoun || (isInverted && word.text.endsWith('ing'));
+    const isVerb =
+      !isNoun ||
+      (isInverted && word.text.endsWith('ing')) ||
+      isFollowedByObject(tokens, start + index);
     const isPredicate = isPossessive(previous) ? PARTICIPLE.test(word.text) : length > 0 && isVerb;
     if (isPredicate) break;
     if (isNoun) length = index + 1;
