@@ -1,6 +1,6 @@
 import { refersToEvent, type Call, type ScheduledEvent } from '../call.js';
 import { MOVE_VERB } from '../mentions/slotMentions.js';
-import { selectTurns, type Clause } from '../text/clauses.js';
+import { indexByClause, selectTurns, type Clause } from '../text/clauses.js';
 import { getContentStems } from '../text/nounPhrases.js';
 import { compilePhrases } from '../text/phrases.js';
 import { getMeanConfidence } from '../text/tokens.js';
@@ -65,7 +65,7 @@ function findTarget(
 
 function classifyChange(
   clause: Clause,
-  mentions: ClassifiedMention[],
+  ownMentions: ClassifiedMention[],
   call: Call,
 ): ChangeRequest['kind'] | undefined {
   const { text } = clause;
@@ -73,7 +73,6 @@ function classifyChange(
   if (cues.POSTPONEMENT.test(text)) return 'absence';
   if ((MOVE_VERB.test(text) || cues.OTHER_TIME.test(text)) && !cues.NON_MOVE.test(text))
     return 'move';
-  const ownMentions = mentions.filter((mention) => mention.clause === clause);
   const isAboutEvent = (mention: ClassifiedMention) =>
     call.scheduledEvents.some((event) => refersToEvent(mention, event));
   if (cues.ABSENCE.test(text) && ownMentions.every(isAboutEvent)) return 'absence';
@@ -84,8 +83,9 @@ function classifyChange(
 
 export function findChangeRequests(mentions: ClassifiedMention[], call: Call): ChangeRequest[] {
   if (call.scheduledEvents.length === 0) return [];
+  const getMentions = indexByClause(mentions);
   return call.clauses.flatMap((clause) => {
-    const kind = classifyChange(clause, mentions, call);
+    const kind = classifyChange(clause, getMentions(clause), call);
     const target = kind && findTarget(clause, mentions, call);
     const isUnclear = getMeanConfidence(clause.tokens) < MIN_CONFIDENCE && kind === 'cancel';
     return kind && target

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../mentions/calendar.js';
-import type { Clause } from '../text/clauses.js';
+import { indexByClause, type Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import { classifyRelation, type Relation } from './appointmentBoundaries.js';
 import { classifyAct, type DialogueAct } from './dialogueActs.js';
@@ -218,11 +218,7 @@ class ConversationTracker {
 /** Groups the call's proposals by appointment, with the answer that each received. */
 export function trackNegotiations(clauses: Clause[], mentions: ClassifiedMention[]): Negotiation[] {
   const tracker = new ConversationTracker(clauses);
-  for (const clause of clauses) {
-    tracker.applyClause(
-      clause,
-      mentions.filter((mention) => mention.clause === clause),
-    );
-  }
+  const getMentions = indexByClause(mentions);
+  clauses.forEach((clause) => tracker.applyClause(clause, getMentions(clause)));
   return tracker.negotiations;
 }

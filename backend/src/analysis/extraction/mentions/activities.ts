@@ -170,7 +170,7 @@ function createActivity({ tokens }: Clause, noun: Span, score: number): Activity
   ];
 }
 
-export function findActivities(clause: Clause): Activity[] {
+function readActivities(clause: Clause): Activity[] {
   const findNouns = (pattern: RegExp, score: number) =>
     findMatches(clause.text, pattern).flatMap((noun) => createActivity(clause, noun, score));
   return [
@@ -181,6 +181,15 @@ export function findActivities(clause: Clause): Activity[] {
       ({ name, score }) => ({ name, score, isSpecific: score >= SCORES.common }),
     ),
   ];
+}
+
+/** Several stages ask about the same clauses. */
+const activitiesByClause = new WeakMap<Clause, Activity[]>();
+
+export function findActivities(clause: Clause): Activity[] {
+  const activities = activitiesByClause.get(clause) ?? readActivities(clause);
+  activitiesByClause.set(clause, activities);
+  return activities;
 }
 
 export function isAboutOtherActivity({ text }: Clause): boolean {

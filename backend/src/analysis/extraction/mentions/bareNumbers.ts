@@ -6,14 +6,15 @@ import { MINUTES_PER_HOUR } from './calendar.js';
 
 export interface TimeContext {
   dayMentions: Span[];
-  /** The last turns discussed when to meet, so a number on its own is a time. */
-  expectsTime: boolean;
+  /** True when the last turns discussed when to meet, so that a number on its own is a time. */
+  expectsTime: () => boolean;
   /** The `minuteOfHalfDay` of each time that was mentioned earlier or is scheduled. */
   knownTimes: ReadonlySet<number>;
 }
 
 /** A number that could be a time, with the words around it. */
-interface BareNumber extends Pick<TimeContext, 'expectsTime'> {
+interface BareNumber {
+  expectsTime: boolean;
   text: string;
   before: string;
   /** The following words; empty where punctuation or a day ends the phrase. */
@@ -142,7 +143,7 @@ export function isBareNumberTime(
     hasMinutes: minuteOfHalfDay % MINUTES_PER_HOUR !== 0,
     isKnown: context.knownTimes.has(minuteOfHalfDay),
     isRound: minuteOfHalfDay % 5 === 0,
-    expectsTime: context.expectsTime || context.dayMentions.length > 0,
+    expectsTime: context.expectsTime() || context.dayMentions.length > 0,
   };
   const [isTime] = BARE_NUMBER_RULES.find(([, applies]) => applies(number)) ?? [false];
   return isTime;

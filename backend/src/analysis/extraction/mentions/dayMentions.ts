@@ -267,8 +267,13 @@ const DAY_RULES: DayRule[] = [
   },
 ];
 
+/** Every day phrase contains one of these, so most clauses skip the rules. */
+const DAY_HINT =
+  /\d|day|week|month|night|morning|noon|eve|tomorrow|first|second|end of|close of|lunchtime|eod|halloween/;
+
 /** Finds the phrases of normalized `text` that name one calendar day, in order. */
 export function findDayMentions(text: string, context: DayContext): DayMention[] {
+  if (!DAY_HINT.test(text)) return [];
   const mentions = findNamedDays(text, context.today);
   for (const { pattern, resolve } of DAY_RULES) {
     for (const { start, end, groups } of findMatches(text, pattern)) {

@@ -189,7 +189,7 @@ export function findSlotMentions(
     const days = findDayMentions(clause.text, { today, knownDates, focus, isOffer });
     const times = findTimeMentions(clause, {
       dayMentions: days,
-      expectsTime: expectsTime(clauses, clause, mentions.at(-1)),
+      expectsTime: () => expectsTime(clauses, clause, mentions.at(-1)),
       knownTimes,
     });
     const slots = groupMentions(clause, days, times);

@@ -91,8 +91,12 @@ function parseClockTime(groups: PhraseMatch['groups']): ClockTime {
   };
 }
 
+/** Every time phrase contains one of these, so most clauses skip the rules. */
+const TIME_HINT = /\d|one|noon|mid/;
+
 /** Finds the clock times of `clause`, in order. */
 export function findTimeMentions(clause: Clause, context: TimeContext): TimeMention[] {
+  if (!TIME_HINT.test(clause.text)) return [];
   const claimedSpans = [...context.dayMentions];
   const mentions: TimeMention[] = [];
   for (const { pattern, isAmbiguous } of TIME_RULES) {

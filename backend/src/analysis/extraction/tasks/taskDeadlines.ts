@@ -48,7 +48,7 @@ function isFrontedDeadline({ clause }: SlotMention, phrase: TaskPhrase): boolean
 function isLaterDeadline(mention: SlotMention, phrase: TaskPhrase, clauses: Clause[]): boolean {
   const { clause } = mention;
   const distance = clause.index - phrase.clause.index;
-  if (distance < 1 || distance > MAX_CLAUSE_DISTANCE) return false;
+  if (distance < 1) return false;
   if (clause.turnIndex > phrase.clause.turnIndex + MAX_TURN_DISTANCE) return false;
   const isElliptical = clause.tokens.length - (mention.end - mention.start) <= 3;
   return (
@@ -77,11 +77,14 @@ export function findDeadline(
   mentions: SlotMention[],
   clauses: Clause[],
 ): SlotMention | undefined {
-  const ownMentions = mentions.filter(({ clause }) => clause === phrase.clause);
+  const nearbyMentions = mentions.filter(
+    ({ clause }) => Math.abs(clause.index - phrase.clause.index) <= MAX_CLAUSE_DISTANCE,
+  );
+  const ownMentions = nearbyMentions.filter(({ clause }) => clause === phrase.clause);
   return (
     ownMentions.find(({ start }) => start > phrase.start && start < phrase.end) ??
     ownMentions.find((mention) => isSharedDeadline(mention, phrase)) ??
-    mentions.find(
+    nearbyMentions.find(
       (mention) =>
         mention.day &&
         (!mention.time || isBounded(mention)) &&

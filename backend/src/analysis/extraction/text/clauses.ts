@@ -57,32 +57,29 @@ const VERB_GOVERNORS = createWordSet(
   "i you we he she they to please let's me just also and then go definitely quickly probably",
 );
 
-function startsImperative(tokens: Token[], index: number, followingText: string): boolean {
+/** Without punctuation, "at the café send the quote" has a new clause at "send". */
+function startsImperative(tokens: Token[], index: number): boolean {
+  const isPunctuated = tokens.at(-1)?.punctuation !== '';
+  if (isPunctuated || !ERRAND_VERBS.has(tokens[index]?.text ?? '')) return false;
   const previousWord = tokens[index - 1]?.text ?? '';
   const isGoverned = [VERB_GOVERNORS, AUXILIARIES, DETERMINERS, PREPOSITIONS].some((words) =>
     words.has(previousWord),
   );
-  const [verb = '', ...objectWords] = followingText.split(' ');
-  const isPunctuated = tokens.at(-1)?.punctuation !== '';
-  return (
-    !isPunctuated &&
-    !isGoverned &&
-    ERRAND_VERBS.has(verb) &&
-    OBJECT_OPENING.test(objectWords.join(' '))
-  );
+  return !isGoverned && OBJECT_OPENING.test(joinTokens(tokens.slice(index + 1, index + 3)));
 }
 
 function startsClause(tokens: Token[], index: number): boolean {
-  const followingText = joinTokens(tokens.slice(index, index + 4));
-  const precedingText = joinTokens(tokens.slice(Math.max(index - 2, 0), index));
+  const opensAt = (start: number) =>
+    CLAUSE_OPENING.test(joinTokens(tokens.slice(start, start + 4)));
+  const isSecondHalfOfContraction = tokens[index]?.source === '';
+  if (isSecondHalfOfContraction) return false;
+  if (tokens[index]?.text === 'and') return opensAt(index + 1);
+  if (!opensAt(index) && !startsImperative(tokens, index)) return false;
   const followsPunctuation = /[,:—–]/.test(tokens[index - 1]?.punctuation ?? '');
-  if (tokens[index]?.source === '') return false;
-  if (followingText.startsWith('and ')) {
-    const conjunctText = joinTokens(tokens.slice(index + 1, index + 5));
-    return CLAUSE_OPENING.test(conjunctText);
-  }
-  if (!followsPunctuation && CLAUSE_CONTINUATION.test(precedingText)) return false;
-  return CLAUSE_OPENING.test(followingText) || startsImperative(tokens, index, followingText);
+  return (
+    followsPunctuation ||
+    !CLAUSE_CONTINUATION.test(joinTokens(tokens.slice(Math.max(index - 2, 0), index)))
+  );
 }
 
 function splitTokens(
@@ -159,4 +156,13 @@ export function selectSentence(clauses: Clause[], clause: Clause): Token[] {
 
 export function containsPhrase(clauses: Clause[], pattern: RegExp): boolean {
   return clauses.some((clause) => pattern.test(clause.text));
+}
+
+/** Returns a lookup of the `items` in each clause. */
+export function indexByClause<Item extends { clause: Clause }>(
+  items: Item[],
+): (clause: Clause) => Item[] {
+  const groups = new Map<Clause, Item[]>();
+  for (const item of items) groups.set(item.clause, [...(groups.get(item.clause) ?? []), item]);
+  return (clause) => groups.get(clause) ?? [];
 }
