@@ -10,7 +10,7 @@ type Schemas = components['schemas'];
 /** The IDs are the same on every run, so that seeding again replaces the previous week. */
 export const getDemoId = (key: string) => deriveId('demo', key);
 
-export const getDemoContactId = (key: DemoContactKey) => deriveContactId(demoContacts[key].number);
+const getDemoContactId = (key: DemoContactKey) => deriveContactId(demoContacts[key].number);
 
 const formatInstant = (date?: Date) => date?.toISOString() ?? null;
 

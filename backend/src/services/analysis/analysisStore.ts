@@ -12,7 +12,7 @@ import { matchRecord } from '../records.js';
 import type { AnalysisJob } from './analysisQueue.js';
 
 /** A job whose instance crashes stops renewing its lease, and its row expires after this time. */
-export const LEASE_DURATION_MS = 30_000;
+const LEASE_DURATION_MS = 30_000;
 
 /** Only permanent failures are stored. After a transient one the phone must upload again. */
 export type AnalysisOutcome =
