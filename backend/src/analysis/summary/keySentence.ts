@@ -17,12 +17,16 @@ const WEIGHTS = { contentWord: 0.2, earliness: 2, reason: 1.5 };
 
 /** Sentences that make no sense out of context. */
 const UNQUOTABLE = compilePhrases(`
-  this is, speaking, my name, good (?:morning|afternoon|evening), thanks, thank you, bye, it is \\w+ (?:\\w+ )?(?:from|at|with|here),
-  ^(?:he|she|they|it|that|this|those|and|but|so|then|or|no|yes|well|oh|ha), (?:i|we) will, let me, note to self, lol
+  this is, speaking, my name, good (?:morning|afternoon|evening), thanks, thank you, bye,
+  it is \\w+ (?:\\w+ )?(?:from|at|with|here),
+  ^(?:he|she|they|it|that|this|those|and|but|so|then|or|no|yes|well|oh|ha), (?:i|we) will, let me,
+  note to self, lol
 `);
 
 const REASON = compilePhrases(`
-  (?:calling|ringing|phoning) (?:about|to|because), (?:i|we) (?:need|want|would like|am after|am looking), (?:my|our) \\w+ (?:\\w+ )?(?:is|has|keeps|will not|needs)
+  (?:calling|ringing|phoning) (?:about|to|because),
+  (?:i|we) (?:need|want|would like|am after|am looking),
+  (?:my|our) \\w+ (?:\\w+ )?(?:is|has|keeps|will not|needs)
 `);
 
 const GREETING = /^(?:hi|hello|hey|hiya|g'day|yes|okay|right|so|well|oh|look|listen)$/;

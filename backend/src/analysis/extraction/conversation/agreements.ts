@@ -15,16 +15,17 @@ export interface Agreement extends Pick<Proposal, 'day' | 'time' | 'endTime' | '
 }
 
 const MEETING_INTENT = compilePhrases(`
-  book(?:ed|ing)?, (?:re)?schedul\\w+, reserv\\w+, meet, see (?:you|ya), come, coming, moved?, push, free, available,
-  (?:get|be) (?:here|there|with you), (?:pick|collect|get) (?:it|them|you), (?:call|ring|phone) (?:you|me),
-  give (?:you|me) a \\w+, (?:pop|swing|stop|drop) (?:in|by|round|over), fit (?:you|me|us) in
+  book(?:ed|ing)?, (?:re)?schedul\\w+, reserv\\w+, meet, see (?:you|ya), come, coming, moved?, push,
+  free, available, (?:get|be) (?:here|there|with you), (?:pick|collect|get) (?:it|them|you),
+  (?:call|ring|phone) (?:you|me), give (?:you|me) a \\w+,
+  (?:pop|swing|stop|drop) (?:in|by|round|over), fit (?:you|me|us) in
 `);
 
 /** After an unanswered proposal, these leave the decision to a later call. */
 const DEFERRAL = compilePhrases(`
-  let (?:me|us) know (?:if (?:that|it|either|any|you can make)|which|what|whether), get back to (?:you|me),
-  (?:call|ring|text) (?:me|us) (?:back )?(?:to|and) (?:confirm|let), (?:will|to) let you know,
-  (?:let me|will|have to|need to) (?:check|ask|talk|speak) (?:with|to|my)
+  let (?:me|us) know (?:if (?:that|it|either|any|you can make)|which|what|whether),
+  get back to (?:you|me), (?:call|ring|text) (?:me|us) (?:back )?(?:to|and) (?:confirm|let),
+  (?:will|to) let you know, (?:let me|will|have to|need to) (?:check|ask|talk|speak) (?:with|to|my)
 `);
 
 const NEGATIVE_REPLY = compilePhrases(

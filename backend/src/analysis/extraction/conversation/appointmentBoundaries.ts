@@ -12,17 +12,22 @@ import { hasInheritedTime, hasSameDay, isAgreed, type Proposal } from './proposa
 export type Relation = 'revision' | 'separate' | 'unclear' | 'aside';
 
 const CORRECTION = compilePhrases(`
-  actually, wait, instead, rather, make (?:it|that), sorry, mean, meant, wrong, mistake, messed up, hang on,
-  hold on, oops, scratch that, second thoughts?, never mind, ^(?:oh )?no(?! (?:problem|worries|dramas)),
-  unfortunately, better, earlier, later(?! (?:in|that|on)), forgot, reali[sz]ed?, remembered, prefer,
-  (?:different|another|other) (?:time|day|date), but, give (?:him|her|me|us) till, to be safe, only (?:time|slot|day), next available
+  actually, wait, instead, rather, make (?:it|that), sorry, mean, meant, wrong, mistake, messed up,
+  hang on, hold on, oops, scratch that, second thoughts?, never mind,
+  ^(?:oh )?no(?! (?:problem|worries|dramas)), unfortunately, better, earlier,
+  later(?! (?:in|that|on)), forgot, reali[sz]ed?, remembered, prefer,
+  (?:different|another|other) (?:time|day|date), but, give (?:him|her|me|us) till, to be safe,
+  only (?:time|slot|day), next available
 `);
 
 const ADDITION = compilePhrases(`
-  as well(?! as), also (?:\\w+ ){0,3}(?:book|need|like|want|due|come|see|schedule|do|get|look), separate(?:ly)?,
+  as well(?! as), also (?:\\w+ ){0,3}(?:book|need|like|want|due|come|see|schedule|do|get|look),
+  separate(?:ly)?,
   (?:another|other|second|separate|next|different) (?:one|appointment|visit|viewing|session|lesson|job|thing|booking|meeting|dose|flat|house|property),
-  ^and (?:then|for|what about|how about|the \\w+ (?:one|is)), same again, prep, beforehand, still (?:on|stands), stays, ^and i (?:\\w+ ){0,2}(?:wonder\\w*|need|like|want), follow up, after that,
-  while (?:i|we|you) (?:have|am|are), one more (?!change|time)\\w+, come back, back (?:in|again) (?:on|for|to), right after,
+  ^and (?:then|for|what about|how about|the \\w+ (?:one|is)), same again, prep, beforehand,
+  still (?:on|stands), stays, ^and i (?:\\w+ ){0,2}(?:wonder\\w*|need|like|want), follow up,
+  after that, while (?:i|we|you) (?:have|am|are), one more (?!change|time)\\w+, come back,
+  back (?:in|again) (?:on|for|to), right after,
   (?:2|3|both) (?:\\w+ )?(?:things|visits|appointments|viewings|sessions|lessons|dates|bookings|jobs)
 `);
 
@@ -32,8 +37,9 @@ const SEQUENCE = compilePrefixes(
 );
 
 const EXPLICIT_PROPOSAL = compilePhrases(`
-  let's, (?:how|what) about, see you, (?:can|could) do, make it, works, say, be (?:there|with you), come, meet,
-  book, you (?:in|down), instead, then$, (?:is|be) (?:\\w+ )?(?:good|fine|better|great), \\w+day (?:the|at), ring you, call you
+  let's, (?:how|what) about, see you, (?:can|could) do, make it, works, say, be (?:there|with you),
+  come, meet, book, you (?:in|down), instead, then$, (?:is|be) (?:\\w+ )?(?:good|fine|better|great),
+  \\w+day (?:the|at), ring you, call you
 `);
 
 interface Transition {

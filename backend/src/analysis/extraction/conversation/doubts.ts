@@ -22,7 +22,8 @@ export interface Candidate {
 }
 
 const HEDGE = compilePhrases(`
-  tentative(?:ly)?, provisional(?:ly)?, pencil(?:l?ed)?, might, depends, depending, weather permitting, subject to,
+  tentative(?:ly)?, provisional(?:ly)?, pencil(?:l?ed)?, might, depends, depending,
+  weather permitting, subject to,
   (?:will|to) (?:confirm|let you know|get back to you|double check) (?:later|tomorrow|tonight|by|closer|nearer|on|once|when),
   (?:need|have|got) to (?:check|ask) (?:with )?(?:my|the|her|his), check with (?:my|the|her|his),
   not (?:100|a hundred|sure yet|certain), can not promise, no promises
@@ -30,8 +31,9 @@ const HEDGE = compilePhrases(`
 
 /** References to a time that no rule resolves. */
 const UNRESOLVED_REFERENCE = compilePhrases(`
-  the other(?: one)?$, other one, one after that, plan a, (?:your|the|my) usual, (?:my|your|their|our|eastern|pacific|central|uk) time,
-  eastern, pacific, when you open, time unchanged, after you \\w+
+  the other(?: one)?$, other one, one after that, plan a, (?:your|the|my) usual,
+  (?:my|your|their|our|eastern|pacific|central|uk) time, eastern, pacific, when you open,
+  time unchanged, after you \\w+
 `);
 
 /** A statement needs no answer in a voicemail or a dictated note, where nobody can give one. */

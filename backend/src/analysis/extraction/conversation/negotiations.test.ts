@@ -45,6 +45,11 @@ describe('the agreed time', () => {
       '01-15 14:00',
     ],
     [
+      'resolves "the other one"',
+      "I've got Thursday at nine or Friday at two. | Thursday's no good, so the other one.",
+      '01-15 14:00',
+    ],
+    [
       'counts a day from the last one named',
       "Can we meet Thursday at two? | Thursday's no good. The day after? | Yes.",
       '01-15 14:00',

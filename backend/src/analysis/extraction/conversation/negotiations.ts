@@ -88,7 +88,10 @@ class ConversationTracker {
     // A refusal answers the previous proposal; an acceptance also covers the clause's own.
     const isRefusal = act !== undefined && REFUSING_ACTS.has(act);
     if (isRefusal) this.applyAct(act, clause);
-    const option = mentions.length === 0 ? findChosenOption(this.options, clause) : undefined;
+    const option =
+      this.proposal && mentions.length === 0
+        ? findChosenOption(this.options, this.proposal, clause)
+        : undefined;
     if (option) this.acceptOption(option);
     mentions.forEach((mention) => this.applyMention(mention));
     if (act && !isRefusal) this.applyAct(act, clause);

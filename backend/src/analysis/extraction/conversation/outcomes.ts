@@ -13,13 +13,15 @@ export type Outcome =
 
 const SEPARATE_APPOINTMENT = compilePhrases(`
   (?:different|another|separate|similar|second|extra|additional|new) (?!time|day|date|week|slot|go|look|offer)\\w+,
-  as well, on top of, (?:come|came) (?:on|in) at, while (?:i|we) (?:have|am|are), also (?:like|need|want|book|look), follow up,
+  as well, on top of, (?:come|came) (?:on|in) at, while (?:i|we) (?:have|am|are),
+  also (?:like|need|want|book|look), follow up,
   (?:the|my|your|our|his|her) next (?:one|appointment|session|lesson|visit), one after that
 `);
 
 const DISRUPTION = compilePhrases(`
-  bad news, afraid, (?:so|really|am|very) sorry, apolog\\w+, unfortunately, (?:will|can) not, not going to,
-  problem with, sick, ill, unwell, stuck, emergency, broken down, hate to, just reali[sz]ed, forgot, (?:same|usual) time
+  bad news, afraid, (?:so|really|am|very) sorry, apolog\\w+, unfortunately, (?:will|can) not,
+  not going to, problem with, sick, ill, unwell, stuck, emergency, broken down, hate to,
+  just reali[sz]ed, forgot, (?:same|usual) time
 `);
 
 /** A request to move can follow its new time by this many clauses: "Friday, then? I'll move it." */

@@ -23,7 +23,8 @@ const SUPPORT = {
 const MAX_RIVAL_SHARE = 0.5;
 
 const APPOINTMENT = compilePhrases(`
-  appointments?, (?:re)?schedul\\w+, book\\w*, reserv\\w+, meet\\w*, see you, come, visit, viewing, move, what (?:day|time)
+  appointments?, (?:re)?schedul\\w+, book\\w*, reserv\\w+, meet\\w*, see you, come, visit, viewing,
+  move, what (?:day|time)
 `);
 
 function getSupport(field: Field, slot: Slot, mentions: ClassifiedMention[]): number {

@@ -1,20 +1,21 @@
 import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { DialogueAct } from './dialogueActs.js';
-import type { Proposal, ProposalStatus } from './proposals.js';
+import { isContradiction, type Proposal, type ProposalStatus } from './proposals.js';
 
 const BOOKING_QUESTION = compilePhrases(
   '(?:book|schedule|reserve|finali[sz]e|take|pencil) (?:it|that|this|you)',
 );
 const APPROVAL_QUESTION = compilePhrases(`
   (?:that|this|it|either) (?:\\w+ )?(?:work|suit|okay|all right|correct|right|sound|do|good|fine|possible),
-  how (?:is|does|about) that, can you (?:make|be|do|come), any good, ^(?:okay|right|correct|yes)$, confirm
+  how (?:is|does|about) that, can you (?:make|be|do|come), any good, ^(?:okay|right|correct|yes)$,
+  confirm
 `);
 
 /** Questions to which "no" does not refuse the proposal. */
 const INVERTED_QUESTION = compilePhrases(`
-  or (?:should|would|do|shall), anything else, (?:do|would) you mind, too (?:late|early|soon), a problem,
-  any changes?, (?:not|never) \\w+ (?:are|is|do|can) (?:you|it|there)$
+  or (?:should|would|do|shall), anything else, (?:do|would) you mind, too (?:late|early|soon),
+  a problem, any changes?, (?:not|never) \\w+ (?:are|is|do|can) (?:you|it|there)$
 `);
 
 const APPROVAL = compilePhrases(
@@ -28,12 +29,14 @@ const OPTION_REFERENCES: [index: number, pattern: RegExp][] = [
   [
     0,
     compilePhrases(
-      'the (?:first|earlier|early|earliest|sooner|former|morning$), (?:first|earlier|morning) one, sooner the better',
+      'the (?:first|earlier|early|earliest|sooner|former|morning$), (?:first|earlier|early|morning) one, sooner the better',
     ),
   ],
   [1, compilePhrases('the second, (?:second|middle) one, the middle')],
   [-1, compilePhrases('the (?:later|late|latter|last|afternoon$), (?:later|last|afternoon) one')],
 ];
+const OTHER_OPTION = compilePhrases('(?:the other|other one)(?: one)?(?: then| please)?$');
+const MAX_CHOICE_TURNS = 2;
 const OPTION_EXCLUSION = compilePhrases('not the, in the (?:morning|afternoon)');
 
 /** True when `clause` is in the turn that answers `proposal`, and not some other question. */
@@ -93,9 +96,19 @@ export function getStatusAfterAct(
   }
 }
 
-/** Resolves "the first one" and "the later one" among the options of the previous turn. */
-export function findChosenOption(options: Proposal[], clause: Clause): Proposal | undefined {
-  if (options[0]?.mentions[0]?.clause.turnIndex !== clause.turnIndex - 1) return undefined;
+/** Resolves "the first one" and "the later one" among the options of a recent turn. */
+export function findChosenOption(
+  options: Proposal[],
+  current: Proposal,
+  clause: Clause,
+): Proposal | undefined {
+  const turnDistance = clause.turnIndex - (options[0]?.mentions[0]?.clause.turnIndex ?? -Infinity);
+  if (turnDistance < 1 || turnDistance > MAX_CHOICE_TURNS || clause.isQuestion) return undefined;
+  if (OTHER_OPTION.test(clause.text) && options.length === 2) {
+    const isDiscussed = current.lastClause.turnIndex > clause.turnIndex - turnDistance;
+    if (isDiscussed) return options.find((option) => isContradiction(option, current));
+    return current.alternatives.length === 0 ? current : undefined;
+  }
   const [index] = OPTION_REFERENCES.find(([, pattern]) => pattern.test(clause.text)) ?? [];
   const option = index === undefined ? undefined : options.at(index);
   if (!option || !OPTION_EXCLUSION.test(clause.text)) return option;

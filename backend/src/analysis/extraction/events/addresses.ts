@@ -4,7 +4,7 @@ import { parseNumber } from '../text/numberWords.js';
 import { isPastTenseVerb } from '../text/partsOfSpeech.js';
 import { compilePhrases, compileSuffixes, createWordSet, findMatches } from '../text/phrases.js';
 import { formatName } from '../text/spelling.js';
-import { joinTokens, type Token } from '../text/tokens.js';
+import { joinTokens, sliceTokens, type Token } from '../text/tokens.js';
 import { STREET_TYPE } from '../text/vocabulary.js';
 
 export interface Address {
@@ -17,6 +17,9 @@ const STREET = compilePhrases(STREET_TYPE);
 const STREET_INTRODUCTION = compileSuffixes('at, on, in, to, is');
 const HOUSE_NUMBER = compileSuffixes(
   '(?:(?:\\d+|(?<!(?:other|the|that) )one|hundred|thousand) ?)+',
+);
+const SHORT_ADDRESS = compilePhrases(
+  '(?<=^|(?:at|it is|address is) )(?!19\\d\\d|20\\d\\d)\\d{3,5} [a-z]+',
 );
 const NUMBERED_STREET = /^\d+(?:st|nd|rd|th)$/;
 
@@ -61,8 +64,7 @@ function findStreetName(precedingTokens: Token[], streetType: Token): Token[] {
       ).slice(-MAX_NAME_WORDS.lowerCase);
 }
 
-/** Finds street addresses, with or without a house number. */
-export function findAddresses({ text, tokens }: Clause): Address[] {
+function findFullAddresses({ text, tokens }: Clause): Address[] {
   return findMatches(text, STREET).flatMap(({ start: typeIndex }) => {
     const [streetType, next] = tokens.slice(typeIndex);
     const nameTokens = streetType ? findStreetName(tokens.slice(0, typeIndex), streetType) : [];
@@ -83,4 +85,22 @@ export function findAddresses({ text, tokens }: Clause): Address[] {
     const name = numberWords ? `${formatHouseNumber(numberWords)} ${street}` : street;
     return { name, tokens: [...nameTokens, streetType], hasHouseNumber: numberWords !== undefined };
   });
+}
+
+/** Finds "420 Pecan", a house number and a capitalized street name without its type. */
+function findShortAddresses({ text, tokens }: Clause): Address[] {
+  return findMatches(text, SHORT_ADDRESS)
+    .map((span) => sliceTokens(tokens, span))
+    .filter(([number, name]) => number?.punctuation === '' && name && isCapitalized(name))
+    .map((addressTokens) => ({
+      name: formatName(addressTokens),
+      tokens: addressTokens,
+      hasHouseNumber: true,
+    }));
+}
+
+/** Finds street addresses, with or without a house number. */
+export function findAddresses(clause: Clause): Address[] {
+  const addresses = findFullAddresses(clause);
+  return addresses.length > 0 ? addresses : findShortAddresses(clause);
 }

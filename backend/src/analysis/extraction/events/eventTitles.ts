@@ -15,16 +15,17 @@ const PRACTITIONER = compilePhrases(
 );
 
 const TRADE = compilePhrases(`
-  dentist, dental, doctor, vet, physical therapy, physiotherapy, therapy, dermatology, dermatologist, optician,
-  chiropractor, osteopath, podiatry, orthodontist, psychologist, psychiatrist, counsell?ing, hair, salon, barber,
-  tax, bank, legal, mortgage, roofing, plumbing, plumber, electrician, fencing, heating, pest control,
-  landscaping, locksmith, mechanic, auto repair, tyre, tire, tutoring
+  dentist, dental, doctor, vet, physical therapy, physiotherapy, therapy, dermatology,
+  dermatologist, optician, chiropractor, osteopath, podiatry, orthodontist, psychologist,
+  psychiatrist, counsell?ing, hair, salon, barber, tax, bank(?! holiday| statement| details), legal,
+  mortgage, roofing, plumbing, plumber, electrician, fencing, heating, pest control, landscaping,
+  locksmith, mechanic, auto repair, tyre, tire, tutoring
 `);
 
 /** An activity in these clauses is what a speaker wants arranged. */
 const REQUEST = compilePhrases(`
-  book, schedule, arrange, set up, plan, need, needs, like, want, due, (?:in|come|coming|calling|ringing) for,
-  (?:can|could|shall) (?:i|we), let's, am after
+  book, schedule, arrange, set up, plan, need, needs, like, want, due,
+  (?:in|come|coming|calling|ringing) for, (?:can|could|shall) (?:i|we), let's, am after
 `);
 
 const BONUS = { request: 1, proximity: 1, repetition: 0.5 };

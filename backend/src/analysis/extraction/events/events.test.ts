@@ -91,6 +91,8 @@ describe('the location', () => {
     ['meet friday at two p m at four hundred eighteen larkspur lane', '418 Larkspur Lane'],
     ['Meet Friday at two. | Where? | The town hall.', 'Town hall'],
     ['Meet Friday at two on Zoom.', 'Zoom'],
+    ["Meet Friday at two. | It's 420 Pecan.", '420 Pecan'],
+    ["Friday at two. I'll meet you in the paddock.", 'paddock'],
     ['Meet Friday at two. Send the form to 12 Bridge Street.', undefined],
     ['meet friday at two p m at the bakery~0.2', undefined],
   ])('of "%s" is %s', (transcript, expected) => {

@@ -1,6 +1,7 @@
 import { isGenericNoun } from '../mentions/topics.js';
 import type { Clause } from '../text/clauses.js';
 import { findRunEnd, isCapitalized } from '../text/nounPhrases.js';
+import { isKnownWord, isPastTenseVerb } from '../text/partsOfSpeech.js';
 import {
   compilePhrases,
   compilePrefixes,
@@ -41,21 +42,26 @@ const VAGUE_VENUES = createWordSet(
 const VENUE_DETERMINERS = createWordSet('the our my your their his her that');
 const NAME_INTRODUCTION = compileSuffixes(`
   (?<!(?:look|looked|looking|good|bad|i am|was|work|works|me|is \\w+) )at, outside, in front of,
-  (?:come|go|over|round|down|up|it|get|head|visit|straight|out) (?:in)?to
+  (?:come|go|over|round|down|up|get|head|straight|out) (?:in)?to
 `);
 const VENUE_INTRODUCTION = compileSuffixes(
   "(?:meet|be|is|are|you|\\S*\\d\\S*|[ap]m|o'clock|\\w+day) in, visit, view, viewing, see",
 );
+const MEETING_POINT_INTRODUCTION = compileSuffixes(
+  '(?:meet (?:you|me|us)|see you) (?:at|in|outside)',
+);
 const TIME_SUFFIX = compileSuffixes("\\S*\\d, [ap]m, o'clock");
-const VIDEO_SERVICE = compilePhrases(
-  '(?<=(?:on|over|via|a) )(?:zoom|teams|google meet|facetime|skype)',
+
+/** Video services and numbered rooms, which need no introduction. */
+const LABELLED_PLACE = compilePhrases(
+  '(?<=(?:on|over|via|a) )(?:zoom|teams|google meet|facetime|skype), (?:room|gate|bay|studio) \\d+$',
 );
 const PERSON = compilePrefixes(HONORIFIC);
 
 /** Clauses that name a place where the appointment is not. */
 const OTHER_PLACE = compilePhrases(`
-  (?:send|mail|post|ship|email|forward) .* to, used to, (?:spoke|met|talked) at, (?:was|were) (?:at|in|on|outside), this is, speaking,
-  calling from, for calling, welcome to
+  (?:send|mail|post|ship|email|forward) .* to, used to, (?:spoke|met|talked) at,
+  (?:was|were) (?:at|in|on|outside), this is, speaking, calling from, for calling, welcome to
 `);
 const CALLER_AFFILIATION = compilePrefixes(
   '(?:it is |hi |hello )?(?:(?!meet|come|see|be|is|are|am|table|lunch|dinner|viewing|appointment|\\w+day)[a-z]+ ){1,4}at (?!\\d)\\S+(?: \\w+){0,2}$',
@@ -67,8 +73,21 @@ const WHERE_QUESTION = compilePhrases(
 const MIN_CONFIDENCE = 0.6;
 const MAX_NAME_WORDS = 5;
 
-/** Reads a venue ("our Leeds office") or, where `allowsName`, any name ("the Red Kite"). */
-function readPlace(tokens: Token[], allowsName: boolean): Place | undefined {
+/** Without capitals, a name is a word or two after "the", or a word that the lexicon lacks. */
+function isLowerCaseName(run: Token[], hasArticle: boolean): boolean {
+  if (
+    run.length === 0 ||
+    run.length > 2 ||
+    run.some(({ text }) => isGenericNoun(text) || isPastTenseVerb(text))
+  )
+    return false;
+  return hasArticle || run.some(({ text }) => !isKnownWord(text));
+}
+
+/** Reads a venue ("our Leeds office") or, where `lead` allows, any name ("the Red Kite"). */
+function readPlace(tokens: Token[], lead: string): Place | undefined {
+  const isMeetingPoint = MEETING_POINT_INTRODUCTION.test(lead);
+  const allowsName = isMeetingPoint || NAME_INTRODUCTION.test(lead);
   const start = VENUE_DETERMINERS.has(tokens[0]?.text ?? '') ? 1 : 0;
   const run = tokens.slice(start, findRunEnd(tokens, start)).slice(0, MAX_NAME_WORDS);
   const article = tokens[0]?.text === 'the' ? 'The ' : '';
@@ -97,9 +116,10 @@ function readPlace(tokens: Token[], allowsName: boolean): Place | undefined {
       specificity: SPECIFICITY.namedVenue,
     };
 
-  const isUnpunctuatedName =
-    allowsName && article && run.length === 2 && tokens.at(-1)?.punctuation === '';
-  return isUnpunctuatedName && !run.some(({ text }) => isGenericNoun(text))
+  if (isMeetingPoint && start === 1 && run.length > 0 && !isGenericNoun(run.at(-1)?.text ?? '')) {
+    return { name: formatTokens(run), tokens: run, specificity: SPECIFICITY.venue };
+  }
+  return allowsName && isLowerCaseName(run, article !== '') && tokens.at(-1)?.punctuation === ''
     ? { name: article + formatName(run), tokens: run, specificity: SPECIFICITY.lowerCaseName }
     : undefined;
 }
@@ -107,19 +127,18 @@ function readPlace(tokens: Token[], allowsName: boolean): Place | undefined {
 function findVenues({ tokens }: Clause, answersWhere: boolean): Place[] {
   return tokens.flatMap((_, index) => {
     const lead = joinTokens(tokens.slice(Math.max(index - 3, 0), index));
-    const allowsName = NAME_INTRODUCTION.test(lead);
     const isLastAfterTime = index === tokens.length - 1 && TIME_SUFFIX.test(lead);
     const isIntroduced =
-      allowsName ||
+      NAME_INTRODUCTION.test(lead) ||
       isLastAfterTime ||
       VENUE_INTRODUCTION.test(lead) ||
       (answersWhere && index === 0);
-    return (isIntroduced && readPlace(tokens.slice(index), allowsName)) || [];
+    return (isIntroduced && readPlace(tokens.slice(index), lead)) || [];
   });
 }
 
-function findVideoServices({ text, tokens }: Clause): Place[] {
-  return findMatches(text, VIDEO_SERVICE).map((span) => {
+function findLabelledPlaces({ text, tokens }: Clause): Place[] {
+  return findMatches(text, LABELLED_PLACE).map((span) => {
     const nameTokens = sliceTokens(tokens, span);
     return {
       name: formatName(nameTokens),
@@ -144,7 +163,7 @@ export function findLocations(clauses: Clause[]): Location[] {
         ...address,
         specificity: hasHouseNumber ? SPECIFICITY.address : SPECIFICITY.street,
       }));
-      return [...addresses, ...findVenues(clause, answersWhere), ...findVideoServices(clause)].map(
+      return [...addresses, ...findVenues(clause, answersWhere), ...findLabelledPlaces(clause)].map(
         (place) => ({
           ...place,
           clause,

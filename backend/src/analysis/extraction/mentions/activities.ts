@@ -33,20 +33,22 @@ const SCORES = {
 
 /** Nouns that name an appointment wherever they occur. */
 const DISTINCT_NOUN = compilePhrases(`
-  viewing, (?<=(?:a|the|your|our|private|group) )showing, inspection, appraisal, valuation, consultation, consult, interview,
-  check ?up, tune ?up, haircut, massage, facial, manicure, pedicure, test drive, oil change, walk ?through,
-  kickoff, (?<=(?:the|a) )kick off, demo, audition, rehearsal, mri, x ray, ultrasound, vaccinations?,
-  blood test, mot, installation, orientation, mediation, deposition, open house, root canal, photo ?shoot,
-  brunch, induction, handover, tastings?, grooming, physio, hygienist,
+  viewing, (?<=(?:a|the|your|our|private|group) )showing, inspection, appraisal, valuation,
+  consultation, consult, interview, check ?up, tune ?up, haircut, massage, facial, manicure,
+  pedicure, test drive, oil change, walk ?through, kickoff, (?<=(?:the|a) )kick off, demo, audition,
+  rehearsal, mri, x ray, ultrasound, vaccinations?, blood test, mot, installation, orientation,
+  mediation, deposition, open house, root canal, photo ?shoot, brunch, induction, handover,
+  tastings?, grooming, physio, hygienist,
   (?<!(?:after|before|at|my|in|during|starting|over|is|got|having|making|cooking) )(?:lunch|dinner|coffee|(?<=(?:for|grab|get) )drinks)(?! (?:hour|break|time|service|rush))
 `);
 
 /** Nouns that name an appointment after a determiner or "for". */
 const COMMON_NOUN = compilePhrases(`
-  (?<=(?:a|car|boiler|annual|full|first) )service, barbecue, repair, replacement, install, delivery, collection, pick ?up, drop ?off, fitting, cleaning, clean,
-  filling, exam, examination, test, scan, physical, assessment, survey, review, lesson, session, training,
-  workshop, presentation, tour, closing, signing, hearing, treatment, trim, cut, breakfast, drink, party(?! of),
-  catch up, follow up, estimate, measure, trial, adjustment, screening, audit, briefing, shoot, removal,
+  (?<=(?:a|car|boiler|annual|full|first) )service, barbecue, repair, replacement, install, delivery,
+  collection, pick ?up, drop ?off, fitting, cleaning, clean, filling, exam, examination, test, scan,
+  physical, assessment, survey, review, lesson, session, training, workshop, presentation, tour,
+  closing, signing, hearing, treatment, trim, cut, breakfast, drink, party(?! of), catch up,
+  follow up, estimate, measure, trial, adjustment, screening, audit, briefing, shoot, removal,
   extraction, procedure, groom, golf, tennis, (?:skin|health|safety|eye) check
 `);
 
@@ -120,8 +122,9 @@ const DOCUMENT_CONTINUATION = compilePrefixes(
 
 /** An activity in these clauses is in the past, declined, or a speaker's other commitment. */
 const OTHER_ACTIVITY = compilePhrases(`
-  (?:was|were)(?! (?:hoping|wondering|thinking|looking)), had, did, ago, last, not, no longer, cancel, (?:after|before) (?:your|my|the),
-  (?:am|is|are) (?:at|in|on) (?:a|an|the), (?:i|he|she|we) (?:\\w+ )?(?:have|has)(?: got)? (?:an?|my|to)(?! (?:\\S+ ){0,3}(?:booked|available|for you))
+  (?:was|were)(?! (?:hoping|wondering|thinking|looking)), had, did, ago, last, not, no longer,
+  cancel, (?:after|before) (?:your|my|the), (?:am|is|are) (?:at|in|on) (?:a|an|the),
+  (?:i|he|she|we) (?:\\w+ )?(?:have|has)(?: got)? (?:an?|my|to)(?! (?:\\S+ ){0,3}(?:booked|available|for you))
 `);
 
 const MIN_CONFIDENCE = 0.75;

@@ -34,9 +34,9 @@ const TIME_INTRODUCTION = compileSuffixes(
 
 /** A number after these words is a time while the speakers are discussing when to meet. */
 const WEAK_INTRODUCTION = compileSuffixes(`
-  around, about, say, make (?:it|that), call it, do, for, to, till, from, between, by, before, after, or, and,
-  got, have, take, try, is, be, not, it, with, maybe, than, of, mean, meant, still, prefer, like, go, nearer,
-  manage, offer, you in, there,  would, does, said
+  around, about, say, make (?:it|that), call it, do, for, to, till, from, between, by, before,
+  after, or, and, got, have, take, try, is, be, not, it, with, maybe, than, of, mean, meant, still,
+  prefer, like, go, nearer, manage, offer, you in, there, would, does, said
 `);
 
 /** After any other word, "one" is a pronoun. */
@@ -44,7 +44,9 @@ const ONE_INTRODUCTION = compileSuffixes('^, say, around, till, between, from, b
 
 const QUANTITY_INTRODUCTION = compileSuffixes(`
   (?:sold|bought|paid) (?:it )?for, that, this, which, number(?: is)?,
-  (?:price|rate|fee|cost|rent|total|balance|code|age) (?:is|of|was), (?:priced|valued|listed|look|looking|(?:came|comes|come) in|(?:we|they) are) at, we are, order, offered, unit, ticket
+  (?:price|rate|fee|cost|rent|total|balance|code|age) (?:is|of|was),
+  (?:priced|valued|listed|look|looking|(?:came|comes|come) in|(?:we|they) are) at, we are, order,
+  offered, unit, ticket
 `);
 
 const PARTY_SIZE_INTRODUCTION = compileSuffixes(
@@ -53,16 +55,19 @@ const PARTY_SIZE_INTRODUCTION = compileSuffixes(
 const SLOT_NOUN = compilePrefixes('appointment, slot, opening, start, booking, reservation');
 
 const QUANTITY_CONTINUATION = compilePrefixes(`
-  of (?!course)\\w+, (?:a|an|per) (?!bit|little|good|problem|lot|better|bad|stretch|possib)\\w+, each, for the (?:part|night|lot|whole), all in, plus, including, and a half, dollars, pounds,
-  (?:or|to|and) \\d+ (?:days|weeks|months|years|hours|minutes|people), (?:\\w+ ){1,2}${STREET_TYPE}$,
-  \\d\\S*, one, hundred, thousand, point, percent, people, minutes, hours, days, weeks, months, years
+  of (?!course)\\w+, (?:a|an|per) (?!bit|little|good|problem|lot|better|bad|stretch|possib)\\w+,
+  each, for the (?:part|night|lot|whole), all in, plus, including, and a half, dollars, pounds,
+  (?:or|to|and) \\d+ (?:days|weeks|months|years|hours|minutes|people),
+  (?:\\w+ ){1,2}${STREET_TYPE}$, \\d\\S*, one, hundred, thousand, point, percent, people, minutes,
+  hours, days, weeks, months, years
 `);
 
 /** Words that can follow a time, other than function words. */
 const TIME_CONTINUATION = compilePrefixes(`
-  works?, suits?, sounds?, rather, today, tomorrow, tonight, next, \\w+day, same, morning, afternoon, evening,
-  night, latest, onwards, start, slot, appointment, available, free, open, exactly, like, see, say, meet,
-  come, let's, wait, go, got, give, send, bring, remember, beauty, done, sold, deal, grand, super, nice
+  works?, suits?, sounds?, rather, today, tomorrow, tonight, next, \\w+day, same, morning,
+  afternoon, evening, night, latest, onwards, start, slot, appointment, available, free, open,
+  exactly, like, see, say, meet, come, let's, wait, go, got, give, send, bring, remember, beauty,
+  done, sold, deal, grand, super, nice
 `);
 
 const APPROVAL = compilePrefixes(

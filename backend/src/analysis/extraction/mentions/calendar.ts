@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date in the call's time zone, as yyyy-MM-dd. */
@@ -19,7 +20,7 @@ export const MINUTES_PER_HOUR = 60;
 export const NOON = 12 * MINUTES_PER_HOUR;
 export const ALL_DAY_MINUTE = 9 * MINUTES_PER_HOUR;
 
-export function formatLocalDate(date: Date): LocalDate {
+function formatLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
 
@@ -60,6 +61,10 @@ export function findNextWeekday(date: LocalDate, weekday: number): LocalDate {
 /** Returns `weekday` in the Monday-to-Sunday week that is `weekOffset` weeks after `date`'s. */
 export function findWeekdayInWeek(date: LocalDate, weekday: number, weekOffset: number): LocalDate {
   return shiftDate(date, weekday - getWeekday(date) + 7 * weekOffset);
+}
+
+export function findEndOfMonth(date: LocalDate): LocalDate {
+  return formatLocalDate(lastDayOfMonth(parseISO(date)));
 }
 
 /** Returns the first date from `date` on with `dayOfMonth`, and with `monthIndex` when given. */

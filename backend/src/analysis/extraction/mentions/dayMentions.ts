@@ -1,7 +1,3 @@
-import { addMonths } from 'date-fns/addMonths';
-import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { parseISO } from 'date-fns/parseISO';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import { parseNumber } from '../text/numberWords.js';
 import {
   compilePhrases,
@@ -16,7 +12,7 @@ import {
   findDayOfMonth,
   findNextWeekday,
   findWeekdayInWeek,
-  formatLocalDate,
+  findEndOfMonth,
   FRIDAY,
   getWeekday,
   shiftDate,
@@ -69,6 +65,10 @@ function parseWeekday(name = ''): number {
   return WEEKDAYS.indexOf(name) + 1;
 }
 
+function parseMonth(name: string): number {
+  return MONTHS.findIndex((month) => month.startsWith(name));
+}
+
 function countDays(count = 'a', unit = 'week'): number {
   const unitDays = unit.startsWith('day') ? 1 : unit.startsWith('week') ? 7 : 14;
   return unitDays * (count === 'a' ? 1 : count === 'a couple of' ? 2 : parseNumber(count));
@@ -83,7 +83,7 @@ function createOffsetRule(phraseList: string, dayCount: number): DayRule {
 
 const resolveDayOfMonth: DayRule['resolve'] = ({ day = '', month, weekday }, context) => {
   const dayOfMonth = parseNumber(day);
-  const monthIndex = month ? MONTHS.findIndex((name) => name.startsWith(month)) : undefined;
+  const monthIndex = month ? parseMonth(month) : undefined;
   const hasWeekday = (date: LocalDate) => !weekday || getWeekday(date) === parseWeekday(weekday);
   const knownDate = month
     ? undefined
@@ -135,8 +135,7 @@ const DAY_RULES: DayRule[] = [
   {
     pattern: compilePhrases(`(?:the )?${ORDINAL} (?:of )?next month`),
     resolve: ({ day = '' }, { today }) => {
-      const monthStart = formatLocalDate(startOfMonth(addMonths(parseISO(today), 1)));
-      const date = findDayOfMonth(monthStart, parseNumber(day));
+      const date = findDayOfMonth(shiftDate(findEndOfMonth(today), 1), parseNumber(day));
       return date ? { date } : undefined;
     },
   },
@@ -235,8 +234,10 @@ const DAY_RULES: DayRule[] = [
     }),
   },
   {
-    pattern: compilePhrases('(?:the )?end of (?:the |this )?month'),
-    resolve: (_, { today }) => ({ date: formatLocalDate(lastDayOfMonth(parseISO(today))) }),
+    pattern: compilePhrases(`(?:the )?end of (?:(?:the |this )?month|${MONTH})`),
+    resolve: ({ month }, { today }) => ({
+      date: findEndOfMonth((month && findDayOfMonth(today, 28, parseMonth(month))) ?? today),
+    }),
   },
   {
     pattern: compilePhrases(`in ${COUNT} (?<unit>days?|weeks?|fortnight)'?(?: time)?`),
@@ -247,7 +248,7 @@ const DAY_RULES: DayRule[] = [
   },
   {
     pattern: compilePhrases(`
-      the (?:next|following) (?:day|morning|evening|night),
+      (?:the |^)(?:next|following) (?:day|morning|evening|night),
       (?:the |^)(?:day|morning|evening|night) (?:after|(?<before>before))(?! (?:the|my|your|his|her|our|i|you|we|it)(?: |$))
     `),
     resolve: ({ before }, { knownDates }) => {

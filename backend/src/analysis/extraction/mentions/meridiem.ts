@@ -10,11 +10,12 @@ export interface ResolvedTime {
 }
 
 const MORNING_CUE = compilePhrases(`
-  (?<!good )morning, breakfast, brunch, first thing, before (?:work|school), (?<!bit |too )early, drop off, sunrise, dawn, \\d+ am
+  (?<!good )morning, breakfast, brunch, first thing, before (?:work|school), (?<!bit |too )early,
+  drop off, sunrise, dawn, \\d+ am
 `);
 const EVENING_CUE = compilePhrases(`
-  (?<!good )evening, tonight, (?<!last |good |that )night, dinner, supper, drinks, after (?:work|school), table,
-  restaurant, pub, movie, film, concert, party
+  (?<!good )evening, tonight, (?<!last |good |that )night, dinner, supper, drinks,
+  after (?:work|school), table, restaurant, pub, movie, film, concert, party
 `);
 const DAY_WORD = compilePhrases('\\w+day, tomorrow, tonight, this (?:morning|afternoon|evening)');
 

@@ -66,7 +66,9 @@ function shiftTime({ minuteOfHalfDay, meridiem }: ClockTime, minuteCount: number
   };
 }
 
-/** Resolves "an hour later" and "quarter past", and in a request to move, "an hour", against `time`. */
+/**
+ * Resolves "an hour later" and "quarter past", and in a request to move, "an hour", against `time`.
+ */
 export function findRelativeTimes(text: string, time: ClockTime, isMove: boolean): TimeMention[] {
   const minute = time.minuteOfHalfDay % MINUTES_PER_HOUR;
   const shifts = findMatches(text, isMove ? TIME_SHIFT.moved : TIME_SHIFT.compared).map(

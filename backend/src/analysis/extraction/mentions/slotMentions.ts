@@ -17,25 +17,29 @@ export interface SlotMention extends Span {
 }
 
 const TIME_QUESTION = compilePhrases(`
-  (?:what|which|another|different|other|preferred|a good|what sort of) times?, when, how early, how late,
-  morning, afternoon, evening, earlier, later, after (?:work|school|lunch), slots?, openings?, lunchtime, (?:get|be) (?:here|there), running (?:\\w+ ){0,4}(?:late|behind), come in, fit (?:you|me|us) in
+  (?:what|which|another|different|other|preferred|a good|what sort of) times?, when, how early,
+  how late, morning, afternoon, evening, earlier, later, after (?:work|school|lunch), slots?,
+  openings?, lunchtime, (?:get|be) (?:here|there), running (?:\\w+ ){0,4}(?:late|behind), come in,
+  fit (?:you|me|us) in
 `);
 
 const QUANTITY_QUESTION = compilePhrases(`
-  how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, prices?, costs?, rates?, fee, charge, pay(?:ing)?, dollars, pounds, quid, percent, gap, salary,
-  address, size, (?:what|which) (?:year|model|floor), date of birth, code
+  how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, prices?,
+  costs?, rates?, fee, charge, pay(?:ing)?, dollars, pounds, quid, percent, gap, salary, address,
+  size, (?:what|which) (?:year|model|floor), date of birth, code
 `);
 
 const NEXT_WEEK = compilePhrases('next week');
 const WEEK_AFTER = compilePhrases('(?:the )?week after(?: next| that)?, the following week');
 const THIS_WEEK = compilePhrases('this week, this \\w+day, tomorrow, sooner, earlier, by \\w+day');
 const WEEK_EXCLUSION = compilePhrases(`
-  not, away, off, holiday, vacation, busy, full, booked up, starts?, due, before, by, till, leave, leaving
+  not, away, off, holiday, vacation, busy, full, booked up, starts?, due, before, by, till, leave,
+  leaving
 `);
 
 const WEEK_OFFER = compilePhrases(`
-  can, could, would, let's, about, have to be, free, available, availability, better, book, schedule, come, meet,
-  move, anything, looking at, some ?time, early, later
+  can, could, would, let's, about, have to be, free, available, availability, better, book,
+  schedule, come, meet, move, anything, looking at, some ?time, early, later
 `);
 const OFFER = compilePhrases('(?:can|could) do, (?:how|what) about, free');
 const MAX_ELLIPTICAL_TOKENS = 5;
@@ -45,9 +49,11 @@ const TIME_FOCUS_TURNS = 2;
 const WEEK_FOCUS_TURNS = 3;
 
 export const MOVE_VERB = compilePhrases(`
-  mov(?:e|ed|ing), push(?:ed|ing)?, (?<!(?:the|that|oil|tire|tyre|no) )chang(?:e|ed|ing), reschedul(?:e|ed|ing), shift(?:ed|ing)(?: it)?,
-  shift (?:it|that|the|our|my|your|you), switch(?:ed|ing)?, bump(?:ed)?, swap(?:ped)?, slide, postpon(?:e|ed|ing),
-  rearrang(?:e|ed|ing), rebook(?:ed)?, amended, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back), (?:knock|go|set) (?:\\S+ )?back (?:an?|by|half|to)
+  mov(?:e|ed|ing), push(?:ed|ing)?, (?<!(?:the|that|oil|tire|tyre|no) )chang(?:e|ed|ing),
+  reschedul(?:e|ed|ing), shift(?:ed|ing)(?: it)?, shift (?:it|that|the|our|my|your|you),
+  switch(?:ed|ing)?, bump(?:ed)?, swap(?:ped)?, slide, postpon(?:e|ed|ing), rearrang(?:e|ed|ing),
+  rebook(?:ed)?, amended, (?:bring|brought|put|pull) (?:\\S+ ){0,3}(?:forward|back),
+  (?:knock|go|set) (?:\\S+ )?back (?:an?|by|half|to)
 `);
 
 function getTextBetween(clause: Clause, left: Span, right: Span): string {

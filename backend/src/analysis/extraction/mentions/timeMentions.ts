@@ -50,6 +50,8 @@ const TIME_RULES: TimeRule[] = [
   createRule(`${HOUR_OF_DAY} oh? (?<minute>\\d)`, { isAmbiguous: true }),
   createRule(`${HOUR_OF_DAY}[. ](?<minute>[0-5]\\d)`, { isAmbiguous: true }),
   createRule('(?<hour>1[3-9]|2[0-3]) hundred hours'),
+  createRule('(?<=day |at )(?<hour>1[3-9]) hundred', { isAmbiguous: true }),
+
   createRule("(?<hour>1[3-9]|2[0-3])(?= o'clock)"),
   createRule('(?:12 )?(?<named>noon|midday|midnight)'),
   createRule(HOUR, { isAmbiguous: true }),

@@ -30,14 +30,15 @@ const GENERIC_NOUNS = createWordSet(`
   relief trouble hurry case fact sense nightmare joke dear love mate star legend lifesaver ton go try
   pen area city text link list job work home price cost total spelling reminder chat favor favour past
   surname website column table customer team following service type shop office fee file sign dot gap
-  directions telephone neighborhood holiday weight ad dozen hundred thousand
+  directions telephone neighborhood holiday weight ad crack dozen hundred thousand
 `);
 const GENERIC_STEMS = new Set([...GENERIC_NOUNS, ...RELATIONS].map(getStem));
 
 /** A phrase after these words is the stated reason for the call. */
 const REASON_INTRODUCTION = compileSuffixes(`
-  (?<!(?:how|what|sorry|worry|think|in|for|is|takes?|sure|know|forget|forgot|wrong|right) )about, regarding,
-  (?:problem|issue|trouble|wrong|help) with, (?:look|looking) at, go (?:over|through), discuss, following up on
+  (?<!(?:how|what|sorry|worry|think|in|for|is|takes?|sure|know|forget|forgot|wrong|right) )about,
+  regarding, (?:problem|issue|trouble|wrong|help) with, (?:look|looking) at, go (?:over|through),
+  discuss, following up on
 `);
 
 const INTEREST_INTRODUCTION = compileSuffixes(

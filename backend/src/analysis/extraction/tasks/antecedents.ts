@@ -14,8 +14,9 @@ export interface Antecedent {
 }
 
 const NEED_INTRODUCTION = compileSuffixes(`
-  needs?, needing, wants?, would like, owe you, waiting (?:on|for), missing, asking for, chasing, is there,
-  could (?:do with|use), (?:never|not) (?:got|had|received|seen|get), (?:can|could) i (?:get|have)
+  needs?, needing, wants?, would like, owe you, waiting (?:on|for), missing, asking for, chasing,
+  is there, could (?:do with|use), (?:never|not) (?:got|had|received|seen|get),
+  (?:can|could) i (?:get|have)
 `);
 
 const MAX_TURN_DISTANCE = { requested: 3, other: 1 };
@@ -50,7 +51,9 @@ function findCandidates(clause: Clause, endIndex: number): Antecedent[] {
   });
 }
 
-/** Finds the nearest thing that was asked for before token `verbIndex`, or else the nearest thing. */
+/**
+ * Finds the nearest thing that was asked for before token `verbIndex`, or else the nearest thing.
+ */
 export function findAntecedent(
   clause: Clause,
   verbIndex: number,

@@ -16,8 +16,10 @@ const DEADLINE_QUESTION = compilePhrases(
 const FRONTED_DAY = compilePrefixes('(?:(?:and|so|then) )?(?:(?:on|by|first thing) )?\\S+$');
 
 const IMMEDIATELY = compilePhrases(`
-  now, (?:right|straight) away, within the hour, right after (?:this|we), as soon as (?:we|i) (?:hang|get off|am off),
-  in (?:a few|a couple of|\\d+|an|half an|a|the next(?: \\S+)?) (?:minutes?|hours?|moment|sec|second|bit), (?:by|before) \\d\\d?$
+  now, (?:right|straight) away, within the hour, right after (?:this|we),
+  as soon as (?:we|i) (?:hang|get off|am off),
+  in (?:a few|a couple of|\\d+|an|half an|a|the next(?: \\S+)?) (?:minutes?|hours?|moment|sec|second|bit),
+  (?:by|before) \\d\\d?$
 `);
 const NEXT_MORNING = compilePhrases('in the morning, first thing');
 const BEFORE_THEN = compilePhrases('(?:before|by) then');

@@ -31,8 +31,9 @@ export interface TaskPhrase extends Span {
 }
 
 const ADVERB = joinPhrases(`
-  just, also, definitely, then, please, quickly, probably, certainly, still, really, maybe, possibly, kindly,
-  personally, at least, go and, go ahead and, try and, try to, make sure to, be sure to, be able to, go, now, first, all
+  just, also, definitely, then, please, quickly, probably, certainly, still, really, maybe,
+  possibly, kindly, personally, at least, go and, go ahead and, try and, try to, make sure to,
+  be sure to, be able to, go, now, first, all
 `);
 
 function compileLeadIns(phraseList: string): RegExp {
@@ -44,9 +45,10 @@ const LEAD_INS: [TaskForce, RegExp][] = [
   [
     'promise',
     compileLeadIns(`
-    (?:i|we) (?:will|shall|must|promise to), (?:i|we) (?:am|are) going to, (?:i|we) will (?:have|need) to,
-    (?:i|we) (?:will|can) (?:get|have|ask) (?:\\w+ ){1,2}to, will have (?:someone|somebody|my \\w+), make sure (?:i|we),
-    (?:i|we) (?:had|would) better, remind me to, note to self, ^will
+    (?:i|we) (?:will|shall|must|promise to), (?:i|we) (?:am|are) going to,
+    (?:i|we) will (?:have|need) to, (?:i|we) (?:will|can) (?:get|have|ask) (?:\\w+ ){1,2}to,
+    will have (?:someone|somebody|my \\w+), make sure (?:i|we), (?:i|we) (?:had|would) better,
+    remind me to, note to self, ^will
   `),
   ],
   [
@@ -54,34 +56,40 @@ const LEAD_INS: [TaskForce, RegExp][] = [
     compileLeadIns(`
     (?:can|could|would|will) you, (?:would|do) you mind, (?<!yes )please, are you able to, ^do,
     (?:if|chance|think) you (?:can|could|would), (?:need|want|like|ask|get) you to, you must,
-    (?<!do |did |if )you (?:\\w+ )?(?:need|have|have got) to, you (?:will|might|may) (?:\\w+ )?(?:need|want|have) to,
-    (?:do not forget|remember|make sure|be sure) to, make sure (?:that )?you, (?:someone|somebody) (?:needs|has) to
+    (?<!do |did |if )you (?:\\w+ )?(?:need|have|have got) to,
+    you (?:will|might|may) (?:\\w+ )?(?:need|want|have) to,
+    (?:do not forget|remember|make sure|be sure) to, make sure (?:that )?you,
+    (?:someone|somebody) (?:needs|has) to
   `),
   ],
   [
     'offer',
     compileLeadIns(`
-    (?:i|we) (?:can|could), let me, (?:shall|can|should|will) i, (?:want|like) (?:me|us) to, (?:happy|glad) to, why do not i
+    (?:i|we) (?:can|could), let me, (?:shall|can|should|will) i, (?:want|like) (?:me|us) to,
+    (?:happy|glad) to, why do not i
   `),
   ],
   [
     'obligation',
     compileLeadIns(`
-    (?:i|we) (?:\\w+ )?(?:need|have|have got|have still got|got) to, (?:i|we|you) should, ^(?:need|got|have) to, ^must
+    (?:i|we) (?:\\w+ )?(?:need|have|have got|have still got|got) to, (?:i|we|you) should,
+    ^(?:need|got|have) to, ^must
   `),
   ],
 ];
 
 /** Promises of delivery without a verb of sending: "you'll have it", "it'll be with you". */
 const IMPLIED_DELIVERY = compilePrefixes(`
-  you will (?:have|get) (?:it|them|that), you will have .* by, (?:it|that|they) will (?:be|go) (?:with you|out|in the (?:post|mail)|in your inbox)
+  you will (?:have|get) (?:it|them|that), you will have .* by,
+  (?:it|that|they) will (?:be|go) (?:with you|out|in the (?:post|mail)|in your inbox)
 `);
 
 const HYPOTHESIS = compilePrefixes(
   '(?:(?:and|but|so|or) )?(?:if(?! you (?:can|could|would) )|unless|when|otherwise|in case|whether|maybe)',
 );
 const HABIT = compilePhrases(`
-  always, usually, normally, never, sometimes, every (?:day|week|month|time), any ?time, one day, someday, these days
+  always, usually, normally, never, sometimes, every (?:day|week|month|time), any ?time, one day,
+  someday, these days
 `);
 
 const OBJECT_OPENING = compilePrefixes(`

@@ -24,12 +24,13 @@ const PARTICLES = createWordSet('up off out back down');
 /** Phrases that end the object of a task: recipients, deadlines and asides. */
 const OBJECT_END = compilePrefixes(`
   (?:over |across |through |out |back |round )?(?:to|for|with|from) (?:you|me|us|ya|both|yourself|everyone),
-  (?:in )?with (?:him|her|them), (?:over|across|through|round)$, along, ready, directly, ahead, early, online$,
-  by, before, till, within, after, as soon, first thing, right (?:now|away), no later, end of, in advance, at once,
-  in the (?:morning|afternoon|evening|meantime|next), in a (?:bit|minute|moment|few|sec), (?:next|this) time,
-  at (?:some point|the same time), at (?:your|the) (?:earliest|latest), (?:on|over|at) the weekend,
-  on (?:the|my|your) (?:way|day), (?:this|that) (?:morning|afternoon|evening|week\\w*|month),
-  you, i, we, he, she, they, (?:that|which) (?:you|i|we|is|was)
+  (?:in )?with (?:him|her|them), (?:over|across|through|round)$, along, ready, directly, ahead,
+  early, online$, by, before, till, within, after, as soon, first thing, right (?:now|away),
+  no later, end of, in advance, at once, in the (?:morning|afternoon|evening|meantime|next),
+  in a (?:bit|minute|moment|few|sec), (?:next|this) time, at (?:some point|the same time),
+  at (?:your|the) (?:earliest|latest), (?:on|over|at) the weekend, on (?:the|my|your) (?:way|day),
+  (?:this|that) (?:morning|afternoon|evening|week\\w*|month), you, i, we, he, she, they,
+  (?:that|which) (?:you|i|we|is|was)
 `);
 
 /** With these, "get" and "have" mean "send". */
@@ -42,6 +43,7 @@ const REWORDINGS: [RegExp, string][] = [
   [/^(?:flick|shoot|ping|fire)\b(?: over| through| across| off)?/, 'send'],
   [/^(?:put|pop|stick|get|drop) (.+) in (?:the|an) (post|mail|email)$/, '$2 $1'],
   [/^give (.+?) a (?:call|ring|bell|buzz)\b/, 'call $1'],
+  [/^(refund|invoice)(?: it| that| them)?\s*$/, 'send the $1'],
   [/^have (.+) (?:done|finished)$/, 'finish $1'],
   [/^get (.+?) (?:sent out|sent|out)$/, 'send $1'],
   [/^(?:let have|send (?:over|through|across))\b/, 'send'],

@@ -32,8 +32,8 @@ export const DELIVERABLE = compilePhrases(`
   (?:brochure|deposit|payment|refund|prescription|script|referral|letter|licen[cs]e|passport)s?,
   (?:payslip|stub|key|part|order|spreadsheet|slide|deck|figure|result|record|reference|link)s?,
   (?:agenda|invite|ticket|label|timesheet|survey|questionnaire|policy|permit|expense|return)s?,
-  cop(?:y|ies), paperwork, details, minutes, notes, artwork, pricing, proof, id, cv, resume, balance,
-  rent, cheque, check, money, feedback, comments, numbers, signature
+  cop(?:y|ies), paperwork, details, minutes, notes, artwork, pricing, proof, id, cv, resume,
+  balance, rent, cheque, check, money, feedback, comments, numbers, signature
 `);
 
 /** Promises and requests to get in touch again, which are tasks without an object. */
@@ -50,8 +50,11 @@ const SCHEDULING_ACTION = `
   (?:get|find|book|give|offer) (?:you|me|us|him|her) (?:an?|the|some) (?:\\w+ )?(?:appointment|table|slot|time|discount|minute|second|moment|hand|hint|idea|reservation),
   (?:book|schedule|make|set up|arrange|reserve|confirm|cancel|move|change|get|take|put|find|check|do|finish|complete|update|switch) (?:\\S+ ){0,3}(?:appointments?|booking|reservation|table|slot|visit|viewing|showing|time|date|following),
   (?:remove|take|put|add|pop) (?:\\S+ ){1,3}(?:the|my|your) (?:diary|calendar|schedule|book|system),
-  (?:get|bring) (?:my|our|the) \\w+ in for,   (?:drop|send) you a (?:text|reminder|confirmation), put (?:it|that|this) (?:down|in$|as), (?:make|call|leave|move|take) (?:it|that)(?! (?:to|with) (?:the|me)), take the (?:\\w+ )?one,
-  (?:do|give you|give me) (?:\\w+day|\\S*\\d\\S*|one|half|quarter|the \\d\\w+), (?:take|pay|get) \\S*\\d\\S*(?: hundred| thousand| dollars| pounds)?(?:$| of)
+  (?:get|bring) (?:my|our|the) \\w+ in for, (?:drop|send) you a (?:text|reminder|confirmation),
+  put (?:it|that|this) (?:down|in$|as),
+  (?:make|call|leave|move|take) (?:it|that)(?! (?:to|with) (?:the|me)), take the (?:\\w+ )?one,
+  (?:do|give you|give me) (?:\\w+day|\\S*\\d\\S*|one|half|quarter|the \\d\\w+),
+  (?:take|pay|get) \\S*\\d\\S*(?: hundred| thousand| dollars| pounds)?(?:$| of)
 `;
 
 /** Actions that are completed within the call. */
@@ -59,19 +62,24 @@ const IN_CALL_ACTION = `
   (?:get|take|have|give|grab|confirm|check|verify|ask|leave|put|read|tell|find|provide) (?:me |us )?(?:\\S+ ){0,2}(?:name|number|postcode|address|date of birth|spelling|message|question|email$),
   (?:check|look at|look in|grab|get|pull up|open|bring up|find|look up) (?:the|my|our|your|his|her|a) (?:\\w+ )?(?:diary|calendar|book|schedule|system|availability|pen|screen|record|account|file|details),
   (?:have|take) a (?:\\w+ )?(?:look(?! at (?:the|your))|seat|think|moment|minute|second|note|day|one|weekend|chat|word$),
-  tell (?:you|me|us), ask (?:you|what|who|why|how|when|where|if|for), give (?:you|me) (?:that|it|this),
-  (?:phone|order|file|invoice) number, (?:confirm|verify|check) (?:that|you|the details|these|this|me|\\w+day|tomorrow), (?:email|post) (?:address|code), check (?:to see|if|whether|out|that$),
+  tell (?:you|me|us), ask (?:you|what|who|why|how|when|where|if|for),
+  give (?:you|me) (?:that|it|this), (?:phone|order|file|invoice) number,
+  (?:confirm|verify|check) (?:that|you|the details|these|this|me|\\w+day|tomorrow),
+  (?:email|post) (?:address|code), check (?:to see|if|whether|out|that$),
   get (?:it|that|this|you) (?:\\w+ )?(?:booked|(?:re)?scheduled|set up|confirmed|reserved|in$)
 `;
 
 const IDIOM = `
-  take (?:care(?! of)|your time), tell a lie, leave the (?:day|time), make (?:sure|do|sense|a note|a start), have (?:to|been|you), turn up,
+  take (?:care(?! of)|your time), tell a lie, leave the (?:day|time),
+  make (?:sure|do|sense|a note|a start), have (?:to|been|you), turn up,
   get (?:there|here|in|going|started|to(?! (?:it|that))|through|home|away|on|by|out|off|lost|well|back$),
-  look (?:forward|after|like|out|for|good), work (?!out|up|on)\\w+, give (?:it|that) a (?:go|try|shot|miss),
-  run (?:late|through|over|to), (?:speak|talk)(?! (?:to|with) (?!you|ya|me|us|some)), sort through,
+  look (?:forward|after|like|out|for|good), work (?!out|up|on)\\w+,
+  give (?:it|that) a (?:go|try|shot|miss), run (?:late|through|over|to),
+  (?:speak|talk)(?! (?:to|with) (?!you|ya|me|us|some)), sort through,
   (?:grab|get|have|do|buy you) (?:an? |some )?(?:coffee|lunch|dinner|drinks?|breakfast|bite|beer),
-  (?:get|grab|catch) (?:a|the) (?:ride|lift|bus|train|cab|taxi), let (?!(?:\\w+ ){1,2}know|(?:you|me|us) have)\\w+,
-  do (?:you|me|my|our|not), move (?:in|out|to|on), pay (?:attention|cash|on the day|when|by card), reach (?:you|me|us)
+  (?:get|grab|catch) (?:a|the) (?:ride|lift|bus|train|cab|taxi),
+  let (?!(?:\\w+ ){1,2}know|(?:you|me|us) have)\\w+, do (?:you|me|my|our|not),
+  move (?:in|out|to|on), pay (?:attention|cash|on the day|when|by card), reach (?:you|me|us)
 `;
 
 export const NON_TASK_PHRASE = compilePrefixes(

@@ -28,8 +28,8 @@ export interface Task {
 
 /** At a clock time, only these are tasks; anything else that happens then is an appointment. */
 const DESK_WORK = compilePrefixes(`
-  send (?!someone|somebody|an? (?:technician|engineer))\\w+, email, text, post, mail, forward, pay, transfer, wire,
-  submit, upload, print, order, remind, publish
+  send (?!someone|somebody|an? (?:technician|engineer))\\w+, email, text, post, mail, forward, pay,
+  transfer, wire, submit, upload, print, order, remind, publish
 `);
 
 /** By a clock time, these are appointments too. */
@@ -48,8 +48,9 @@ const OBJECT_PRONOUN = /^(?:it|that|them|those|one|this)$/;
 
 /** With a pronoun, these verbs refer to the appointment or to the whole request. */
 const NON_REFERRING_VERB = compilePrefixes(
-  'book, take, put, do, make, leave, move, check, pull, look, find, cancel, change, pop, add, confirm, amend, update, sort, fix',
+  'book, take, put, do, make, leave, move, check, pull, look, find, cancel, change, pop, add, confirm, amend, bring, update, sort, fix',
 );
+const SELF_CONTAINED = compilePrefixes('refund, invoice');
 const EXPLICIT_CALLBACK = compilePhrases('(?:call|ring|phone) (?:\\w+ )?back');
 
 /** A request and the promise that answers it are at most this many turns apart. */
@@ -186,7 +187,11 @@ function isActionable(task: Task): boolean {
   const hasVagueObject =
     /^(?:it|that|one|something)$/.test(task.titleTokens[1]?.text ?? '') &&
     !ERRAND_VERBS.has(task.titleTokens[0]?.text ?? '');
-  if (!task.isCallback) return getObjectStems(task).length > 0 && !hasVagueObject;
+  if (!task.isCallback)
+    return (
+      !hasVagueObject &&
+      (getObjectStems(task).length > 0 || SELF_CONTAINED.test(joinTokens(task.titleTokens)))
+    );
   return task.dueDate !== undefined || EXPLICIT_CALLBACK.test(task.phrase.clause.text);
 }
 

@@ -22,25 +22,26 @@ export interface Clause {
 }
 
 const QUESTION_OPENING = joinPhrases(`
-  (?:can|could|would|will|shall|should|may|do|did|are) (?:i|you|we|he|she|they), have you, is there, any chance,
-  (?:does|would|will) (?:that|it|this) (?:not )?(?:work|suit|be|sound|help|do), is (?:that|it|this),
-  (?:would|does) (?:\\d\\S*|\\w+day|tomorrow|the \\d\\w+|${MONTHS.join('|')}), what do you,
-  how (?:about|is|does|much|many|long), what (?:about|time|day|date|is)
+  (?:can|could|would|will|shall|should|may|do|did|are) (?:i|you|we|he|she|they), have you, is there,
+  any chance, (?:does|would|will) (?:that|it|this) (?:not )?(?:work|suit|be|sound|help|do),
+  is (?:that|it|this), (?:would|does) (?:\\d\\S*|\\w+day|tomorrow|the \\d\\w+|${MONTHS.join('|')}),
+  what do you, how (?:about|is|does|much|many|long), what (?:about|time|day|date|is)
 `);
 
 /** A sentence is split before these phrases. */
 const CLAUSE_OPENING = compilePrefixes(`
-  ${QUESTION_OPENING}, but, so(?! much| far| many| long), because, however, otherwise, unfortunately, actually,
-  if, unless, although, when, i, we, he, she, they, let's, let me, see you, thanks, thank you, sorry,
-  (?:that|it|there|this) (?:is|was|will|would|should|works|sounds|suits), do not forget, make sure,
-  you (?:are|will|can|have|need|should), your \\w+ (?:is|has), please \\w+
+  ${QUESTION_OPENING}, but, so(?! much| far| many| long), because, however, otherwise,
+  unfortunately, actually, if, unless, although, when, i, we, he, she, they, let's, let me, see you,
+  thanks, thank you, sorry, (?:that|it|there|this) (?:is|was|will|would|should|works|sounds|suits),
+  do not forget, make sure, you (?:are|will|can|have|need|should), your \\w+ (?:is|has), please \\w+
 `);
 
 /** A clause continues after these words, even where an opening phrase follows. */
 const CLAUSE_CONTINUATION = compileSuffixes(`
-  and, but, so, or, because, if, unless, when, although, till, by, about, maybe, perhaps, really, very,
-  can, could, would, will, shall, should, may, do, did, (?<!\\d )am, is, are, have, (?:can|could|would|will) (?:i|you|we),
-  where, (?:what|which|how)(?: \\w+)?, any chance, see, thank, make sure, think, afraid, let, let's, need
+  and, but, so, or, because, if, unless, when, although, till, by, about, maybe, perhaps, really,
+  very, can, could, would, will, shall, should, may, do, did, (?<!\\d )am, is, are, have,
+  (?:can|could|would|will) (?:i|you|we), where, (?:what|which|how)(?: \\w+)?, any chance, see,
+  thank, make sure, think, afraid, let, let's, need
 `);
 
 const QUESTION = compilePrefixes(

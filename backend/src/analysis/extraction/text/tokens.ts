@@ -114,7 +114,9 @@ function mergeCompounds(tokens: Token[]): Token[] {
 const PREDICATE_OPENING =
   /^(?:not|due|been|got|gone|come|still|just|already|going|coming|really|all|an?|the|no|fine|good|better|full|\w+ed)$/;
 
-/** Expands the "'s" of "the boiler's not working" and "she's got" to the verb that it stands for. */
+/**
+ * Expands the "'s" of "the boiler's not working" and "she's got" to the verb that it stands for.
+ */
 function expandAuxiliary(token: Token, index: number, tokens: Token[]): Token[] {
   const nextWord = token.punctuation === '' ? (tokens[index + 1]?.text ?? '') : '';
   const verb = { ...token, text: /^(?:got|been|had)$/.test(nextWord) ? 'has' : 'is', source: '' };

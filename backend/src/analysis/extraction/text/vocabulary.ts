@@ -60,8 +60,8 @@ export const ERRAND_VERBS = createWordSet(`
 
 export const STREET_TYPE = joinPhrases(`
   street, st, road, rd, avenue, ave, lane, drive, boulevard, blvd, court, crescent, terrace, close,
-  place, way, grove, parade, square, circle, highway, parkway, row, gardens, mews, wharf, quay, trail,
-  esplanade
+  place, way, grove, parade, square, circle, highway, parkway, row, gardens, mews, wharf, quay,
+  trail, esplanade
 `);
 
 export const HONORIFIC = joinPhrases('mr, mrs, ms, miss, dr, doctor, mister, professor');
