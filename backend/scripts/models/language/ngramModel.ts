@@ -21,7 +21,7 @@ export function addCount(counts: Map<string, number>, key: string, amount: numbe
   counts.set(key, (counts.get(key) ?? 0) + amount);
 }
 
-export function getProbability(model: NgramModel, ngram: string): number {
+function getProbability(model: NgramModel, ngram: string): number {
   const entry = model.get(ngram);
   if (entry) return entry.probability;
   return ngram.includes(' ') ? getBackoffProbability(model, ngram) : 0;

@@ -1,16 +1,16 @@
 import { stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { execa, type Result } from 'execa';
+import { MAX_CALL_DURATION_SEC } from '../../limits.js';
 import { InvalidAudioError, TranscriberUnavailableError } from '../transcription/transcriber.js';
 
-export const MAX_DURATION_SEC = 60 * 60;
 export const SAMPLE_RATE = 16_000;
 export const BYTES_PER_SAMPLE = 2;
 export const WAV_HEADER_BYTES = 44;
 
 /** Recorders start before the call connects, so a 60-minute call has a slightly longer file. */
 const DURATION_TOLERANCE_SEC = 5;
-const DURATION_LIMIT_SEC = MAX_DURATION_SEC + DURATION_TOLERANCE_SEC;
+const DURATION_LIMIT_SEC = MAX_CALL_DURATION_SEC + DURATION_TOLERANCE_SEC;
 const FFMPEG_TIMEOUT_MS = 5 * 60_000;
 const MAX_LOG_BYTES = 4_000_000;
 /** ffmpeg's exit status after it has handled SIGINT or SIGTERM. */
@@ -71,7 +71,7 @@ async function readDeclaredDuration(input: string[], signal?: AbortSignal): Prom
 
 function assertDurationWithinLimit(durationSec: number): void {
   if (durationSec > DURATION_LIMIT_SEC) {
-    throw new InvalidAudioError('too_long', `The audio is longer than ${MAX_DURATION_SEC} s`);
+    throw new InvalidAudioError('too_long', `The audio is longer than ${MAX_CALL_DURATION_SEC} s`);
   }
 }
 

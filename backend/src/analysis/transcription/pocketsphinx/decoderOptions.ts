@@ -11,24 +11,31 @@ const COMMON_OPTIONS: DecoderOptions = {
   // Keeps digital silence from skewing the cepstral mean. The seed makes results repeatable.
   dither: 'yes',
   seed: 1,
-  // The word insertion penalty, and the limits on active phones and word ends per frame.
-  wip: 0.2,
-  maxhmmpf: 3000,
-  maxwpf: 10,
+  // The weight of the phone lookahead, which prunes the first pass.
+  pl_weight: 5,
   // Divides the acoustic scores in word posteriors; a lower value makes them more extreme.
   ascale: 12,
   // Lattice arcs with a lower posterior are not written.
   outlatbeam: 1e-4,
 };
 
+/**
+ * `lw`, `fwdflatlw` and `bestpathlw` weight the language model in the three search passes, and `wip`
+ * is the word insertion penalty. The beams, `maxhmmpf` and `maxwpf` trade accuracy for speed.
+ */
 export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
   narrowband: {
     ...COMMON_OPTIONS,
     hmm: MODEL_PATHS.narrowbandAcousticModel,
-    // The language model's weight in each of the three search passes.
-    lw: 9,
+    lw: 7.5,
     fwdflatlw: 11,
     bestpathlw: 12,
+    wip: 0.6,
+    wbeam: 1e-24,
+    lpbeam: 1e-36,
+    lponlybeam: 1e-24,
+    maxhmmpf: 2500,
+    maxwpf: 10,
     // Telephone audio has more noises and pauses than the defaults assume.
     fillprob: 0.01,
     silprob: 0.1,
@@ -36,12 +43,16 @@ export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
   wideband: {
     ...COMMON_OPTIONS,
     hmm: MODEL_PATHS.stockAcousticModel,
-    lw: 8,
+    lw: 6.5,
     fwdflatlw: 10,
     bestpathlw: 11,
+    wip: 0.2,
+    wbeam: 1e-20,
+    lpbeam: 1e-32,
+    lponlybeam: 1e-20,
+    maxhmmpf: 1000,
+    maxwpf: 5,
     // Searches for the best Gaussians in every second frame only.
     ds: 2,
-    maxhmmpf: 2000,
-    maxwpf: 8,
   },
 };
