@@ -124,6 +124,7 @@ export async function createSimulatedPhone(options: SimulatedPhoneOptions) {
     clock,
     pushGateway,
     getLocale: () => store.getState().locale,
+    setColorScheme: (appColorScheme) => store.setState({ appColorScheme }),
     DateTimePicker,
     telephony: store.getState().os === 'android' ? telephony : null,
   };

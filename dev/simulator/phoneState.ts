@@ -6,6 +6,7 @@ import type {
 } from '../../mobile/src/domain/snapshots';
 import type {
   CallLogEntry,
+  ColorSchemePreference,
   DialerInfo,
   LocaleSettings,
   LocalNotification,
@@ -40,6 +41,8 @@ export interface ScheduledRun {
 export interface PhoneState {
   os: 'android' | 'ios';
   locale: LocaleSettings;
+  /** The app's override of the system's scheme. */
+  appColorScheme: ColorSchemePreference;
   dialer: DialerInfo;
   permissions: Record<PermissionName, boolean>;
   isAirplaneMode: boolean;
@@ -86,6 +89,7 @@ export const noPermissionsGranted = {
 export const defaultPhoneState: PhoneState = {
   os: 'android',
   locale: { languageTag: 'en-US', phoneRegion: 'US', uses24HourClock: false },
+  appColorScheme: 'auto',
   dialer: { hidesRecordings: false, manufacturer: 'samsung' },
   permissions: allPermissionsGranted,
   isAirplaneMode: false,

@@ -73,6 +73,7 @@ function LoadedApp() {
 
   useEffect(() => connectStores(stores, services, platform), [stores, services, platform]);
   useEffect(() => services.start(), [services]);
+  useEffect(() => platform.setColorScheme(theme), [platform, theme]);
 
   return (
     <ThemeProvider preference={theme} textScale={textScale}>

@@ -11,13 +11,18 @@ import './system.css';
 export function SystemScreens({ device }: { device: Device }) {
   const { isAppOpen, ringingCall, prompt } = useStore(device.screens);
   const picker = useStore(device.phone.openPicker);
+  const appColorScheme = useStore(device.phone.store, (state) => state.appColorScheme);
 
   return (
     <div className="simulator">
       {!isAppOpen && <HomeScreen device={device} />}
       {ringingCall && <IncomingCallScreen device={device} caller={ringingCall} />}
       {prompt && <PromptDialog prompt={prompt} />}
-      {picker && <DateTimeDialog key={picker.mode} {...picker} />}
+      {picker && (
+        <div style={{ colorScheme: appColorScheme === 'auto' ? undefined : appColorScheme }}>
+          <DateTimeDialog key={picker.mode} {...picker} />
+        </div>
+      )}
       <SystemBars phone={device.phone} />
     </div>
   );

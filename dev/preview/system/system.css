@@ -67,7 +67,7 @@
   border: 0;
   border-radius: 28px;
   background: light-dark(#f3f4f9, #282a2f);
-  color: inherit;
+  color: light-dark(#1b1b1f, #e3e2e6);
   font-size: 16px;
 
   &::backdrop {

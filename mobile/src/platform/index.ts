@@ -4,6 +4,7 @@ import type { KeyValueStore, SqlDatabase, TokenStore } from './storage';
 import type {
   AppLifecycle,
   Clock,
+  ColorSchemePreference,
   Connectivity,
   DateTimePickerProps,
   Links,
@@ -33,6 +34,8 @@ export interface Platform {
   clock: Clock;
   pushGateway: PushGateway;
   getLocale(): LocaleSettings;
+  /** Applies to what the system draws for the app: pickers, dialogs and system bars. */
+  setColorScheme(preference: ColorSchemePreference): void;
   /** Shows the system's picker for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null on iOS, where the app shows the calendar and tasks only. */

@@ -64,6 +64,9 @@ export interface LocaleSettings {
   uses24HourClock: boolean;
 }
 
+/** `auto` follows the system's setting. */
+export type ColorSchemePreference = 'auto' | 'light' | 'dark';
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   value: Date;

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import Config from 'react-native-config';
 import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { AppLifecycle, LocaleSettings, Platform, PushGateway } from '..';
@@ -58,6 +58,8 @@ export function createNativePlatform(): Platform {
     clock: { now: () => new Date(), getTimeZone },
     pushGateway,
     getLocale: () => locale,
+    setColorScheme: (preference) =>
+      Appearance.setColorScheme(preference === 'auto' ? 'unspecified' : preference),
     DateTimePicker: currentSystem.DateTimePicker,
     telephony: currentSystem.telephony,
   };

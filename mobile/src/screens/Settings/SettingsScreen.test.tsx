@@ -42,6 +42,14 @@ describe('preferences', () => {
     await waitFor(() => expect(screen.getByText('Theme')).toHaveStyle({ color: darkColors.text }));
   });
 
+  test('the chosen theme is passed to the system', async () => {
+    const { phone } = await renderSettings();
+
+    await pressControl('radio', 'Dark');
+
+    await waitFor(() => expect(phone.getState().appColorScheme).toBe('dark'));
+  });
+
   test('changes the default reminder', async () => {
     const { services } = await renderSettings();
 
