@@ -8,13 +8,13 @@ import { useLocale } from '../hooks/useLocale';
 import { useNow } from '../hooks/useNow';
 import type { LocaleSettings } from '../platform';
 import { createThemedStyles, sizes, spacing, useTheme } from '../theme';
+import { OVERLAP_MESSAGE } from './eventOverlap';
 import { InlineWarning } from './InlineWarning';
 import { MetadataText } from './MetadataText';
 import { Text, Touchable } from './ui';
 import { useContactName } from './useContactName';
 
 const TIME_COLUMN_WIDTH = 52;
-const OVERLAP_MESSAGE = 'Overlaps another event';
 
 interface EventRowProps {
   event: WithContact<CalendarEvent>;

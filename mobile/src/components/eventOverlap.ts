@@ -1,6 +1,8 @@
 import type { CalendarEvent } from '../domain/records';
 import { doEventsOverlap } from '../domain/schedule';
 
+export const OVERLAP_MESSAGE = 'Overlaps another event';
+
 /** Whether `event` overlaps another of `events`. Cancelled events overlap nothing. */
 export function hasOverlap(event: CalendarEvent, events: CalendarEvent[]): boolean {
   return (

@@ -49,9 +49,10 @@ export function createEventRepository(database: SqlDatabase) {
     listUnfinished,
 
     /** Includes cancelled events. */
-    listStartingBetween(from: Date, to: Date) {
+    listInRange(from: Date, to: Date) {
       return table.select(
-        'WHERE startAt >= ? AND startAt < ? AND deleted = 0 ORDER BY startAt, id',
+        `INDEXED BY eventsByEnd
+        WHERE endsAt >= ? AND startAt < ? AND deleted = 0 ORDER BY startAt, id`,
         [from.toISOString(), to.toISOString()],
       );
     },

@@ -57,3 +57,8 @@ export function decideAfterScan(
   ].find((timeMs) => timeMs > scannedAtMs);
   return rescanAtMs === undefined ? skipCall('no recording') : { ...PENDING_STATE, rescanAtMs };
 }
+
+/** A file from a picker has a `content:` URI, which stays readable without the storage permission. */
+export function requiresStorageAccess({ localFileUri }: Pick<Call, 'localFileUri'>): boolean {
+  return localFileUri?.startsWith('file:') ?? false;
+}

@@ -71,11 +71,11 @@ export function formatPhoneNumber(phoneE164: string, region: string): string {
   return isNational ? parsed.formatNational() : parsed.formatInternational();
 }
 
-/** Returns the contact's name, else its number. `contact` is null for a withheld caller. */
+/** Returns the contact's name, else its number. A withheld or imported call may have no `contact`. */
 export function formatContactName(
   contact: { displayName: string | null; phoneE164: string } | null,
   region: string,
 ): string {
-  if (!contact) return 'Private number';
+  if (!contact) return 'Unknown number';
   return contact.displayName ?? formatPhoneNumber(contact.phoneE164, region);
 }

@@ -1,5 +1,6 @@
 export const MIN_CALL_DURATION_SEC = 10;
 export const TOO_LONG_REASON = 'too long';
+export const TOO_LONG_MESSAGE = 'This recording is too long. The limit is 60 minutes and 50 MB.';
 
 const MAX_DURATION_SEC = 60 * 60;
 const MAX_SIZE_BYTES = 50 * 1024 * 1024;

@@ -34,7 +34,7 @@ export type CallStatus = 'pending' | 'uploading' | 'analyzing' | 'done' | 'faile
 export type SkipReason = 'no recording' | 'excluded' | 'too short';
 
 export interface Call extends SyncedRecord {
-  /** Null for a withheld number, so that such calls share no history. */
+  /** Null for a withheld number, or an import without a contact. Such calls share no history. */
   contactId: string | null;
   direction: CallDirection;
   startedAt: Instant;

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Call, Instant } from '../domain/records';
+import type { Instant } from '../domain/records';
+import type { RecordingImport } from '../services/types';
 
 export type TabParamList = {
   Today: undefined;
@@ -21,7 +22,8 @@ export type RootStackParamList = {
   TaskEditor: { taskId?: string; contactId?: string } | undefined;
   CallDetail: { callId: string };
   ContactHistory: { contactId: string };
-  ImportRecording: Pick<Call, 'contactId' | 'direction' | 'startedAt'> | undefined;
+  /** With parameters, adds a recording to the stored call that they describe. */
+  ImportRecording: Required<Omit<RecordingImport, 'file'>> | undefined;
   Setup: undefined;
   ExcludedNumbers: undefined;
 };

@@ -38,8 +38,7 @@ export function createEventService({
   return {
     getEvent: async (id) => contacts.attachContact(await events.getById(id)),
 
-    listEvents: async (from, to) =>
-      contacts.attachContacts(await events.listStartingBetween(from, to)),
+    listEvents: async (from, to) => contacts.attachContacts(await events.listInRange(from, to)),
 
     listUpcomingEvents: async (filter) =>
       contacts.attachContacts(await events.listUpcoming(platform.clock.now(), filter)),

@@ -10,7 +10,13 @@ import type {
   User,
   WithContact,
 } from '../domain/records';
-import type { PermissionName, RecordingDirectory, RecordingFile, Unsubscribe } from '../platform';
+import type {
+  ColorSchemePreference,
+  PermissionName,
+  RecordingDirectory,
+  RecordingFile,
+  Unsubscribe,
+} from '../platform';
 
 export type ChangeTopic =
   'session' | 'settings' | 'sync' | 'contacts' | 'calls' | 'events' | 'tasks';
@@ -39,7 +45,7 @@ export interface AccountService {
 
 /** Settings that stay on this device. */
 export interface DeviceSettings {
-  theme: 'auto' | 'light' | 'dark';
+  theme: ColorSchemePreference;
   showsDetailsWhenLocked: boolean;
   recordingDirectory: RecordingDirectory | null;
 }
@@ -91,7 +97,7 @@ export type EventDraft = Pick<
 
 export interface EventService {
   getEvent(id: string): Promise<WithContact<CalendarEvent> | null>;
-  /** Events that start in [from, to), cancelled ones included, in time order. */
+  /** Events that start before `to` and end at or after `from`, cancelled ones included, in time order. */
   listEvents(from: Date, to: Date): Promise<WithContact<CalendarEvent>[]>;
   /** Scheduled events that are not over, in time order. */
   listUpcomingEvents(filter: {
@@ -136,6 +142,8 @@ export interface CallGroup {
 }
 
 export interface RecordingImport {
+  /** The stored call that the recording belongs to. Without it, a new call is created. */
+  callId?: string;
   file: RecordingFile & { durationSec: number | null };
   contactId: string | null;
   direction: CallDirection;
@@ -155,7 +163,8 @@ export interface CallService {
   analyzeAgain(id: string): Promise<void>;
   updateSummary(id: string, summary: string): Promise<void>;
   deleteCall(id: string): Promise<void>;
-  importRecording(recording: RecordingImport): Promise<Call>;
+  /** Resolves to the ID of the queued call. */
+  importRecording(recording: RecordingImport): Promise<string>;
 }
 
 export interface CallItemService {

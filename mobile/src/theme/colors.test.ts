@@ -23,7 +23,7 @@ function combineColors(foregrounds: ColorName[], backgrounds: ColorName[]) {
 const textPairs = [
   ...combineColors(
     ['text', 'textSecondary', 'primaryText'],
-    ['background', 'surface', 'surfaceVariant', 'tabBar'],
+    ['background', 'surface', 'surfaceVariant', 'tabBar', 'segmentTrack'],
   ),
   ...combineColors(['success', 'warning', 'info', 'error'], ['background', 'surface']),
   ...combineColors(['onGradient'], ['gradientStart', 'gradientMiddle', 'gradientEnd']),
@@ -32,6 +32,7 @@ const textPairs = [
     ['inverseSurface'],
   ),
   ...Object.values(toneColorNames),
+  { foreground: 'primaryText', background: 'selectedSegment' },
   { foreground: 'onPrimary', background: 'primary' },
   { foreground: 'onError', background: 'error' },
 ];

@@ -138,7 +138,7 @@ const useStyles = createThemedStyles(({ colors, isLargeText }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: isLargeText ? spacing.lg : spacing.sm,
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceVariant,
   },

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, useTheme } from '../../theme';
-import { CardList, dividerInsets, FieldError, Icon, type IconName, Text } from '../ui';
+import {
+  CardList,
+  dividerInsets,
+  FieldError,
+  Icon,
+  type IconName,
+  Text,
+  useDividerInset,
+} from '../ui';
 
 interface FieldRowProps {
   icon: IconName;
@@ -32,7 +40,7 @@ export function FieldRow({ icon, label, error, showsChevron = false, children }:
 
 /** A card of `FieldRow`s, whose dividers start where their text does. */
 export function FieldCard({ children }: { children: ReactNode }) {
-  const dividerInset = useTheme().isLargeText ? dividerInsets.text : dividerInsets.icon;
+  const dividerInset = useDividerInset(dividerInsets.icon);
   return <CardList dividerInset={dividerInset}>{children}</CardList>;
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { MAX_LENGTHS } from '../../domain/validation';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { Button, ButtonRow, TextField } from '../ui';
+import { Button, TextField } from '../ui';
 
 interface NewContactFormProps {
   /** Fills in the number when it holds a digit, and the name otherwise. */
@@ -47,10 +47,8 @@ export function NewContactForm({ searchText, onCreate, onCancel }: NewContactFor
         onChangeText={changeNumber}
         onSubmitEditing={() => create.run()}
       />
-      <ButtonRow>
-        <Button label="Cancel" variant="tonal" onPress={onCancel} />
-        <Button label="Add contact" isLoading={create.isPending} onPress={() => create.run()} />
-      </ButtonRow>
+      <Button label="Add contact" isLoading={create.isPending} onPress={create.run} />
+      <Button label="Cancel" variant="tonal" onPress={onCancel} />
     </>
   );
 }

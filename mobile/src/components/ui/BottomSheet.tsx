@@ -18,6 +18,8 @@ const DISMISS_OFFSET = 80;
 export interface BottomSheetProps {
   isVisible: boolean;
   onClose(): void;
+  /** Focus a field here. `autoFocus` runs before Android lets the sheet's window open the keyboard. */
+  onShow?(): void;
   title: string;
   message?: string;
   icon?: IconName;
@@ -26,7 +28,7 @@ export interface BottomSheetProps {
 }
 
 /** Closes by Android's back button, a press on the scrim, or a drag on its handle. */
-export function BottomSheet({ isVisible, ...props }: BottomSheetProps) {
+export function BottomSheet({ isVisible, onShow, ...props }: BottomSheetProps) {
   const styles = useStyles();
   return (
     <Modal
@@ -36,6 +38,7 @@ export function BottomSheet({ isVisible, ...props }: BottomSheetProps) {
       animationType="fade"
       aria-label={props.title}
       visible={isVisible}
+      onShow={onShow}
       onRequestClose={props.onClose}
     >
       <GestureHandlerRootView style={styles.scrim}>
@@ -62,7 +65,7 @@ function SheetPanel({
   icon,
   tone,
   children,
-}: Omit<BottomSheetProps, 'isVisible'>) {
+}: Omit<BottomSheetProps, 'isVisible' | 'onShow'>) {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const safeArea = useSafeAreaInsets();
@@ -73,9 +76,9 @@ function SheetPanel({
   const dragGesture = usePanGesture({
     runOnJS: true,
     onUpdate: ({ translationY }) => offset.set(Math.max(translationY, 0)),
-    onDeactivate: ({ translationY }) => {
+    onDeactivate: ({ translationY, canceled }) => {
       offset.set(withTiming(0));
-      if (translationY > DISMISS_OFFSET) onClose();
+      if (!canceled && translationY > DISMISS_OFFSET) onClose();
     },
   });
 
@@ -133,7 +136,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   handleArea: { height: spacing.xxxl, paddingTop: spacing.md, alignItems: 'center' },
-  handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.track },
+  handle: { width: 36, height: 4, borderRadius: radii.pill, backgroundColor: colors.outline },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   header: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.xs },
   headerText: { alignSelf: 'stretch' },

@@ -1,9 +1,14 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 
 /** Where a row's text starts, by what precedes it. */
 export const dividerInsets = { text: 16, icon: 52, checkbox: 56, tile: 72 } as const;
+
+/** For rows that drop their leading icon, tile or avatar at large text sizes. */
+export function useDividerInset(regularInset: number): number {
+  return useTheme().isLargeText ? dividerInsets.text : regularInset;
+}
 
 export function Divider({ inset = 0 }: { inset?: number }) {
   return <View style={[useStyles().divider, { marginLeft: inset }]} />;

@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radii.sheet,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.segmentTrack,
   },
   segment: {
     flexGrow: 1,
@@ -65,5 +65,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  selectedSegment: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selectedSegment: { backgroundColor: colors.selectedSegment, boxShadow: shadows.card },
 }));

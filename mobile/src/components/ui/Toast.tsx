@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 import { create } from 'zustand';
-import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,6 +37,7 @@ export const useToastInsets = create(() => ({ bottom: 0, right: 0 }));
 
 function ToastBar({ message, tone = 'success', action }: ToastContent) {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const { bottom, right } = useToastInsets();
   const safeArea = useSafeAreaInsets();
   const position = {
@@ -46,7 +47,7 @@ function ToastBar({ message, tone = 'success', action }: ToastContent) {
   return (
     <View style={[styles.container, position]}>
       <View style={styles.bar}>
-        <Icon {...toneIcons[tone]} />
+        {!isLargeText && <Icon {...toneIcons[tone]} />}
         <Text weight="semibold" color="onInverse" style={styles.message}>
           {message}
         </Text>

@@ -3,7 +3,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { BottomSheet } from './BottomSheet';
 export { Button, ButtonRow, IconButton } from './Button';
-export { Card, CardList, CardSegment, Divider, dividerInsets } from './Card';
+export { Card, CardList, CardSegment, Divider, dividerInsets, useDividerInset } from './Card';
 export { Checkbox } from './Checkbox';
 export { ConfirmationSheet } from './ConfirmationSheet';
 export { EmptyState, ErrorState } from './EmptyState';

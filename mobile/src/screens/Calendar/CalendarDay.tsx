@@ -26,7 +26,7 @@ export const MonthContext = createContext<MonthState | null>(null);
 
 export function CalendarDay({ date }: { date?: DateData }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const today = useToday();
   const locale = useLocale();
   const month = use(MonthContext);
@@ -52,7 +52,11 @@ export function CalendarDay({ date }: { date?: DateData }) {
       onPress={() => month.onSelectDay(day)}
       style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
     >
-      <Text weight={isPast && !isSelected ? 'regular' : 'semibold'} color={textColor}>
+      <Text
+        variant={isLargeText ? 'label' : 'body'}
+        weight={isPast && !isSelected ? 'regular' : 'semibold'}
+        color={textColor}
+      >
         {date.day}
       </Text>
       <View style={styles.dots}>

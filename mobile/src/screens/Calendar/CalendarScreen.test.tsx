@@ -40,6 +40,13 @@ test('lists the events of the selected day in time order', async () => {
   ]);
 });
 
+test('lists a running event that began months ago', async () => {
+  const startAt = getInstant(-90, '09:00');
+  await openCalendar([buildEvent({ title: 'Renovation', startAt, endAt: getInstant(5, '17:00') })]);
+
+  expect(await findButton(/^Renovation/)).toBeOnTheScreen();
+});
+
 test('marks events that overlap', async () => {
   await openCalendar([
     buildEvent({ startAt: getInstant(0, '14:00') }),

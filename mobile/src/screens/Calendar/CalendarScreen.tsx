@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMonths, isSameMonth, startOfMonth, subMonths } from 'date-fns';
+import { addMonths, isSameMonth, startOfMonth } from 'date-fns';
 import { useState } from 'react';
 import {
   FloatingActionButton,
@@ -28,11 +28,10 @@ export function CalendarScreen() {
   const query = useQuery({
     key: ['monthEvents', monthKey],
     topics: ['events', 'contacts'],
-    // An event that starts in the previous month may continue into this one.
     load: async ({ events }) => ({
       monthKey,
       eventsByDay: groupEventsByDay(
-        await events.listEvents(subMonths(monthStart, 1), addMonths(monthStart, 1)),
+        await events.listEvents(monthStart, addMonths(monthStart, 1)),
         monthStart,
       ),
     }),

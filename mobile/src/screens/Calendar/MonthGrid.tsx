@@ -39,7 +39,8 @@ export function MonthGrid(props: MonthGridProps) {
     runOnJS: true,
     activeOffsetX: [-SWIPE_ACTIVATION_OFFSET, SWIPE_ACTIVATION_OFFSET],
     failOffsetY: [-SWIPE_ACTIVATION_OFFSET, SWIPE_ACTIVATION_OFFSET],
-    onDeactivate: ({ translationX }) => {
+    onDeactivate: ({ translationX, canceled }) => {
+      if (canceled) return;
       if (Math.abs(translationX) > SWIPE_DISTANCE) onChangeMonth(translationX < 0 ? 1 : -1);
     },
   });

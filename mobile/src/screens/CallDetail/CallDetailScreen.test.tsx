@@ -96,6 +96,26 @@ describe('a call without an analysis', () => {
     expect(await screen.findByText('Analysis is paused')).toBeOnTheScreen();
   });
 
+  test('says that a queued upload is paused once access to recordings is lost', async () => {
+    app.phone.setAirplaneMode(true);
+    await openCall();
+
+    app.phone.setPermission('recordings', false);
+    app.phone.setAirplaneMode(false);
+    app.phone.bringToForeground();
+
+    expect(await screen.findByText('Analysis is paused')).toBeOnTheScreen();
+  });
+
+  test('does not repeat the offline banner while it waits for a connection', async () => {
+    app.phone.setAirplaneMode(true);
+
+    await openCall();
+
+    await screen.findByText('Waiting for a connection');
+    expect(screen.queryByText('You’re offline')).not.toBeOnTheScreen();
+  });
+
   test('waits for a connection while offline, then shows the summary', async () => {
     app.phone.setAirplaneMode(true);
     await openCall();

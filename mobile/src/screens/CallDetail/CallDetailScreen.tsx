@@ -14,7 +14,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { CallActions } from './CallActions';
 import { CallHeading } from './CallHeading';
 import { CallItemList } from './CallItemList';
-import { describeCall } from './callNotice';
+import { getCallNotice } from './callNotice';
 import { CallNoticeCard } from './CallNoticeCard';
 import { SummaryCard } from './SummaryCard';
 
@@ -44,7 +44,7 @@ function CallDetail({ call }: { call: WithContact<Call> }) {
 
   const { contact } = call;
   const isNumberExcluded = contact !== null && excludedNumbers.includes(contact.phoneE164);
-  const notice = describeCall(call, {
+  const notice = getCallNotice(call, {
     isOnline,
     isNumberExcluded,
     canReadRecordings: setupStatus?.permissions.recordings ?? true,

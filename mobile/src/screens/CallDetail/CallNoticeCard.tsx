@@ -18,13 +18,14 @@ export function CallNoticeCard({ call, notice, isRetrying, onRetry }: CallNotice
   const navigation = useNavigation();
   const { telephony } = usePlatform();
   const { isLargeText } = useTheme();
-  const { contactId, direction, startedAt } = call;
+  const { id: callId, contactId, direction, startedAt } = call;
   const buttons = {
     retry: { label: 'Retry', icon: 'refresh', isLoading: isRetrying, onPress: onRetry },
     setup: { label: 'Check setup', onPress: () => navigation.navigate('Setup') },
     import: {
       label: 'Import a recording',
-      onPress: () => navigation.navigate('ImportRecording', { contactId, direction, startedAt }),
+      onPress: () =>
+        navigation.navigate('ImportRecording', { callId, contactId, direction, startedAt }),
     },
     exclusions: {
       label: 'Excluded numbers',

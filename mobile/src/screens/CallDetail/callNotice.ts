@@ -1,4 +1,5 @@
 import type { IconName } from '../../components/ui';
+import { requiresStorageAccess } from '../../domain/callIntake';
 import { MIN_CALL_DURATION_SEC, TOO_LONG_REASON } from '../../domain/recordingLimits';
 import type { Call } from '../../domain/records';
 import type { Tone } from '../../theme';
@@ -21,24 +22,19 @@ export interface CallCircumstances {
   canReadRecordings: boolean;
 }
 
-type CallState = Pick<Call, 'status' | 'failReason' | 'attempts'>;
+type CallState = Pick<Call, 'status' | 'failReason' | 'attempts' | 'localFileUri'>;
 
-function describeWait({ canReadRecordings }: CallCircumstances): CallNotice {
-  if (!canReadRecordings) {
-    return {
-      title: 'Analysis is paused',
-      message: 'Allow Ringnote to read your recordings, and this call will be analyzed.',
-      tone: 'warning',
-      icon: 'pause',
-      actions: ['setup'],
-    };
-  }
-  return {
-    title: 'Waiting for the recording',
-    message: 'Your phone can take up to 2 minutes to save it.',
-    tone: 'primary',
-    actions: [],
-  };
+const PAUSED_NOTICE: CallNotice = {
+  title: 'Analysis is paused',
+  message: 'Allow Ringnote to read your recordings, and this call will be analyzed.',
+  tone: 'warning',
+  icon: 'pause',
+  actions: ['setup'],
+};
+
+function needsStorageToProceed(call: CallState): boolean {
+  const isQueued = call.status === 'uploading' || call.status === 'analyzing';
+  return call.status === 'pending' || (isQueued && requiresStorageAccess(call));
 }
 
 function describeUpload(
@@ -118,10 +114,20 @@ function describeSkip(call: CallState, { isNumberExcluded }: CallCircumstances):
 }
 
 /** Returns null for a call whose analysis is done. */
-export function describeCall(call: CallState, circumstances: CallCircumstances): CallNotice | null {
+export function getCallNotice(
+  call: CallState,
+  circumstances: CallCircumstances,
+): CallNotice | null {
+  if (!circumstances.canReadRecordings && needsStorageToProceed(call)) return PAUSED_NOTICE;
+
   switch (call.status) {
     case 'pending':
-      return describeWait(circumstances);
+      return {
+        title: 'Waiting for the recording',
+        message: 'Your phone can take up to 2 minutes to save it.',
+        tone: 'primary',
+        actions: [],
+      };
     case 'uploading':
       return describeUpload(call, circumstances);
     case 'analyzing':

@@ -58,7 +58,7 @@ test('groups calls by contact, the most recent first', async () => {
 test('offers no history for a withheld number', async () => {
   await openCalls([buildCall({ contactId: null })]);
 
-  expect(await screen.findByText('Private number')).toBeOnTheScreen();
+  expect(await screen.findByText('Unknown number')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /history$/ })).not.toBeOnTheScreen();
 });
 

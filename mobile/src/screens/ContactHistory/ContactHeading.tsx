@@ -50,6 +50,7 @@ export function ContactHeading({ contact }: { contact: Contact }) {
           variant="tonal"
           size="compact"
           shape="pill"
+          style={isLargeText && styles.wideButton}
           onPress={() => setIsRenaming(true)}
         />
         <Button
@@ -59,6 +60,7 @@ export function ContactHeading({ contact }: { contact: Contact }) {
           variant="tonal"
           size="compact"
           shape="pill"
+          style={isLargeText && styles.wideButton}
           haptic="light"
           onPress={toggleExclusion.run}
         />
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
   heading: { gap: spacing.md },
   identity: { alignItems: 'center' },
   name: { alignSelf: 'stretch', marginTop: spacing.sm },
+  wideButton: { flexGrow: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { BottomSheet, Button, TextField } from '../../components/ui';
 import type { Contact } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
@@ -13,6 +14,7 @@ interface ContactNameSheetProps {
 /** A name that was typed but not saved is still there when the sheet reopens. */
 export function ContactNameSheet({ contact, isVisible, onClose }: ContactNameSheetProps) {
   const { contacts } = useServices();
+  const nameInput = useRef<TextInput>(null);
   const [typedName, setTypedName] = useState<string | null>(null);
   const name = typedName ?? contact.displayName ?? '';
 
@@ -30,11 +32,12 @@ export function ContactNameSheet({ contact, isVisible, onClose }: ContactNameShe
       isVisible={isVisible}
       title="Name this number"
       message="The name is used only in Ringnote."
+      onShow={() => nameInput.current?.focus()}
       onClose={onClose}
     >
       <TextField
         label="Name"
-        autoFocus
+        ref={nameInput}
         autoCapitalize="words"
         enterKeyHint="done"
         value={name}

@@ -1,14 +1,20 @@
 import type { ReactNode } from 'react';
 import { TaskRow } from '../../components/TaskRow';
-import { Button, CardList, dividerInsets, ErrorState, Section } from '../../components/ui';
+import {
+  Button,
+  CardList,
+  dividerInsets,
+  ErrorState,
+  Section,
+  useDividerInset,
+} from '../../components/ui';
 import { type PagedQuery, usePagedQuery } from '../../components/usePagedQuery';
-import { useTheme } from '../../theme';
 import { DATE_TILE_DIVIDER_INSET, UpcomingEventRow } from './UpcomingEventRow';
 
 const PAGE_SIZE = 5;
 
 export function UpcomingEvents({ contactId }: { contactId: string }) {
-  const { isLargeText } = useTheme();
+  const dividerInset = useDividerInset(DATE_TILE_DIVIDER_INSET);
   const query = usePagedQuery({
     key: ['contactEvents', contactId],
     topics: ['events'],
@@ -20,7 +26,7 @@ export function UpcomingEvents({ contactId }: { contactId: string }) {
     <PagedSection
       title="Upcoming"
       query={query}
-      dividerInset={isLargeText ? dividerInsets.text : DATE_TILE_DIVIDER_INSET}
+      dividerInset={dividerInset}
       renderRow={(event) => <UpcomingEventRow key={event.id} event={event} />}
     />
   );

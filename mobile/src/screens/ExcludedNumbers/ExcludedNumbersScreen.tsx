@@ -1,12 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { CardSegment, dividerInsets, EmptyState, ListScreen, Text } from '../../components/ui';
+import {
+  CardSegment,
+  dividerInsets,
+  EmptyState,
+  ListScreen,
+  Text,
+  useDividerInset,
+} from '../../components/ui';
 import { useSettings } from '../../hooks/useSettings';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { ExcludedNumberItem } from './ExcludedNumberItem';
 import { ExclusionForm } from './ExclusionForm';
 
 export function ExcludedNumbersScreen() {
-  const { isLargeText } = useTheme();
+  const dividerInset = useDividerInset(dividerInsets.tile);
   const newestFirst = [...useSettings().excludedNumbers].reverse();
   return (
     <ListScreen
@@ -27,7 +34,7 @@ export function ExcludedNumbersScreen() {
         <CardSegment
           isFirst={index === 0}
           isLast={index === newestFirst.length - 1}
-          dividerInset={isLargeText ? dividerInsets.text : dividerInsets.tile}
+          dividerInset={dividerInset}
         >
           <ExcludedNumberItem phoneNumber={item} />
         </CardSegment>

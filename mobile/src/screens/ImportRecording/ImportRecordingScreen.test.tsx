@@ -54,6 +54,28 @@ test('starts from the details of a call that has no recording', async () => {
   expect(screen.getByRole('button', { name: 'Started time, 9:00 AM' })).toBeOnTheScreen();
 });
 
+test('completes a skipped call instead of adding another', async () => {
+  const call = buildCall({ status: 'skipped', failReason: 'no recording', summary: null });
+  await app.seedRecords({ calls: [call] });
+  await renderApp(app, { link: `ringnote://calls/${call.id}` });
+  await pressButton('Import a recording');
+  await chooseFile();
+
+  await pressButton('Analyze recording');
+
+  await screen.findByText('Booked a viewing.');
+  expect(await app.listRecords('calls')).toMatchObject([{ id: call.id, status: 'done' }]);
+});
+
+test('does not label a call without a contact as private', async () => {
+  await openImport();
+  await chooseFile();
+
+  await pressButton('Analyze recording');
+
+  expect(await screen.findByRole('heading', { name: 'Unknown number' })).toBeOnTheScreen();
+});
+
 test('asks for a file', async () => {
   await openImport();
 

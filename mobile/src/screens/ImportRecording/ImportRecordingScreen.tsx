@@ -35,8 +35,9 @@ export function ImportRecordingScreen({ route }: RootScreenProps<'ImportRecordin
     validate: (draft) => validateImportDraft(draft, clock.now()),
     create: async ({ file, ...details }) => {
       if (file === null) throw new Error('validateImportDraft accepted a draft without a file');
-      const call = await calls.importRecording({ file, ...details });
-      return StackActions.replace('CallDetail', { callId: call.id });
+      const callId = await calls.importRecording({ file, ...details });
+      // A stored call's screen is the previous one in the stack.
+      return details.callId ? StackActions.pop() : StackActions.replace('CallDetail', { callId });
     },
   });
   const { draft, errors, edit } = editor;

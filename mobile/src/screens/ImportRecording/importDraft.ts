@@ -1,6 +1,6 @@
 import { subSeconds } from 'date-fns';
 import type { FieldErrors } from '../../components/editor/useEditor';
-import { isTooLong } from '../../domain/recordingLimits';
+import { isTooLong, TOO_LONG_MESSAGE } from '../../domain/recordingLimits';
 import type { Instant } from '../../domain/records';
 import type { RecordingImport } from '../../services/types';
 
@@ -25,7 +25,7 @@ export function estimateCallStart(file: PickedFile, now: Date): Instant | null {
 
 function validateFile(file: PickedFile | null): string | null {
   if (file === null) return 'Choose a recording.';
-  return isTooLong(file) ? 'This recording is too long. The limit is 60 minutes and 50 MB.' : null;
+  return isTooLong(file) ? TOO_LONG_MESSAGE : null;
 }
 
 export function validateImportDraft(draft: ImportDraft, now: Date): FieldErrors<ImportDraft> {

@@ -8,6 +8,7 @@ import {
   ScrollScreen,
   Section,
   SwitchItem,
+  useDividerInset,
 } from '../../components/ui';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useSession } from '../../hooks/useSession';
@@ -37,12 +38,12 @@ function formatExcludedCount(count: number): string {
 function ReminderAndCallSection() {
   const navigation = useNavigation();
   const { telephony } = usePlatform();
-  const { isLargeText } = useTheme();
+  const dividerInset = useDividerInset(dividerInsets.tile);
   const { excludedNumbers } = useSettings();
   const setupStatus = useSetupStatus().data;
   return (
     <Section title={telephony ? 'Reminders and calls' : 'Reminders'}>
-      <CardList dividerInset={isLargeText ? dividerInsets.text : dividerInsets.tile}>
+      <CardList dividerInset={dividerInset}>
         <DefaultReminderItem />
         {telephony && <RecordingDirectoryItem recordings={telephony.recordings} />}
         {telephony && (
@@ -66,11 +67,12 @@ function ReminderAndCallSection() {
 
 function PrivacySection() {
   const { isLargeText } = useTheme();
+  const dividerInset = useDividerInset(dividerInsets.tile);
   const { showsDetailsWhenLocked } = useSettings();
   const updateSettings = useSettingsUpdate();
   return (
     <Section title="Privacy">
-      <CardList dividerInset={isLargeText ? dividerInsets.text : dividerInsets.tile}>
+      <CardList dividerInset={dividerInset}>
         <SwitchItem
           leading={!isLargeText && <IconTile name="cellphone-lock" />}
           title="Show details on lock screen"

@@ -47,7 +47,9 @@ export function TextSizeSlider({ textScale, onChange }: TextSizeSliderProps) {
     runOnJS: true,
     activeOffsetX: [-4, 4],
     onUpdate: ({ x }) => setDraggedPercentage(getPercentageAt(x)),
-    onDeactivate: ({ x }) => applyPercentage(getPercentageAt(x)),
+    onDeactivate: ({ x, canceled }) => {
+      if (!canceled) applyPercentage(getPercentageAt(x));
+    },
     onFinalize: () => setDraggedPercentage(null),
   });
   const tapGesture = useTapGesture({

@@ -6,13 +6,14 @@ import {
   QueryView,
   ScrollScreen,
   Text,
+  useDividerInset,
 } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { usePlatform } from '../../hooks/usePlatform';
 import { useServices } from '../../hooks/useServices';
 import { useSetupStatus } from '../../hooks/useSetupStatus';
 import type { RootScreenProps } from '../../navigation/routes';
-import { spacing, useTheme } from '../../theme';
+import { spacing } from '../../theme';
 import { CallGuidance } from './CallGuidance';
 import { IosNotice } from './IosNotice';
 import { PermissionItem } from './PermissionItem';
@@ -20,7 +21,7 @@ import { SetupProgressBar } from './SetupProgressBar';
 
 function SetupChecklist({ onImport }: { onImport?(): void }) {
   const { telephony } = usePlatform();
-  const { isLargeText } = useTheme();
+  const dividerInset = useDividerInset(dividerInsets.tile);
   const query = useSetupStatus();
   return (
     <QueryView query={query}>
@@ -32,7 +33,7 @@ function SetupChecklist({ onImport }: { onImport?(): void }) {
               doneCount={requiredPermissions.length - missingPermissions.length}
             />
           )}
-          <CardList dividerInset={isLargeText ? dividerInsets.text : dividerInsets.tile}>
+          <CardList dividerInset={dividerInset}>
             {requiredPermissions.map((name) => (
               <PermissionItem
                 key={name}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns';
 import { View } from 'react-native';
+import { OVERLAP_MESSAGE } from '../../components/eventOverlap';
 import { Gradient, Icon, Text, Touchable, type IconName } from '../../components/ui';
 import { formatDay, formatEventTime, formatTimeParts } from '../../domain/dateFormat';
 import { formatContactName } from '../../domain/phoneNumber';
@@ -40,7 +41,7 @@ export function NextEventCard({ event, hasOverlap }: NextEventCardProps) {
     : formatTimeParts(event.startAt, locale);
   const detail =
     event.location ?? (event.contact && formatContactName(event.contact, locale.phoneRegion));
-  const overlapText = hasOverlap ? 'Overlaps another event' : null;
+  const overlapText = hasOverlap ? OVERLAP_MESSAGE : null;
   const label = [
     hasCountdown ? countdownCaption : caption,
     formatEventTime(event, locale),

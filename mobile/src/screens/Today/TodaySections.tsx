@@ -12,12 +12,12 @@ import {
   InfoCard,
   ListItem,
   Section,
+  useDividerInset,
 } from '../../components/ui';
 import type { CalendarEvent, WithContact } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { usePlatform } from '../../hooks/usePlatform';
-import { useTheme } from '../../theme';
 import { IosNotice } from '../Setup/IosNotice';
 import { createAgenda, getMinutesUntilStart } from './agenda';
 import { NextEventCard } from './NextEventCard';
@@ -80,7 +80,7 @@ function SuggestionSection({ suggestions }: TodayData) {
 
 function CallSection({ calls, isOnlyContent }: TodayData & { isOnlyContent: boolean }) {
   const { links } = usePlatform();
-  const { isLargeText } = useTheme();
+  const dividerInset = useDividerInset(dividerInsets.tile);
   const dialer = useAction(() => links.openDialer());
   const action = { label: 'Open Phone app', icon: 'phone-outline', onPress: dialer.run } as const;
 
@@ -105,7 +105,7 @@ function CallSection({ calls, isOnlyContent }: TodayData & { isOnlyContent: bool
           action={action}
         />
       ) : (
-        <CardList dividerInset={isLargeText ? dividerInsets.text : dividerInsets.tile}>
+        <CardList dividerInset={dividerInset}>
           {calls.map((call) => (
             <RecentCallRow key={call.id} call={call} />
           ))}

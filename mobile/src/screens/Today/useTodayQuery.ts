@@ -7,22 +7,20 @@ import type { Services } from '../../services/types';
 const MAX_TASK_COUNT = 20;
 const MAX_SUGGESTION_COUNT = 5;
 const RECENT_CALL_COUNT = 5;
-/** Covers the events that continue from earlier days, and the first one after today. */
-const OTHER_DAY_EVENT_COUNT = 10;
+/** The hero's event is chosen from these when no timed event is left today. */
+const LATER_EVENT_COUNT = 10;
 
 export type TodayData = Awaited<ReturnType<typeof loadTodayData>>;
 
 async function loadEvents({ events }: Services, today: Date) {
   const todayEvents = await events.listEvents(today, addDays(today, 1));
   const upcomingEvents = await events.listUpcomingEvents({
-    limit: todayEvents.length + OTHER_DAY_EVENT_COUNT,
+    limit: todayEvents.length + LATER_EVENT_COUNT,
   });
-  const otherDayEvents = upcomingEvents.filter(
+  const laterEvents = upcomingEvents.filter(
     (event) => !todayEvents.some(({ id }) => id === event.id),
   );
-  return [...todayEvents, ...otherDayEvents].sort((first, second) =>
-    first.startAt.localeCompare(second.startAt),
-  );
+  return [...todayEvents, ...laterEvents];
 }
 
 async function loadTodayData(services: Services, today: Date) {

@@ -1,5 +1,5 @@
 import { createId } from '../../domain/ids';
-import { isTooLong, MIN_CALL_DURATION_SEC } from '../../domain/recordingLimits';
+import { isTooLong, MIN_CALL_DURATION_SEC, TOO_LONG_MESSAGE } from '../../domain/recordingLimits';
 import type { Call } from '../../domain/records';
 import { createCallTombstone } from '../../domain/tombstones';
 import { UserFacingError } from '../../domain/userFacingError';
@@ -11,7 +11,9 @@ import type { CallService, RecordingImport } from '../types';
 import { saveScheduleEntry } from '../uploads/uploadSchedule';
 import { isContactExcluded, MISSING_RECORDING_MESSAGE, requireCall } from './callRules';
 
-const TOO_LONG_MESSAGE = 'This recording is too long. The limit is 60 minutes or 50 MB.';
+function createQueuedState(file: RecordingFile) {
+  return { status: 'uploading', localFileUri: file.uri, failReason: null, attempts: 0 } as const;
+}
 
 /** `onQueued` starts the upload queue. */
 export function createCallService(context: SessionContext, onQueued: () => void): CallService {
@@ -51,40 +53,50 @@ export function createCallService(context: SessionContext, onQueued: () => void)
       // A call that the server is analyzing must not be uploaded a second time.
       if (call.status === 'analyzing') return {};
       await saveScheduleEntry(platform.keyValueStore, id, null);
-      const values = { localFileUri: file.uri, failReason: null, attempts: 0 };
-      return { calls: [{ ...call, ...values, status: 'uploading' }] };
+      return { calls: [{ ...call, ...createQueuedState(file) }] };
     });
     onQueued();
   }
 
-  async function importRecording({ file, contactId, direction, startedAt }: RecordingImport) {
-    const now = platform.clock.now();
+  function createEmptyCall(id: string) {
+    const now = platform.clock.now().toISOString();
+    return {
+      id,
+      updatedAt: now,
+      deleted: false,
+      durationSec: 0,
+      timeZone: platform.clock.getTimeZone(),
+      summary: null,
+      summaryEdited: false,
+      items: [],
+      createdAt: now,
+    };
+  }
+
+  async function importRecording({ callId, file, ...details }: RecordingImport) {
+    const { contactId, direction } = details;
+    const startedAt = new Date(details.startedAt);
     await assertUploadable(file, contactId);
     if (file.durationSec !== null && file.durationSec < MIN_CALL_DURATION_SEC) {
       throw new UserFacingError(`This recording is shorter than ${MIN_CALL_DURATION_SEC} seconds.`);
     }
-    if (new Date(startedAt) > now) throw new UserFacingError('The call cannot be in the future.');
+    if (startedAt > platform.clock.now()) {
+      throw new UserFacingError('The call cannot be in the future.');
+    }
 
-    const call: Call = {
-      id: createId(),
-      updatedAt: now.toISOString(),
-      deleted: false,
-      contactId,
-      direction,
-      startedAt: new Date(startedAt).toISOString(),
-      durationSec: Math.round(file.durationSec ?? 0),
-      timeZone: platform.clock.getTimeZone(),
-      localFileUri: file.uri,
-      status: 'uploading',
-      failReason: null,
-      summary: null,
-      summaryEdited: false,
-      attempts: 0,
-      items: [],
-      createdAt: now.toISOString(),
-    };
+    const id = callId ?? createId();
     await write(
       async () => {
+        const baseCall = callId ? await requireCall(context, id) : createEmptyCall(id);
+        const call: Call = {
+          ...baseCall,
+          ...createQueuedState(file),
+          contactId,
+          direction,
+          startedAt: startedAt.toISOString(),
+          durationSec: Math.round(file.durationSec ?? baseCall.durationSec),
+        };
+        await saveScheduleEntry(platform.keyValueStore, id, null);
         const contact = contactId ? await contacts.getById(contactId) : null;
         const isLatestCall = contact && (contact.lastCallAt ?? '') < call.startedAt;
         return {
@@ -92,10 +104,11 @@ export function createCallService(context: SessionContext, onQueued: () => void)
           contacts: isLatestCall ? [{ ...contact, lastCallAt: call.startedAt }] : [],
         };
       },
-      { isBookkeeping: true },
+      // Changing a stored call is the user's edit, which wins over older ones from other devices.
+      { isBookkeeping: callId === undefined },
     );
     onQueued();
-    return call;
+    return id;
   }
 
   return {

@@ -75,7 +75,7 @@ export function createDeviceServices(context: ServiceContext): DeviceServices {
       if (title === null) return;
       const contact = call.contactId ? await repositories.contacts.getById(call.contactId) : null;
       const { phoneRegion } = platform.getLocale();
-      const caller = contact ? formatContactName(contact, phoneRegion) : 'a private number';
+      const caller = contact ? formatContactName(contact, phoneRegion) : 'an unknown number';
       await notifications.show({
         id: `call-${call.id}`,
         title,

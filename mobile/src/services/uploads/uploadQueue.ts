@@ -1,3 +1,4 @@
+import { requiresStorageAccess } from '../../domain/callIntake';
 import type { Call } from '../../domain/records';
 import { getReconnectionDueTime, isRetryDue } from '../../domain/retrySchedule';
 import type { Telephony } from '../../platform';
@@ -41,7 +42,7 @@ export function createUploadQueue(
   async function listReadableUploads() {
     const canReadStorage = await platform.permissions.isGranted('recordings');
     const calls = (await repositories.calls.listQueued()).filter(
-      (call) => canReadStorage || !call.localFileUri?.startsWith('file:'),
+      (call) => canReadStorage || !requiresStorageAccess(call),
     );
     return Promise.all(
       calls.map(async ({ id }) => ({
