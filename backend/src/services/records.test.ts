@@ -122,6 +122,12 @@ describe('accepted input', () => {
     expect((await user.put(`/tasks/${ID}`, buildTask(references))).body).toMatchObject(references);
   });
 
+  test("a record may have time 0, as the app's bookkeeping does", async ({ user }) => {
+    const call = buildCall({ updatedAt: new Date(0).toISOString() });
+
+    expect((await user.put(`/calls/${ID}`, call)).body).toMatchObject(call);
+  });
+
   test('a call item needs only its basic fields', async ({ user }) => {
     const item = { id: randomUUID(), callId: ID, kind: 'task', rawText: 'Quote', outcome: 'added' };
 

@@ -25,3 +25,14 @@ it('keeps a new name from another device when this one records a call offline', 
 
   expect(await app.listRecords('contacts')).toMatchObject([{ displayName: 'Dana (buyer)' }]);
 });
+
+it("keeps the name of another device's new contact when this one records its first call", async () => {
+  const app = await createTestApp();
+  const tablet = await createTestApp({ server: app.server });
+  await tablet.services.contacts.findOrCreateContact(DANA.number, 'Dana (buyer)');
+  await tablet.services.sync.syncNow();
+
+  await app.completeCall();
+
+  expect(await app.listRecords('contacts')).toMatchObject([{ displayName: 'Dana (buyer)' }]);
+});

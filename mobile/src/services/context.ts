@@ -10,7 +10,7 @@ import type { Settings } from './types';
 export interface WriteOptions {
   /**
    * Marks bookkeeping, such as a call's status or a contact's last call. It loses a conflict with
-   * any edit that the user made on another device.
+   * any edit that the user made on another device, even to a record that is new to this one.
    */
   isBookkeeping?: boolean;
 }

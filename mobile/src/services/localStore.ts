@@ -127,7 +127,7 @@ export function createLocalStore({
       .map((record) => {
         const previous = storedRecords.get(record.id);
         // An edit is later than the value that it replaces, whatever this device's clock says.
-        const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : editedAtMs;
+        const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
         const updatedAtMs = isBookkeeping ? earliestMs : Math.max(earliestMs, editedAtMs);
         return { record: { ...record, updatedAt: new Date(updatedAtMs).toISOString() }, previous };
       });
