@@ -4,7 +4,7 @@ import { getReconnectionDueTime, getRetryDelayMs, isRetryDue } from '../../domai
 import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { Connection } from '../account/connection';
 import type { SessionContext } from '../context';
-import { logFailure } from '../logFailure';
+import { logError, logFailure } from '../logFailure';
 import type { SyncService, SyncStatus } from '../types';
 import { pullChanges } from './pull';
 import { type PushFailures, pushRecords, pushUserChanges } from './push';
@@ -56,7 +56,7 @@ export function createSyncEngine(context: SessionContext, isInitiallyOnline: boo
     if (error instanceof OfflineError || !(await checkOnline())) {
       return scheduleSync(connection, getReconnectionDueTime(platform.clock.now()));
     }
-    if (!(error instanceof ApiError)) console.warn('Sync failed', error);
+    if (!(error instanceof ApiError)) logError('Sync failed', error);
     updateStatus({
       errorMessage: error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE,
     });

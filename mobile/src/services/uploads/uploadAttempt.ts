@@ -11,7 +11,7 @@ import type { Recordings } from '../../platform';
 import type { Connection } from '../account/connection';
 import { isContactExcluded, isProcessing, MISSING_RECORDING_MESSAGE } from '../calls/callRules';
 import type { SessionContext } from '../context';
-import { logFailure } from '../logFailure';
+import { logError, logFailure } from '../logFailure';
 import { OfflineError, type SyncEngine } from '../sync/syncEngine';
 import { saveAnalysis } from './saveAnalysis';
 import { loadScheduleEntry, saveScheduleEntry, type ScheduleEntry } from './uploadSchedule';
@@ -124,7 +124,7 @@ async function recordFailure(attempt: UploadAttempt, error: unknown) {
   if (isOffline && isRetryable(error)) {
     return updateQueuedCall(attempt, () => ({ status: 'uploading' }));
   }
-  if (!(error instanceof UserFacingError)) console.warn('Upload failed', error);
+  if (!(error instanceof UserFacingError)) logError('Upload failed', error);
 
   const attempts = ((await repositories.calls.getById(attempt.callId))?.attempts ?? 0) + 1;
   if (!isRetryable(error) || attempts >= MAX_UPLOAD_ATTEMPTS) {
