@@ -73,7 +73,7 @@ Sign-in codes appear here and in the preview's device panel.
 `);
 }
 
-async function run() {
+async function runUntilSignal() {
   // The listeners stay registered, because Ctrl-C delivers a signal twice: directly and through npm.
   const stopSignal = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve);
@@ -88,4 +88,4 @@ async function run() {
   process.exit();
 }
 
-void run();
+void runUntilSignal();

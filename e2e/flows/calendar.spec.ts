@@ -2,7 +2,7 @@ import { getButton, getVisibleText, openCalendarDay, openTab } from '../support/
 import { expect, test } from '../support/fixtures';
 import { clickButton, openDemoRecord, swipeLeft } from '../support/recordScreens';
 
-test('an event is added with a time, a place and a new contact', async ({ page, phone }) => {
+test('an event is added with a time, a location and a new contact', async ({ page, phone }) => {
   await phone.signIn();
   await openCalendarDay(page, 'Friday, May 15');
 

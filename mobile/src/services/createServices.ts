@@ -45,7 +45,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const syncEngine = createSyncEngine(context, await platform.connectivity.isOnline());
   const { runBackgroundSync, resumeSession, start } = createBackgroundSync(context, syncEngine);
   const requestBackgroundSync = () => void runBackgroundSync();
-  await session.removeLeftovers();
+  await session.clearOrphanedState();
 
   return {
     changes,

@@ -17,14 +17,18 @@ function convertToInstant(time: string | undefined): Instant | null {
   return time ? new Date(time).toISOString() : null;
 }
 
-function createProposal(callId: string, found: AnalysisItem): Proposal {
-  const startAt = convertToInstant(found.startAt);
-  const endAt = convertToInstant(found.endAt);
-  const dueAt = convertToInstant(found.dueAt);
+function createProposal(callId: string, analysisItem: AnalysisItem): Proposal {
+  const startAt = convertToInstant(analysisItem.startAt);
+  const endAt = convertToInstant(analysisItem.endAt);
+  const dueAt = convertToInstant(analysisItem.dueAt);
   const time = startAt ?? dueAt;
   // An event without a day has no position on the calendar, so it is kept as an undated task.
-  const kind = startAt === null && found.kind !== 'event_cancel' ? 'task' : found.kind;
-  const title = (found.title.trim() || found.quote.trim()).slice(0, MAX_LENGTHS.title);
+  const kind =
+    startAt === null && analysisItem.kind !== 'event_cancel' ? 'task' : analysisItem.kind;
+  const title = (analysisItem.title.trim() || analysisItem.quote.trim()).slice(
+    0,
+    MAX_LENGTHS.title,
+  );
 
   return {
     item: {
@@ -32,7 +36,7 @@ function createProposal(callId: string, found: AnalysisItem): Proposal {
       id: deriveId('item', callId, kind, title, time ?? ''),
       callId,
       kind,
-      rawText: found.quote,
+      rawText: analysisItem.quote,
       outcome: 'suggested',
       rejectReason: null,
       targetId: null,
@@ -40,19 +44,19 @@ function createProposal(callId: string, found: AnalysisItem): Proposal {
       startAt: kind === 'task' ? null : startAt,
       endAt: startAt !== null && endAt !== null && endAt > startAt ? endAt : null,
       dueAt: kind === 'task' ? time : null,
-      allDay: time !== null && found.allDay === true,
-      location: found.location?.trim().slice(0, MAX_LENGTHS.location) || null,
+      allDay: time !== null && analysisItem.allDay === true,
+      location: analysisItem.location?.trim().slice(0, MAX_LENGTHS.location) || null,
       previous: null,
     },
-    needsConfirmation: found.needsConfirmation === true,
-    existingEventId: found.existingEventId ?? null,
+    needsConfirmation: analysisItem.needsConfirmation === true,
+    existingEventId: analysisItem.existingEventId ?? null,
   };
 }
 
 /** Drops exact repetitions, and items without any text. */
 export function createProposals(callId: string, analysis: Analysis): Proposal[] {
   return analysis.items
-    .map((found) => createProposal(callId, found))
+    .map((analysisItem) => createProposal(callId, analysisItem))
     .filter(({ item }, index, proposals) => {
       const firstIndex = proposals.findIndex((other) => other.item.id === item.id);
       return index === firstIndex && item.title !== '';

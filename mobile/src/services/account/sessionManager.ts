@@ -25,7 +25,7 @@ export interface SessionManager {
   /** Erases everything that this device holds about the account. */
   endSession(): Promise<void>;
   /** Removes what outlives the database: an iOS keychain item, or an interrupted sign-out. */
-  removeLeftovers(): Promise<void>;
+  clearOrphanedState(): Promise<void>;
   /** Keeps the session from changing during `task`, which may write but not use the network. */
   holdSession(task: () => Promise<void>): Promise<void>;
 }
@@ -110,7 +110,7 @@ export function createSessionManager(context: Omit<SessionContext, 'session'>): 
       }),
 
     // The account row is the first-run marker: a new installation has none.
-    async removeLeftovers() {
+    async clearOrphanedState() {
       if (!(await repositories.account.getAccount())) await clearOutsideDatabase();
     },
   };

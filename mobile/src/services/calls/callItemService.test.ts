@@ -12,12 +12,13 @@ async function completeCallWith(app: TestApp, item: TestCall['items'][number]) {
   return [callId, items[0].id] as const;
 }
 
-const suggest = (app: TestApp, item) => completeCallWith(app, { ...item, needsConfirmation: true });
+const createSuggestion = (app: TestApp, item) =>
+  completeCallWith(app, { ...item, needsConfirmation: true });
 
 describe('a suggestion', () => {
   it('is listed until its time has passed', async () => {
     const app = await createTestApp();
-    await suggest(app, VIEWING_ITEM);
+    await createSuggestion(app, VIEWING_ITEM);
     expect(await app.services.callItems.listSuggestions(5)).toMatchObject([
       { call: { contact: { displayName: 'Dana Reyes' } }, item: { title: 'Viewing' } },
     ]);
@@ -29,7 +30,7 @@ describe('a suggestion', () => {
 
   it('is added once when Add is tapped twice', async () => {
     const app = await createTestApp();
-    const ids = await suggest(app, QUOTE_ITEM);
+    const ids = await createSuggestion(app, QUOTE_ITEM);
 
     await Promise.all([1, 2].map(() => app.services.callItems.acceptSuggestion(...ids)));
 
@@ -38,7 +39,7 @@ describe('a suggestion', () => {
 
   it('is added once when two offline devices accept it', async () => {
     const app = await createTestApp();
-    const ids = await suggest(app, VIEWING_ITEM);
+    const ids = await createSuggestion(app, VIEWING_ITEM);
     const devices = [app, await createTestApp({ server: app.server })];
     for (const { phone, services } of devices) {
       phone.setAirplaneMode(true);
@@ -55,7 +56,7 @@ describe('a suggestion', () => {
 
   it('is added at a corrected time, with its duration', async () => {
     const app = await createTestApp();
-    const ids = await suggest(app, { ...VIEWING_ITEM, endAt: getInstant(3, '14:45') });
+    const ids = await createSuggestion(app, { ...VIEWING_ITEM, endAt: getInstant(3, '14:45') });
 
     await app.services.callItems.acceptSuggestion(...ids, { at: FRIDAY_4_PM, allDay: false });
 
@@ -66,7 +67,7 @@ describe('a suggestion', () => {
 
   it('is refused once its event is over', async () => {
     const app = await createTestApp();
-    const ids = await suggest(app, VIEWING_ITEM);
+    const ids = await createSuggestion(app, VIEWING_ITEM);
     app.phone.setClock(new Date(FRIDAY_4_PM));
 
     await expect(app.services.callItems.acceptSuggestion(...ids)).rejects.toThrow('has passed');
@@ -74,7 +75,7 @@ describe('a suggestion', () => {
 
   it('adds no copy of an event that a later call added', async () => {
     const app = await createTestApp();
-    const ids = await suggest(app, VIEWING_ITEM);
+    const ids = await createSuggestion(app, VIEWING_ITEM);
     await completeCallWith(app, VIEWING_ITEM);
 
     await app.services.callItems.acceptSuggestion(...ids);
@@ -84,7 +85,7 @@ describe('a suggestion', () => {
 
   it('can still be moved by a call that was queued when it was accepted', async () => {
     const app = await createTestApp();
-    const ids = await suggest(app, VIEWING_ITEM);
+    const ids = await createSuggestion(app, VIEWING_ITEM);
     app.phone.setAirplaneMode(true);
     await app.completeCall({ items: [MOVE_ITEM] });
     await app.services.callItems.acceptSuggestion(...ids);
@@ -97,7 +98,7 @@ describe('a suggestion', () => {
 
   it('leaves the list when it is dismissed', async () => {
     const app = await createTestApp();
-    const ids = await suggest(app, VIEWING_ITEM);
+    const ids = await createSuggestion(app, VIEWING_ITEM);
 
     await app.services.callItems.dismissSuggestion(...ids);
 
@@ -110,7 +111,7 @@ describe('a suggested move', () => {
   async function createAppWithSuggestedMove() {
     const app = await createTestApp();
     const [, eventId] = await completeCallWith(app, VIEWING_ITEM);
-    return { app, eventId, ids: await suggest(app, MOVE_ITEM) };
+    return { app, eventId, ids: await createSuggestion(app, MOVE_ITEM) };
   }
 
   it('moves the event when it is applied', async () => {

@@ -12,7 +12,7 @@ interface Step {
   taskIndex: number;
 }
 
-async function withTask(app: TestApp, { taskIndex }: Step, edit: (id: string) => Promise<void>) {
+async function editTask(app: TestApp, { taskIndex }: Step, edit: (id: string) => Promise<void>) {
   const tasks = (await app.listRecords('tasks')).sort((a, b) => a.title.localeCompare(b.title));
   if (tasks.length === 0) return;
   // A pull can delete the task between the read and the edit.
@@ -25,10 +25,10 @@ const actions = {
   create: (app: TestApp, _: Step, label: string) =>
     app.services.tasks.createTask(buildTask({ title: label })),
   edit: (app: TestApp, step: Step, label: string) =>
-    withTask(app, step, (id) => app.services.tasks.updateTask(id, { note: label })),
+    editTask(app, step, (id) => app.services.tasks.updateTask(id, { note: label })),
   complete: (app: TestApp, step: Step) =>
-    withTask(app, step, (id) => app.services.tasks.setTaskDone(id, true)),
-  delete: (app: TestApp, step: Step) => withTask(app, step, app.services.tasks.deleteTask),
+    editTask(app, step, (id) => app.services.tasks.setTaskDone(id, true)),
+  delete: (app: TestApp, step: Step) => editTask(app, step, app.services.tasks.deleteTask),
   sync: (app: TestApp) => app.services.sync.syncNow(),
   disconnect: (app: TestApp) => app.phone.setAirplaneMode(true),
   reconnect: (app: TestApp) => app.phone.setAirplaneMode(false),
