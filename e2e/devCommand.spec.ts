@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { expect, test } from '@playwright/test';
+import { isHealthy } from '../dev/stack/childServer';
 import { createTemporaryDatabase } from '../dev/stack/database';
 import { loopbackHost, probePort, startHttpServer } from '../dev/stack/httpServer';
 import { rootDirectory } from '../dev/stack/paths';
@@ -26,12 +27,6 @@ async function startDevCommand(env: NodeJS.ProcessEnv) {
   };
 }
 
-const isReachable = (url: string) =>
-  fetch(url).then(
-    (response) => response.ok,
-    () => false,
-  );
-
 test('creates a missing database, serves the API and stops on SIGINT', async () => {
   const database = await createTemporaryDatabase();
   await database.stop();
@@ -41,7 +36,7 @@ test('creates a missing database, serves the API and stops on SIGINT', async () 
 
   try {
     await expect
-      .poll(() => isReachable(`${previewUrl}/api/health`), { timeout: startTimeoutMs })
+      .poll(() => isHealthy(`${previewUrl}/api/health`), { timeout: startTimeoutMs })
       .toBe(true);
   } finally {
     child.kill('SIGINT');
@@ -50,7 +45,7 @@ test('creates a missing database, serves the API and stops on SIGINT', async () 
   }
 
   expect(await result).toMatchObject({ exitCode: 0 });
-  expect(await isReachable(`${apiUrl}/health`)).toBe(false);
+  expect(await isHealthy(`${apiUrl}/health`)).toBe(false);
 });
 
 test('names a missing program in one line', async () => {

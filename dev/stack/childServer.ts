@@ -25,7 +25,7 @@ export function spawnNode({ nodeArguments, cwd, env, isQuiet }: NodeCommand) {
   return { child, exitCode: once(child, 'exit').then(() => child.exitCode) };
 }
 
-function isHealthy(url: string) {
+export function isHealthy(url: string) {
   return fetch(url).then(
     (response) => response.ok,
     () => false,
