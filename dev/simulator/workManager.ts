@@ -1,7 +1,7 @@
 import type { BackgroundScheduler, Clock } from '../../mobile/src/platform';
 import type { PhoneStore } from './phoneState';
 
-const periodicIntervalMs = 15 * 60_000;
+const periodicIntervalMs = 30 * 60_000;
 
 export function createWorkManager(store: PhoneStore, clock: Clock) {
   let backgroundTask: (() => Promise<void>) | undefined;

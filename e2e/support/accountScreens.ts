@@ -10,7 +10,7 @@ export async function openSetting(page: Page, title: string) {
 
 /** Answers each sync with 401, as the server does once the session has expired. */
 export async function expireSession(phone: Phone) {
-  const error = { code: 'unauthorized', message: 'Please sign in again.', requestId: 'expired' };
+  const error = { code: 'session_expired', message: 'Please sign in again.', requestId: 'expired' };
   await phone.page.route('**/api/sync*', (route) =>
     route.fulfill({ status: 401, json: { error } }),
   );
