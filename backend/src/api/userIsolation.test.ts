@@ -111,6 +111,15 @@ describe('another user cannot', () => {
     expect((await user.get('/sync')).status).toBe(200);
   });
 
+  test('delete the records by deleting their own account', async ({ user, otherUser }) => {
+    await user.put(`/events/${ID}`, buildEvent());
+    await otherUser.put(`/events/${ID}`, buildEvent());
+
+    await otherUser.delete('/account');
+
+    expect((await user.get('/sync')).body.events).toMatchObject([{ id: ID, deleted: false }]);
+  });
+
   test('stop an analysis by deleting their own account', async ({
     user,
     otherUser,
