@@ -1,7 +1,7 @@
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { showToast, triggerHaptic } from '../ui';
+import { hideToast, showToast, triggerHaptic } from '../ui';
 import { useDiscardGuard } from './useDiscardGuard';
 
 export type FieldErrors<Draft> = Partial<Record<keyof Draft, string>>;
@@ -60,8 +60,9 @@ export function useEditor<Draft>({ savedDraft, validate, create, update }: Edito
     setIsSubmitted(true);
     // The invalid field may be scrolled out of view, so a toast repeats its message.
     const [firstError] = Object.values(errors);
-    if (firstError) showToast({ message: `Not saved. ${firstError}`, tone: 'error' });
-    else saveAction.run();
+    if (firstError) return showToast({ message: `Not saved. ${firstError}`, tone: 'error' });
+    hideToast();
+    saveAction.run();
   }
 
   return {

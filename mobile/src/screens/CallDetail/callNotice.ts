@@ -70,7 +70,7 @@ function describeUpload(
 function describeFailure(call: CallState, { hasRecording }: CallCircumstances): CallNotice {
   const notice = { tone: 'error', icon: 'alert-circle-outline' } as const;
   if (call.failReason === TOO_LONG_REASON) {
-    const message = 'Recordings of up to 60 minutes and 50 MB can be analyzed.';
+    const message = 'Recordings of up to 60 minutes and 50\u00a0MB can be analyzed.';
     return { ...notice, title: 'Failed, too long', message, actions: [] };
   }
   return {

@@ -41,6 +41,18 @@ test('asks for a title only after an attempt to save', async () => {
   expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
 });
 
+test('removes the "Not saved" toast once the task is saved', async () => {
+  await renderApp(await createTestApp(), { tab: 'Tasks' });
+  await pressButton('Add task');
+  await pressButton('Save');
+  await fillField('Title', 'Call the lender');
+
+  await pressButton('Save');
+
+  await screen.findByRole('checkbox', { name: 'Call the lender' });
+  expect(screen.queryByText(/^Not saved/)).not.toBeOnTheScreen();
+});
+
 test("asks before Android's back button discards an edit", async () => {
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await openTask();
