@@ -1,6 +1,6 @@
 import { openTab } from '../support/appSteps';
 import { clickButton } from '../support/recordScreens';
-import { expect, scene } from '../support/scenes';
+import { centerInViewport, expect, scene } from '../support/scenes';
 
 scene('calendar', async ({ page, phone, capture, scrollDown }) => {
   await phone.signInAsDemo();
@@ -45,7 +45,7 @@ scene('event editor', async ({ page, phone, capture, scrollDown }) => {
   await capture('event-editor-cancelled');
 });
 
-scene('new event', async ({ page, phone, capture, scrollDown }) => {
+scene('new event', async ({ page, phone, capture }) => {
   await phone.signInAsDemo();
   await openTab(page, 'Calendar');
   await clickButton(page, 'Add event');
@@ -66,7 +66,7 @@ scene('new event', async ({ page, phone, capture, scrollDown }) => {
   await phone.pickDateOrTime('12:00');
   await clickButton(page, 'Save');
   await expect(page.getByText('4 events')).toBeVisible();
-  await scrollDown();
+  await centerInViewport(page.getByRole('button', { name: /^Call the lender/ }));
   await capture('calendar-overlap');
 });
 

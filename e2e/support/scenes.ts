@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { rootDirectory } from '../../dev/stack/paths';
 import { test } from './fixtures';
 
@@ -21,6 +21,10 @@ export async function saveScreenshot(page: Page, path: string) {
     animations: 'disabled',
     style: '.panel-handle { display: none !important } * { outline: none !important }',
   });
+}
+
+export async function centerInViewport(locator: Locator) {
+  await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 /** A test that runs once for each of the light, dark and large-text projects. */
