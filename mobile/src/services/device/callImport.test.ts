@@ -47,6 +47,27 @@ describe('importing the call log', () => {
     expect(await app.listRecords('calls')).toEqual([]);
   });
 
+  test('a call is analyzed after a clock that was fast at sign-in is set back', async () => {
+    const app = await createTestApp();
+    app.phone.setClock(app.platform.clock.now().getTime() - 180 * MINUTE_MS);
+    await app.services.runBackgroundSync();
+
+    const id = await app.completeCall();
+
+    expect(listUploadedCallIds(app)).toEqual([id]);
+  });
+
+  test('a call from before sign-in stays ignored after the clock is set back', async () => {
+    const app = await createTestApp({ session: 'signedOut' });
+    await app.completeCall();
+    await app.signIn();
+    app.phone.setClock(app.platform.clock.now().getTime() - 180 * MINUTE_MS);
+
+    await app.services.runBackgroundSync();
+
+    expect(await app.listRecords('calls')).toEqual([]);
+  });
+
   test('a name that the user gave outlasts the next call', async () => {
     const app = await createTestApp();
     const { contactId } = await getCall(app, await app.completeCall());

@@ -23,6 +23,10 @@ function isUndecided(stored: Call | undefined): boolean {
   return !stored || (stored.status === 'pending' && !stored.deleted);
 }
 
+function isAfterSignIn({ startedAtMs, rowId }: LoggedCall, progress: IntakeProgress): boolean {
+  return startedAtMs >= progress.signedInAtMs && !progress.earlierRowIds.includes(rowId);
+}
+
 function advanceProgress(
   progress: IntakeProgress,
   decidedCalls: DecidedCall[],
@@ -115,14 +119,30 @@ export function createCallImporter(
     );
   }
 
+  /** A sign-in time in the future means that the clock was set back, and would hide new calls. */
+  async function correctSignInTime(
+    progress: IntakeProgress,
+    nowMs: number,
+  ): Promise<IntakeProgress> {
+    if (progress.signedInAtMs <= nowMs) return progress;
+    const earlierRowIds = (await telephony.callLog.listEntriesSince(nowMs))
+      .filter(({ startedAtMs }) => startedAtMs < progress.signedInAtMs)
+      .map(({ rowId }) => rowId);
+    return {
+      ...progress,
+      signedInAtMs: nowMs,
+      earlierRowIds: [...progress.earlierRowIds, ...earlierRowIds],
+      importedUntilMs: nowMs,
+    };
+  }
+
   async function decideCalls(progress: IntakeProgress, scannedAtMs: number) {
     // An active call has no log row yet, so another call could take its growing file. The hang-up
     // starts the next import.
     const canScan = (await canReadRecordings(context)) && !(await telephony.callLog.isCallActive());
     const loggedCalls = await scanner.listLoggedCalls(progress.importedUntilMs);
     const undecidedCalls = loggedCalls.filter(
-      ({ startedAtMs, durationSec, stored }) =>
-        startedAtMs >= progress.signedInAtMs && durationSec > 0 && isUndecided(stored),
+      (call) => isAfterSignIn(call, progress) && call.durationSec > 0 && isUndecided(call.stored),
     );
     const needsScan = undecidedCalls.some((call) => decideWithoutRecording(call) === null);
     const matches = canScan && needsScan ? await scanner.matchFiles(loggedCalls) : null;
@@ -139,10 +159,11 @@ export function createCallImporter(
 
   /** Stores the answered calls in the log, and queues each one whose recording is complete. */
   return async function importCalls(): Promise<void> {
-    const progress = await loadIntakeProgress(platform.keyValueStore);
-    if (!progress || !(await platform.permissions.isGranted('phone'))) return;
+    const storedProgress = await loadIntakeProgress(platform.keyValueStore);
+    if (!storedProgress || !(await platform.permissions.isGranted('phone'))) return;
 
     const scannedAtMs = platform.clock.now().getTime();
+    const progress = await correctSignInTime(storedProgress, scannedAtMs);
     const decidedCalls = await decideCalls(progress, scannedAtMs);
     if (decidedCalls.length > 0) await saveDecisions(decidedCalls);
     await saveIntakeProgress(

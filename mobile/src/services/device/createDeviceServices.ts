@@ -59,8 +59,12 @@ export function createDeviceServices(context: ServiceContext): DeviceServices {
       if (!telephony) return;
       if (!(await loadIntakeProgress(keyValueStore))) {
         const nowMs = platform.clock.now().getTime();
-        const progress = { signedInAtMs: nowMs, importedUntilMs: nowMs, recentScans: [] };
-        await saveIntakeProgress(keyValueStore, progress);
+        await saveIntakeProgress(keyValueStore, {
+          signedInAtMs: nowMs,
+          earlierRowIds: [],
+          importedUntilMs: nowMs,
+          recentScans: [],
+        });
       }
       await telephony.backgroundScheduler.start();
     },

@@ -6,6 +6,8 @@ const STORAGE_KEY = 'callIntakeProgress';
 const intakeProgressSchema = z.object({
   /** Calls that started before this sign-in are never imported. */
   signedInAtMs: z.number(),
+  /** The log rows from before sign-in that a fast clock dated after `signedInAtMs`. */
+  earlierRowIds: z.array(z.string()),
   /** No call that was in the log at the last import, and started earlier, is still pending. */
   importedUntilMs: z.number(),
   /** The latest calls on this phone whose scan is finished, oldest first. */
