@@ -2,7 +2,7 @@ import { analyzeTranscript } from '../src/analysis/analyzeTranscript.js';
 import type { AnalysisItem } from '../src/analysis/types.js';
 import type { LabelledCall, StartLabel } from './labelledCalls.js';
 
-export const METRICS = [
+const METRICS = [
   'startF1',
   'automaticPrecision',
   'automaticRecall',

@@ -20,7 +20,7 @@ function extractEvents(slots: SlotMention[], call: Call): AnalysisItem[] {
     ? findAgreements(trackNegotiations(call.clauses, mentions), mentions, call)
     : electAgreement(mentions, call);
   const checkedAgreements = agreements.map((agreement) =>
-    applyRecognitionDoubt(agreement, mentions),
+    applyRecognitionDoubt(agreement, mentions, call),
   );
   return createEventItems(findOutcomes(checkedAgreements, mentions, call), call);
 }

@@ -20,14 +20,17 @@ export interface Call {
   topics: Topic[];
   /** The mean word confidence; 1 for exact text. */
   confidence: number;
+  /** The cue phrases are reliable enough to follow the conversation. */
   isClear: boolean;
+  /** Enough words are wrong that a word heard once cannot be trusted. */
+  hasWordErrors: boolean;
 }
 
 export function parseCall(segments: TranscriptSegment[], context: CallContext): Call {
   const { timeZone, contactName } = context;
   const clauses = splitClauses(segments);
   const confidence = getMeanConfidence(clauses.flatMap(({ tokens }) => tokens));
-  const isClear = confidence >= MIN_CLEAR_CONFIDENCE;
+  const hasWordErrors = confidence < MIN_ACCURATE_CONFIDENCE;
   const start = toLocalDateTime(context.startedAt, timeZone);
   return {
     clauses,
@@ -41,11 +44,14 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
         titleStems: getContentStems(tokenizeSegment({ text: event.title })),
       }))
       .filter(({ date }) => date >= start.date),
-    topics: findTopics(clauses).filter(({ isCorroborated }) => isClear || isCorroborated),
+    topics: findTopics(clauses).filter(({ isCorroborated }) => !hasWordErrors || isCorroborated),
     confidence,
-    isClear,
+    isClear: confidence >= MIN_CLEAR_CONFIDENCE,
+    hasWordErrors,
   };
 }
+
+const MIN_ACCURATE_CONFIDENCE = 0.85;
 
 /** Below this, too many words are wrong to follow the conversation by its cue phrases. */
 const MIN_CLEAR_CONFIDENCE = 0.7;

@@ -15,6 +15,9 @@ const NO_ITEMS_SENTENCE = 'No appointments or tasks were found.';
 const WRONG_NUMBER = compilePhrases('wrong number');
 const MAX_SENTENCES = 3;
 
+/** A recognizer hears a few words even in bursts of noise. */
+const MIN_WORD_COUNT = 8;
+
 /** The more that a summary already says, the stronger a further topic has to be. */
 const MIN_TOPIC_SCORE = { alone: 0.5, afterItems: 1.1, afterQuote: 2 };
 const MIN_QUOTE_SCORE = { alone: 1.5, afterItems: 2.5 };
@@ -56,7 +59,11 @@ function listSentences(items: AnalysisItem[], call: Call): string[] {
     return [...itemSentences, ...describeSubject(itemSentences, call)];
   }
   if (containsPhrase(call.clauses, WRONG_NUMBER)) return ['Wrong number.'];
-  return [...describeSubject([], call), call.isClear ? '' : UNCLEAR_SENTENCE, NO_ITEMS_SENTENCE];
+  const subject = describeSubject([], call);
+  const wordCount = call.clauses.flatMap(({ tokens }) => tokens).length;
+  const isNoise = call.hasWordErrors || (call.confidence < 1 && wordCount < MIN_WORD_COUNT);
+  if (isNoise && subject.join('') === '') return [UNINTELLIGIBLE_SUMMARY];
+  return [...subject, call.isClear ? '' : UNCLEAR_SENTENCE, NO_ITEMS_SENTENCE];
 }
 
 /** Writes the appointments, the tasks, the reason for the call and other topics, in that order. */

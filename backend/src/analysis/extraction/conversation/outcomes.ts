@@ -116,10 +116,11 @@ function findCancellation(
   call: Call,
 ): Outcome | undefined {
   const ownRequests = requests.filter((request) => request.event === event);
-  const request =
-    ownRequests.find(({ kind }) => kind === 'cancel') ??
-    ownRequests.find(({ kind }) => kind === 'absence');
-  if (!request || isKept(event, request.clause.index + 1, mentions, call)) return undefined;
+  const cancelRequests = ownRequests.filter(({ kind }) => kind === 'cancel');
+  const request = cancelRequests[0] ?? ownRequests.find(({ kind }) => kind === 'absence');
+  const lastRequest = cancelRequests.at(-1) ?? request;
+  if (!request || !lastRequest || isKept(event, lastRequest.clause.index + 1, mentions, call))
+    return undefined;
   const isDoubtful = request.kind === 'absence' || ownRequests.every((other) => other.isDoubtful);
   return { kind: 'cancellation', request, event, isDoubtful };
 }

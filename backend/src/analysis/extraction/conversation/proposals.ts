@@ -56,7 +56,7 @@ export function getCurrentProposal(negotiation: Negotiation | undefined): Propos
 }
 
 /** True when the proposal's time was carried over from an earlier one and never said again. */
-export function hasInheritedTime({ time, mentions }: Proposal): boolean {
+export function hasInheritedTime({ time, mentions }: Pick<Proposal, 'time' | 'mentions'>): boolean {
   return time !== undefined && mentions.every((mention) => !mention.time);
 }
 

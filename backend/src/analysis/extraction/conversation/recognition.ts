@@ -3,7 +3,7 @@ import { containsPhrase } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { Agreement } from './agreements.js';
 import type { ClassifiedMention } from './mentionRoles.js';
-import { hasSameDay, hasSameTime } from './proposals.js';
+import { hasInheritedTime, hasSameDay, hasSameTime } from './proposals.js';
 
 type Field = 'day' | 'time';
 type Slot = Pick<ClassifiedMention, Field>;
@@ -16,21 +16,35 @@ const SUPPORT = {
   /** Below this, a value is taken for a recognition error. */
   plausible: 0.25,
   /** From this on, a value needs no confirmation, unless it has a rival. */
-  certain: 0.8,
+  certain: 0.7,
 };
 
 /** In unclear speech, a rival with this share of the winner's support leaves the choice open. */
 const MAX_RIVAL_SHARE = 0.5;
+
+/** Among mentions of one time, prefers one that says "am" or "pm". */
+const MERIDIEM_TIE_BREAK = 0.01;
 
 const APPOINTMENT = compilePhrases(`
   appointments?, (?:re)?schedul\\w+, book\\w*, reserv\\w+, meet\\w*, see you, come, visit, viewing,
   move, what (?:day|time)
 `);
 
-function getSupport(field: Field, slot: Slot, mentions: ClassifiedMention[]): number {
+/** In a vote, a full read-back counts for more, and a mention of something else for less. */
+function getVoteWeight({ role, day, time }: ClassifiedMention): number {
+  if (role === 'incidental' || role === 'refused') return 0.5;
+  return day && time ? 2 : 1;
+}
+
+function getSupport(
+  field: Field,
+  slot: Slot,
+  mentions: ClassifiedMention[],
+  getWeight: typeof getVoteWeight = () => 1,
+): number {
   return mentions
     .filter((mention) => HAS_SAME_VALUE[field](mention, slot))
-    .reduce((sum, mention) => sum + (mention[field]?.confidence ?? 0), 0);
+    .reduce((sum, mention) => sum + (mention[field]?.confidence ?? 0) * getWeight(mention), 0);
 }
 
 /** Removes each day and time that the recognizer doubted and no repetition supports. */
@@ -49,11 +63,14 @@ export function removeMisrecognitions(mentions: ClassifiedMention[]): Classified
 export function applyRecognitionDoubt(
   agreement: Agreement,
   mentions: ClassifiedMention[],
+  call: Call,
 ): Agreement {
+  // A misheard weekday would otherwise take over the time that was agreed for another day.
+  const isAssembled = call.hasWordErrors && hasInheritedTime(agreement);
   const isUnclear = FIELDS.some(
     (field) => agreement[field] && getSupport(field, agreement, mentions) < SUPPORT.certain,
   );
-  return { ...agreement, isDoubtful: agreement.isDoubtful || isUnclear };
+  return { ...agreement, isDoubtful: agreement.isDoubtful || isUnclear || isAssembled };
 }
 
 /** Returns the mention of the best supported day or time, and whether another comes close. */
@@ -61,21 +78,19 @@ function electValue(
   field: Field,
   mentions: ClassifiedMention[],
 ): { mention?: ClassifiedMention; hasRival: boolean } {
-  const ranking = mentions
-    .filter((mention) => mention[field])
-    .map((mention) => ({ mention, support: getSupport(field, mention, mentions) }))
-    .sort(
-      (left, right) =>
-        right.support - left.support ||
-        Number(!left.mention.time?.meridiem) - Number(!right.mention.time?.meridiem),
-    );
-  const [winner] = ranking;
+  const getVotes = (mention: ClassifiedMention) =>
+    getSupport(field, mention, mentions, getVoteWeight) +
+    (mention.time?.meridiem ? MERIDIEM_TIE_BREAK : 0);
+  const candidates = mentions.filter((mention) => mention[field]);
+  const [winner] = candidates.toSorted((left, right) => getVotes(right) - getVotes(left));
   if (!winner) return { hasRival: false };
-  const rival = ranking.find(({ mention }) => !HAS_SAME_VALUE[field](mention, winner.mention));
-  return {
-    mention: winner.mention,
-    hasRival: (rival?.support ?? 0) > winner.support * MAX_RIVAL_SHARE,
-  };
+  const minRivalSupport = getSupport(field, winner, mentions) * MAX_RIVAL_SHARE;
+  const hasRival = candidates.some(
+    (mention) =>
+      !HAS_SAME_VALUE[field](mention, winner) &&
+      getSupport(field, mention, mentions) > minRivalSupport,
+  );
+  return { mention: winner, hasRival };
 }
 
 /** "Today" is in most greetings, whose other words an unclear call does not preserve. */

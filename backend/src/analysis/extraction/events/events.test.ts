@@ -89,7 +89,7 @@ describe('the location', () => {
     ['Meet Friday at two. Come to our Leeds office.', 'Leeds office'],
     ["Meet Friday at two at the office. | Where's that? | 12 Bridge Street.", '12 Bridge Street'],
     ['meet friday at two p m at four hundred eighteen larkspur lane', '418 Larkspur Lane'],
-    ['Meet Friday at two. | Where? | The town hall.', 'Town hall'],
+    ['Meet Friday at two. | Where? | The town hall.', 'The town hall'],
     ['Meet Friday at two on Zoom.', 'Zoom'],
     ["Meet Friday at two. | It's 420 Pecan.", '420 Pecan'],
     ["Friday at two. I'll meet you in the paddock.", 'paddock'],

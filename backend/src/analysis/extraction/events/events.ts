@@ -6,7 +6,6 @@ import { formatInstant } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
 import { createQuote } from '../text/quotes.js';
-import { getMeanConfidence } from '../text/tokens.js';
 import { hasPassed, resolveEnd, resolveStart } from './eventTimes.js';
 import { createEventTitle } from './eventTitles.js';
 import { findLocations, selectLocation, type Location } from './locations.js';
@@ -17,7 +16,9 @@ type Arrangement = Exclude<Outcome, Cancellation>;
 /** Returns the mention that states the most of the agreed time, and most clearly. */
 function selectQuotedMention({ mentions }: Agreement): SlotMention | undefined {
   const getScore = ({ day, time, clause }: SlotMention) =>
-    (day ? 1 : 0) + (time ? 1.5 : 0) + 2 * getMeanConfidence(clause.tokens);
+    (day ? 1 : 0) +
+    (time ? 1.5 : 0) +
+    Math.min(...clause.tokens.map(({ confidence }) => confidence));
   return mentions.toSorted((left, right) => getScore(left) - getScore(right)).at(-1);
 }
 

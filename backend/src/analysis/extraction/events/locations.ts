@@ -111,7 +111,7 @@ function readPlace(tokens: Token[], lead: string): Place | undefined {
     return { name: formatTokens(venue), tokens: venue, specificity: SPECIFICITY.venue };
   if (venueLength > 1)
     return {
-      name: capitalize(formatTokens(venue)),
+      name: capitalize(article + formatTokens(venue)),
       tokens: venue,
       specificity: SPECIFICITY.namedVenue,
     };

@@ -55,7 +55,7 @@ const EXPLICIT_CALLBACK = compilePhrases('(?:call|ring|phone) (?:\\w+ )?back');
 
 /** A request and the promise that answers it are at most this many turns apart. */
 const MAX_REPLY_TURNS = 3;
-const MIN_OPEN_VOCABULARY_CONFIDENCE = 0.9;
+const MIN_CLEAR_WORD_CONFIDENCE = 0.9;
 const MIN_SUPPORT = { suggested: 0.45, automatic: 0.6 };
 
 function getObjectStems(task: Task): string[] {
@@ -172,7 +172,8 @@ function isSameTask(earlier: Task, later: Task): boolean {
 }
 
 function mergeTasks(earlier: Task, later: Task): Task {
-  const getQuality = (task: Task) => getObjectStems(task).length * task.support;
+  const getQuality = (task: Task) =>
+    getObjectStems(task).length * task.support + (task.dueDate ? 0.5 : 0);
   return {
     ...(getQuality(later) > getQuality(earlier) ? later : earlier),
     support: earlier.support + (getObjectStems(later).length > 0 ? later.support : 0),
@@ -202,9 +203,7 @@ function isTypical({ isCallback, titleTokens, dueDate }: Task): boolean {
     DELIVERABLE.test(joinTokens(titleTokens.slice(1))),
     dueDate,
   ];
-  const isClear = titleTokens.every(
-    ({ confidence }) => confidence >= MIN_OPEN_VOCABULARY_CONFIDENCE,
-  );
+  const isClear = titleTokens.every(({ confidence }) => confidence >= MIN_CLEAR_WORD_CONFIDENCE);
   return isCallback || signs.filter(Boolean).length >= (isClear ? 1 : 2);
 }
 
@@ -220,10 +219,7 @@ export function findTasks(mentions: SlotMention[], call: Call): Task[] {
     if (earlier) tasks[index] = mergeTasks(earlier, task);
     else tasks.push(task);
   }
-  return tasks.filter(
-    (task) =>
-      isActionable(task) && (call.confidence >= MIN_OPEN_VOCABULARY_CONFIDENCE || isTypical(task)),
-  );
+  return tasks.filter((task) => isActionable(task) && (!call.hasWordErrors || isTypical(task)));
 }
 
 export function createTaskItem(task: Task, call: Call): AnalysisItem {

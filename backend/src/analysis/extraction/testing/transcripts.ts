@@ -19,7 +19,7 @@ export const FRIDAY_VIEWING = {
 };
 
 /** Turns are separated by " | ". A word written as "friday~0.4" has that confidence. */
-export function buildSegments(transcript: string): TranscriptSegment[] {
+function buildSegments(transcript: string): TranscriptSegment[] {
   return transcript.split(' | ').map((turn) => {
     const words = turn.split(' ').map((word) => {
       const [text = '', confidence = '1'] = word.split('~');

@@ -3,16 +3,16 @@ import { createWordSet, type Span } from './phrases.js';
 import { capitalize, formatTokens } from './spelling.js';
 import type { Token } from './tokens.js';
 import { isContentWord } from './nounPhrases.js';
-import { ERRAND_VERBS, isFunctionWord } from './vocabulary.js';
+import { AUXILIARIES, ERRAND_VERBS, isFunctionWord } from './vocabulary.js';
 
 const MAX_QUOTE_WORDS = 26;
 
 /** A word below this confidence is left out of a quote, with all the words beyond it. */
-const MIN_CONFIDENCE = { functionWord: 0.25, contentWord: 0.5 };
+const MIN_CONFIDENCE = { functionWord: 0.25, contentWord: 0.65 };
 
 /** In unpunctuated speech, these mark where another sentence begins. */
 const INTERJECTIONS = createWordSet(
-  'okay right yes no problem worries cheers bye great perfect lovely',
+  'okay right yes no problem worries cheers bye great perfect lovely welcome',
 );
 
 function isUnclear({ text, confidence }: Token): boolean {
@@ -28,7 +28,8 @@ function takeClearTokens(tokens: Token[], maxCount: number): Token[] {
   );
   if (cutIndex < 0) return tokens;
   const clearTokens = tokens.slice(0, cutIndex);
-  if (INTERJECTIONS.has(tokens[cutIndex]?.text ?? '')) return clearTokens;
+  const hasVerb = clearTokens.some(({ text }) => AUXILIARIES.has(text));
+  if (hasVerb && INTERJECTIONS.has(tokens[cutIndex]?.text ?? '')) return clearTokens;
   return clearTokens.slice(0, clearTokens.findLastIndex(({ text }) => !isFunctionWord(text)) + 1);
 }
 

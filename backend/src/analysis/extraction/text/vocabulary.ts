@@ -9,9 +9,9 @@ export const DETERMINERS = createWordSet(
   'the a an my your his her its our their this that these those some any another each every both all',
 );
 
-export const PRONOUNS = createWordSet(`
+const PRONOUNS = createWordSet(`
   i you he she we they it me him us them em ya one ones something anything everything nothing someone
-  somebody anyone everyone myself yourself mine yours ours theirs
+  somebody anyone everyone myself yourself itself himself herself themselves ourselves mine yours ours theirs
 `);
 
 export const PREPOSITIONS = createWordSet(`
