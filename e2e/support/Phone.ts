@@ -146,6 +146,8 @@ export class Phone {
     const dialog = this.page.getByRole('dialog', { name: /^Select (date|time)$/ });
     await dialog.locator('input').fill(value);
     await dialog.getByRole('button', { name: 'OK' }).click();
+    // The page is inert until the dialog closes, and `fill` on an inert field types nothing.
+    await dialog.waitFor({ state: 'hidden' });
   }
 
   getState() {
