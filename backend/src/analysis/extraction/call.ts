@@ -27,7 +27,7 @@ export interface Call {
 }
 
 export function parseCall(segments: TranscriptSegment[], context: CallContext): Call {
-  const { timeZone, contactName } = context;
+  const { timeZone } = context;
   const clauses = splitClauses(segments);
   const confidence = getMeanConfidence(clauses.flatMap(({ tokens }) => tokens));
   const hasWordErrors = confidence < MIN_ACCURATE_CONFIDENCE;
@@ -36,7 +36,7 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
     clauses,
     start,
     timeZone,
-    contactName,
+    contactName: context.contactName?.trim() || null,
     scheduledEvents: context.existingEvents
       .map((event) => ({
         ...event,

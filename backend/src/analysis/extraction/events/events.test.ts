@@ -76,8 +76,10 @@ describe('the title', () => {
     );
   });
 
-  test('names nobody for an unnamed contact', () => {
-    expect(extractEvents('Meet Friday at two.')).toMatchObject([{ title: 'Meeting' }]);
+  test.each([null, ' '])('names nobody for the contact name %j', (contactName) => {
+    expect(extractEvents('Meet Friday at two.', { contactName })).toMatchObject([
+      { title: 'Meeting' },
+    ]);
   });
 });
 
