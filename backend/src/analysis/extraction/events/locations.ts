@@ -54,7 +54,7 @@ const TIME_SUFFIX = compileSuffixes("\\S*\\d, [ap]m, o'clock");
 
 /** Video services and numbered rooms, which need no introduction. */
 const LABELLED_PLACE = compilePhrases(
-  '(?<=(?:on|over|via|a) )(?:zoom|teams|google meet|facetime|skype), (?:room|gate|bay|studio) \\d+$',
+  '(?<=(?:on|over|via|use|a) )(?:zoom|teams|google meet|facetime|skype), (?:room|gate|bay|studio) \\d+$',
 );
 const PERSON = compilePrefixes(HONORIFIC);
 
@@ -124,16 +124,17 @@ function readPlace(tokens: Token[], lead: string): Place | undefined {
     : undefined;
 }
 
-function findVenues({ tokens }: Clause, answersWhere: boolean): Place[] {
+function findVenues({ tokens }: Clause, previousText: string): Place[] {
   return tokens.flatMap((_, index) => {
     const lead = joinTokens(tokens.slice(Math.max(index - 3, 0), index));
-    const isLastAfterTime = index === tokens.length - 1 && TIME_SUFFIX.test(lead);
     const isIntroduced =
       NAME_INTRODUCTION.test(lead) ||
-      isLastAfterTime ||
       VENUE_INTRODUCTION.test(lead) ||
-      (answersWhere && index === 0);
-    return (isIntroduced && readPlace(tokens.slice(index), lead)) || [];
+      (index === 0 && WHERE_QUESTION.test(previousText));
+    const followsTime = TIME_SUFFIX.test(index === 0 ? previousText : lead);
+    const place = (isIntroduced || followsTime) && readPlace(tokens.slice(index), lead);
+    // After a time, a place must end the clause: "at two, my office", but not "at three, school run".
+    return place && (isIntroduced || place.tokens.at(-1) === tokens.at(-1)) ? place : [];
   });
 }
 
@@ -158,12 +159,12 @@ export function findLocations(clauses: Clause[]): Location[] {
   return clauses
     .filter((clause) => !OTHER_PLACE.test(clause.text) && !isIntroduction(clause))
     .flatMap((clause) => {
-      const answersWhere = WHERE_QUESTION.test(clauses[clause.index - 1]?.text ?? '');
+      const previousText = clauses[clause.index - 1]?.text ?? '';
       const addresses = findAddresses(clause).map(({ hasHouseNumber, ...address }) => ({
         ...address,
         specificity: hasHouseNumber ? SPECIFICITY.address : SPECIFICITY.street,
       }));
-      return [...addresses, ...findVenues(clause, answersWhere), ...findLabelledPlaces(clause)].map(
+      return [...addresses, ...findVenues(clause, previousText), ...findLabelledPlaces(clause)].map(
         (place) => ({
           ...place,
           clause,
