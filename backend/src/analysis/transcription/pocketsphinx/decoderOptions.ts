@@ -11,8 +11,6 @@ const COMMON_OPTIONS: DecoderOptions = {
   // Keeps digital silence from skewing the cepstral mean. The seed makes results repeatable.
   dither: 'yes',
   seed: 1,
-  // The weight of the phone lookahead, which prunes the first pass.
-  pl_weight: 5,
   // Divides the acoustic scores in word posteriors; a lower value makes them more extreme.
   ascale: 12,
   // Lattice arcs with a lower posterior are not written.
@@ -21,7 +19,8 @@ const COMMON_OPTIONS: DecoderOptions = {
 
 /**
  * `lw`, `fwdflatlw` and `bestpathlw` weight the language model in the three search passes, and `wip`
- * is the word insertion penalty. The beams, `maxhmmpf` and `maxwpf` trade accuracy for speed.
+ * is the word insertion penalty. The beams, the phone lookahead's `pl_weight`, `maxhmmpf` and
+ * `maxwpf` trade accuracy for speed.
  */
 export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
   narrowband: {
@@ -34,7 +33,8 @@ export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
     wbeam: 1e-24,
     lpbeam: 1e-36,
     lponlybeam: 1e-24,
-    maxhmmpf: 2500,
+    pl_weight: 4,
+    maxhmmpf: 3500,
     maxwpf: 10,
     // Telephone audio has more noises and pauses than the defaults assume.
     fillprob: 0.01,
@@ -50,6 +50,7 @@ export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
     wbeam: 1e-20,
     lpbeam: 1e-32,
     lponlybeam: 1e-20,
+    pl_weight: 5,
     maxhmmpf: 1000,
     maxwpf: 5,
     // Searches for the best Gaussians in every second frame only.
