@@ -11,6 +11,11 @@ import { pairServerRecord } from './serverRecords';
 /** A smaller difference between the clocks can be the response's own delay. */
 const CLOCK_TOLERANCE_MS = millisecondsInMinute;
 
+interface FetchedPage {
+  page: SyncPage;
+  clockOffsetMs: number;
+}
+
 function getClockOffsetMs(serverTimeMs: number | null, now: Date): number {
   const offsetMs = serverTimeMs === null ? 0 : serverTimeMs - now.getTime();
   return Math.abs(offsetMs) < CLOCK_TOLERANCE_MS ? 0 : offsetMs;
@@ -55,16 +60,22 @@ async function savePage(context: SessionContext, page: SyncPage, clockOffsetMs: 
 
 export async function pullChanges(context: SessionContext, connection: Connection) {
   const { platform, store } = context;
-  let { syncCursor } = await store.requireAccount();
-  let hasMore = true;
 
-  while (hasMore) {
-    const { page, serverTimeMs } = await connection.api.sync.getPage(syncCursor);
-    const clockOffsetMs = getClockOffsetMs(serverTimeMs, platform.clock.now());
+  async function fetchPage(cursor: LocalAccount['syncCursor']): Promise<FetchedPage> {
+    const { page, serverTimeMs } = await connection.api.sync.getPage(cursor);
+    return { page, clockOffsetMs: getClockOffsetMs(serverTimeMs, platform.clock.now()) };
+  }
+
+  const { syncCursor } = await store.requireAccount();
+  let request: Promise<FetchedPage> | null = fetchPage(syncCursor);
+  while (request) {
+    const { page, clockOffsetMs }: FetchedPage = await request;
+    // The next page downloads while this one is saved. Its failure surfaces at the `await` above.
+    request = page.hasMore ? fetchPage(page.cursor) : null;
+    request?.catch(() => {});
     await store.runExclusive(async () => {
       connection.assertOpen();
       await savePage(context, page, clockOffsetMs);
     });
-    ({ cursor: syncCursor, hasMore } = page);
   }
 }
