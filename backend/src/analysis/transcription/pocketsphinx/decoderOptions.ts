@@ -1,7 +1,7 @@
 import type { Bandwidth } from '../../audio/findUtterances.js';
 import { MODEL_PATHS } from './modelPaths.js';
 
-/** Options of `pocketsphinx_batch`. docs/speech.md has their measured speed and accuracy. */
+/** Options of `pocketsphinx_batch`. docs/speech.md has their measured accuracy. */
 type DecoderOptions = Record<string, string | number>;
 
 const COMMON_OPTIONS: DecoderOptions = {
