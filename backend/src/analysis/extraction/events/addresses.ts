@@ -1,106 +1,116 @@
-import type { Clause } from '../text/clauses.js';
 import { isCapitalized, isContentWord } from '../text/nounPhrases.js';
 import { parseNumber } from '../text/numberWords.js';
-import { isPastTenseVerb } from '../text/partsOfSpeech.js';
-import { compilePhrases, compileSuffixes, createWordSet, findMatches } from '../text/phrases.js';
+import { isKnownWord, isParticiple, isPlaceName } from '../text/partsOfSpeech.js';
+import { compilePrefixes, createWordSet } from '../text/phrases.js';
 import { formatName } from '../text/spelling.js';
-import { joinTokens, sliceTokens, type Token } from '../text/tokens.js';
+import { joinTokens, type Token } from '../text/tokens.js';
 import { STREET_TYPE } from '../text/vocabulary.js';
+import type { Place } from './places.js';
 
-export interface Address {
-  name: string;
-  tokens: Token[];
-  hasHouseNumber: boolean;
-}
-
-const STREET = compilePhrases(STREET_TYPE);
-const STREET_INTRODUCTION = compileSuffixes('at, on, in, to, is');
-const HOUSE_NUMBER = compileSuffixes(
-  '(?:(?:\\d+|(?<!(?:other|the|that) )one|hundred|thousand) ?)+',
-);
-const SHORT_ADDRESS = compilePhrases(
-  '(?<=^|(?:at|it is|address is) )(?!19\\d\\d|20\\d\\d)\\d{3,5} [a-z]+',
-);
+const STREET = new RegExp(`^${STREET_TYPE}$`);
 const NUMBERED_STREET = /^\d+(?:st|nd|rd|th)$/;
+const NUMBER_WORD = /^(?:\d+|one|oh|hundred|thousand)$/;
+const YEAR = /^(?:19|20)\d\d$/;
 
 /** Street types that are also common words, and so need a house number or a capital letter. */
 const AMBIGUOUS_STREET_TYPES = createWordSet(
   'drive court close place way row square circle trail parade',
 );
 
-const MAX_NAME_WORDS = { capitalized: 3, lowerCase: 2 };
+/** These end a street's name only after a house number. */
+const RARE_STREET_TYPES = createWordSet(
+  'rise walk hill green yard view park loop path croft circuit promenade plaza pike ridge run fold approach chase vale',
+);
+const DIRECTIONS = createWordSet('north south east west upper lower old new');
+
+/** After a number, these show that it is an amount, a time or a date. */
+const UNIT = compilePrefixes(`
+  dollars?, pounds?, euros?, quid, bucks, grand, cents?, percent, sharp, ish, oh, hundred, thousand,
+  (?:minute|hour|day|week|year|mile|metre|meter|kilo|litre|liter|gallon|ton|tonne|inch|acre)s?,
+  foot, feet, people, plus, per, eastern, central, pacific, mountain
+`);
+
+const MAX_NAME_WORDS = 3;
 const SCALES = new Map([
   ['hundred', 100],
   ['thousand', 1000],
 ]);
 
 /** Joins spoken digit groups: "4 18" and "4 hundred 18" are both 418. */
-function formatHouseNumber(words: string[]): string {
-  if (!words.some((word) => SCALES.has(word))) return words.map(parseNumber).join('');
+export function formatSpokenNumber(words: string[]): string {
+  if (!words.some((word) => SCALES.has(word)))
+    return words.map((word) => parseNumber(word) || 0).join('');
   const values = words.map(
     (word, index) => (parseNumber(word) || 0) * (SCALES.get(words[index + 1] ?? '') ?? 1),
   );
   return String(values.reduce((sum, value) => sum + value, 0));
 }
 
-/** Returns the trailing tokens that satisfy `isPart` and have no punctuation between them. */
-function takeTrailing(tokens: Token[], isPart: (token: Token) => boolean): Token[] {
-  return tokens.slice(
-    tokens.findLastIndex((token) => token.punctuation !== '' || !isPart(token)) + 1,
+/** Returns the leading tokens that satisfy `isPart`, up to the first punctuation. */
+export function takeLeading(tokens: Token[], isPart: (token: Token) => boolean): Token[] {
+  const end = tokens.findIndex(
+    (token, index) => !isPart(token) || (tokens[index - 1]?.punctuation ?? '') !== '',
   );
+  return end < 0 ? tokens : tokens.slice(0, end);
 }
 
-function findStreetName(precedingTokens: Token[], streetType: Token): Token[] {
-  const isNumbered = ({ text }: Token) => NUMBERED_STREET.test(text);
-  return isCapitalized(streetType)
-    ? takeTrailing(precedingTokens, (token) => isCapitalized(token) || isNumbered(token)).slice(
-        -MAX_NAME_WORDS.capitalized,
-      )
-    : takeTrailing(
-        precedingTokens,
-        (token) =>
-          (isContentWord(token) && !isPastTenseVerb(token.text) && !SCALES.has(token.text)) ||
-          isNumbered(token),
-      ).slice(-MAX_NAME_WORDS.lowerCase);
+export function takeNumber(tokens: Token[]): Token[] {
+  const startsWithNumber = /^(?:\d+|one)$/.test(tokens[0]?.text ?? '');
+  return startsWithNumber ? takeLeading(tokens, ({ text }) => NUMBER_WORD.test(text)) : [];
 }
 
-function findFullAddresses({ text, tokens }: Clause): Address[] {
-  return findMatches(text, STREET).flatMap(({ start: typeIndex }) => {
-    const [streetType, next] = tokens.slice(typeIndex);
-    const nameTokens = streetType ? findStreetName(tokens.slice(0, typeIndex), streetType) : [];
-    if (!streetType || nameTokens.length === 0) return [];
-
-    const lead = joinTokens(
-      takeTrailing(tokens.slice(0, typeIndex - nameTokens.length), () => true),
-    );
-    const numberWords = HOUSE_NUMBER.exec(lead)?.[0].split(' ');
-    const isPlausible =
-      isCapitalized(streetType) ||
-      (STREET_INTRODUCTION.test(lead) && !AMBIGUOUS_STREET_TYPES.has(streetType.text));
-    const isBusinessName =
-      streetType.punctuation === '' && next !== undefined && isCapitalized(next);
-    if (!numberWords && (!isPlausible || isBusinessName)) return [];
-
-    const street = formatName([...nameTokens, streetType]);
-    const name = numberWords ? `${formatHouseNumber(numberWords)} ${street}` : street;
-    return { name, tokens: [...nameTokens, streetType], hasHouseNumber: numberWords !== undefined };
-  });
+function takeStreetWords(tokens: Token[], isCased: boolean): Token[] {
+  return takeLeading(
+    tokens,
+    (token) =>
+      NUMBERED_STREET.test(token.text) ||
+      (isCased ? isCapitalized(token) : isContentWord(token) && !isParticiple(token.text)),
+  ).slice(0, MAX_NAME_WORDS + 1);
 }
 
-/** Finds "420 Pecan", a house number and a capitalized street name without its type. */
-function findShortAddresses({ text, tokens }: Clause): Address[] {
-  return findMatches(text, SHORT_ADDRESS)
-    .map((span) => sliceTokens(tokens, span))
-    .filter(([number, name]) => number?.punctuation === '' && name && isCapitalized(name))
-    .map((addressTokens) => ({
-      name: formatName(addressTokens),
-      tokens: addressTokens,
-      hasHouseNumber: true,
-    }));
+/** Without capitals, a street that has no type is "pecan" or "east cholla". */
+function takeUntypedName(words: Token[], isCased: boolean): Token[] {
+  if (isCased) return takeLeading(words, ({ text }) => /^\p{L}{3}/u.test(text));
+  const length = DIRECTIONS.has(words[0]?.text ?? '') ? 2 : 1;
+  const name = words[length - 1]?.text ?? '';
+  const isName = isPlaceName(name) || (!isKnownWord(name) && /^\p{L}+[^sy']$/u.test(name));
+  return isName ? words.slice(0, length) : [];
 }
 
-/** Finds street addresses, with or without a house number. */
-export function findAddresses(clause: Clause): Address[] {
-  const addresses = findFullAddresses(clause);
-  return addresses.length > 0 ? addresses : findShortAddresses(clause);
+function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefined {
+  const digits = takeNumber(tokens);
+  if (digits.at(-1)?.punctuation !== '') return undefined;
+  const words = takeStreetWords(tokens.slice(digits.length), isCased);
+  const typeIndex = words.findLastIndex(
+    ({ text }, index) => index > 0 && (STREET.test(text) || RARE_STREET_TYPES.has(text)),
+  );
+  const houseNumber = formatSpokenNumber(digits.map(({ text }) => text));
+  const street = typeIndex > 0 ? words.slice(0, typeIndex + 1) : takeUntypedName(words, isCased);
+  const isQuantity = UNIT.test(joinTokens(words)) || YEAR.test(houseNumber);
+  if (street.length === 0 || (typeIndex < 0 && isQuantity)) return undefined;
+  return {
+    kind: typeIndex > 0 ? 'address' : 'shortAddress',
+    name: `${houseNumber} ${formatName(street)}`,
+    tokens: [...digits, ...street],
+  };
+}
+
+function readStreet(tokens: Token[], isCased: boolean): Place | undefined {
+  const words = takeStreetWords(tokens, isCased);
+  const typeIndex = words.findLastIndex(({ text }, index) => index > 0 && STREET.test(text));
+  const streetType = words[typeIndex];
+  if (!streetType || (isCased && typeIndex < words.length - 1)) return undefined;
+  const isCertain = isCased || !AMBIGUOUS_STREET_TYPES.has(streetType.text);
+  const routeNumber =
+    streetType.punctuation === '' && /^(?:road|highway)$/.test(streetType.text)
+      ? takeNumber(tokens.slice(typeIndex + 1))
+      : [];
+  const isRoute = routeNumber.length === 1 && typeIndex + 2 === tokens.length;
+  const street = [...words.slice(0, typeIndex + 1), ...(isRoute ? routeNumber : [])];
+  return { kind: isCertain ? 'street' : 'name', name: formatName(street), tokens: street };
+}
+
+/** Reads the street address that `tokens` start with, with or without a house number. */
+export function readAddress(tokens: Token[], isCased: boolean): Place | undefined {
+  return readNumberedAddress(tokens, isCased) ?? readStreet(tokens, isCased);
 }

@@ -62,6 +62,7 @@ function createArrangedItem(
   const location = selectLocation(
     locations.filter(({ clause }) => clauses.includes(clause)),
     anchors,
+    agreement.mentions.map(({ clause }) => clause),
   );
   return [
     {
@@ -99,7 +100,10 @@ export function createEventItems(outcomes: Outcome[], call: Call): AnalysisItem[
     arrangements.map(({ agreement }) => agreement),
     call.clauses,
   );
-  const locations = findLocations(call.clauses).filter(({ name }) =>
+  const locations = findLocations(
+    call.clauses,
+    arrangements.flatMap(({ agreement }) => agreement.history),
+  ).filter(({ name }) =>
     cancellations.every(({ event }) => !event.title.toLowerCase().includes(name.toLowerCase())),
   );
   return [

@@ -1,194 +1,237 @@
-import { isGenericNoun } from '../mentions/topics.js';
+import type { SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
-import { findRunEnd, isCapitalized } from '../text/nounPhrases.js';
-import { isKnownWord, isPastTenseVerb } from '../text/partsOfSpeech.js';
-import {
-  compilePhrases,
-  compilePrefixes,
-  compileSuffixes,
-  createWordSet,
-  findMatches,
-} from '../text/phrases.js';
-import { capitalize, formatName, formatTokens } from '../text/spelling.js';
+import { getStem, isContentWord } from '../text/nounPhrases.js';
+import { isPersonName, isPlaceName } from '../text/partsOfSpeech.js';
+import { compilePrefixes } from '../text/phrases.js';
+import { capitalize, formatTokens } from '../text/spelling.js';
 import { getMeanConfidence, joinTokens, sliceTokens, type Token } from '../text/tokens.js';
-import { HONORIFIC } from '../text/vocabulary.js';
-import { findAddresses } from './addresses.js';
+import { DETERMINERS, isFunctionWord } from '../text/vocabulary.js';
+import {
+  findPlaceCue,
+  OTHER_PLACE_LEAD,
+  OTHER_PLACE_TAIL,
+  SELF_INTRODUCTION,
+  WHERE_QUESTION,
+  type PlaceCue,
+} from './placeCues.js';
+import { readPlace, type Place, type PlaceKind } from './places.js';
 
-interface Place {
-  name: string;
-  tokens: Token[];
-  /** How exactly `name` identifies the place: an address ranks above "the office". */
-  specificity: number;
+export interface Location extends Place {
+  clause: Clause;
+  /** How surely the phrase names a meeting place, wherever the appointment was discussed. */
+  score: number;
 }
 
-export type Location = Place & { clause: Clause };
+interface Context {
+  clauses: Clause[];
+  isCased: boolean;
+  timeTokens: Set<Token>;
+}
 
-const SPECIFICITY = { address: 4, namedVenue: 3, street: 2.5, venue: 1.5, lowerCaseName: 0.3 };
+/** The score of each kind of phrase after each cue. A pair that is absent names no place. */
+const SCORES: Record<PlaceKind, Partial<Record<PlaceCue | 'none', number>>> = {
+  address: { meeting: 7, time: 7, position: 6, preposition: 5, mention: 6, none: 5 },
+  shortAddress: { meeting: 6, position: 4, mention: 2.5 },
+  street: { meeting: 5, time: 5, position: 4, preposition: 3.2, mention: 3.2, none: 2.5 },
+  namedVenue: { meeting: 5, time: 4.5, position: 4, preposition: 2.2, mention: 2.5 },
+  room: { meeting: 4, time: 3.5, position: 3, preposition: 2, mention: 2.5 },
+  service: { meeting: 4, time: 4, position: 4, preposition: 3, mention: 2 },
+  name: { meeting: 4.5, time: 3.5, position: 2.5, preposition: 1.2, mention: 2 },
+  venue: { meeting: 3.5, time: 3, position: 2.2, preposition: 0.8, mention: 0.8 },
+  noun: { meeting: 3, time: 1.5 },
+};
 
-const VENUES = createWordSet(`
-  cafe office offices warehouse depot restaurant clinic surgery hospital shop store showroom studio salon
-  gym pool school college university campus library church hall centre center hotel lobby reception pub
-  bar bistro diner bakery station airport terminal park branch bank plant factory yard site garage
-  workshop dealership apartments club courthouse gallery museum theatre theater cinema mall market marina
-  farm nursery headquarters house entrance gate stadium lab pharmacy tavern grill inn lounge property
-  flat beach dock boardroom cottage crematorium
-`);
+const BONUS = { agreedSentence: 1.5, repetition: 0.7, container: 0.5 };
+const PENALTY = { perTurn: 0.25, maxDistance: 1.5, otherOffer: 1.5, refusal: 2 };
+const MIN_SCORE = 1.5;
 
-/** These name a place only with a modifier: "the Lakewood location". */
-const VAGUE_VENUES = createWordSet(
-  'location building venue company room kitchen unit ground field practice annex',
-);
-
-const VENUE_DETERMINERS = createWordSet('the our my your their his her that');
-const NAME_INTRODUCTION = compileSuffixes(`
-  (?<!(?:look|looked|looking|good|bad|i am|was|work|works|me|is \\w+) )at, outside, in front of,
-  (?:come|go|over|round|down|up|get|head|straight|out) (?:in)?to
-`);
-const VENUE_INTRODUCTION = compileSuffixes(
-  "(?:meet|be|is|are|you|\\S*\\d\\S*|[ap]m|o'clock|\\w+day) in, visit, view, viewing, see",
-);
-const MEETING_POINT_INTRODUCTION = compileSuffixes(
-  '(?:meet (?:you|me|us)|see you) (?:at|in|outside)',
-);
-const TIME_SUFFIX = compileSuffixes("\\S*\\d, [ap]m, o'clock");
-
-/** Video services and numbered rooms, which need no introduction. */
-const LABELLED_PLACE = compilePhrases(
-  '(?<=(?:on|over|via|use|a) )(?:zoom|teams|google meet|facetime|skype), (?:room|gate|bay|studio) \\d+$',
-);
-const PERSON = compilePrefixes(HONORIFIC);
-
-/** Clauses that name a place where the appointment is not. */
-const OTHER_PLACE = compilePhrases(`
-  (?:send|mail|post|ship|email|forward) .* to, used to, (?:spoke|met|talked) at,
-  (?:was|were) (?:at|in|on|outside), this is, speaking, calling from, for calling, welcome to
-`);
-const CALLER_AFFILIATION = compilePrefixes(
-  '(?:it is |hi |hello )?(?:(?!meet|come|see|be|is|are|am|table|lunch|dinner|viewing|appointment|\\w+day)[a-z]+ ){1,4}at (?!\\d)\\S+(?: \\w+){0,2}$',
-);
-const WHERE_QUESTION = compilePhrases(
-  'where, whereabouts, (?:which|what) (?:branch|office|location|place|venue|restaurant)',
-);
+/** The caller's workplace counts only where the call supports it otherwise. */
+const MAX_INTRODUCTION_SCORE = 0.5;
 
 const MIN_CONFIDENCE = 0.6;
-const MAX_NAME_WORDS = 5;
+const MAX_LEAD_TOKENS = 6;
+const MAX_PLACE_TOKENS = 9;
+const MAX_OPENING_TURN = 2;
 
-/** Without capitals, a name is a word or two after "the", or a word that the lexicon lacks. */
-function isLowerCaseName(run: Token[], hasArticle: boolean): boolean {
-  if (
-    run.length === 0 ||
-    run.length > 2 ||
-    run.some(({ text }) => isGenericNoun(text) || isPastTenseVerb(text))
-  )
-    return false;
-  return hasArticle || run.some(({ text }) => !isKnownWord(text));
+const REFUSAL = compilePrefixes('no(?! (?:problem|worries|dramas|bother))');
+const ANSWER_OPENING = /^(?:(?:oh|so|yes|well|it|that|we|i|they|is|are|am|at|in|on|just) ?)*$/;
+
+/** These kinds can follow another place, to say where it is: "the depot on Mill Lane". */
+const CONTAINING_KINDS: PlaceKind[] = ['address', 'street', 'name', 'namedVenue'];
+
+/** The restored capitals of unpunctuated text mark only the names that the lexicon knows. */
+function hasOriginalCase(clauses: Clause[]): boolean {
+  return clauses.some(({ tokens }) => tokens.some(({ punctuation }) => punctuation !== ''));
 }
 
-/** Reads a venue ("our Leeds office") or, where `lead` allows, any name ("the Red Kite"). */
-function readPlace(tokens: Token[], lead: string): Place | undefined {
-  const isMeetingPoint = MEETING_POINT_INTRODUCTION.test(lead);
-  const allowsName = isMeetingPoint || NAME_INTRODUCTION.test(lead);
-  const start = VENUE_DETERMINERS.has(tokens[0]?.text ?? '') ? 1 : 0;
-  const run = tokens.slice(start, findRunEnd(tokens, start)).slice(0, MAX_NAME_WORDS);
-  const article = tokens[0]?.text === 'the' ? 'The ' : '';
-  const venueLength =
-    run.findLastIndex(
-      ({ text }, index) => VENUES.has(text) || (index > 0 && VAGUE_VENUES.has(text)),
-    ) + 1;
-  const lowerCaseIndex = run.findIndex((token) => !isCapitalized(token));
-  const name = lowerCaseIndex < 0 ? run : run.slice(0, lowerCaseIndex);
+function isAnswer(clause: Clause, clauses: Clause[]): boolean {
+  const previous = clauses[clause.index - 1];
+  return previous !== undefined && WHERE_QUESTION.test(previous.text);
+}
 
-  if (name.length > 0 && name.length >= venueLength && (allowsName || venueLength > 0)) {
-    if (PERSON.test(joinTokens(name))) return undefined;
-    return {
-      name: article + formatTokens(name),
-      tokens: name,
-      specificity: SPECIFICITY.namedVenue,
-    };
+/** True at the first word of a phrase: "bed" does not start one in "a two-bed flat". */
+function canStartPlace(tokens: Token[], index: number, timeTokens: Set<Token>): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!token || timeTokens.has(token) || previous?.punctuation === '-') return false;
+  return DETERMINERS.has(token.text) || token.text === 'one' || !isFunctionWord(token.text);
+}
+
+function findCue(
+  clause: Clause,
+  index: number,
+  place: Place,
+  { clauses, timeTokens }: Context,
+): PlaceCue | undefined {
+  const lead = joinTokens(clause.tokens.slice(Math.max(index - MAX_LEAD_TOKENS, 0), index));
+  if (ANSWER_OPENING.test(lead) && isAnswer(clause, clauses)) return 'meeting';
+  const previous = clause.tokens[index - 1] ?? clauses[clause.index - 1]?.tokens.at(-1);
+  const endsClause = index + place.tokens.length === clause.tokens.length;
+  const isPlainName = place.kind === 'name' && place.tokens.length === 1;
+  // "At two, my office", but neither "at three, school run" nor "at four, Barry".
+  if (previous && timeTokens.has(previous) && endsClause && !isPlainName) return 'time';
+  if (index === 0) return 'mention';
+  const cue =
+    previous?.punctuation === ',' && /(?:at|in|on)$/.test(lead) ? undefined : findPlaceCue(lead);
+  const isElliptical = /^(?:\w+ )?(?:at|in|on)$/.test(lead) && clause.tokens.length - index <= 3;
+  if (cue === 'preposition' && isElliptical) return 'position';
+  return cue ?? (previous?.punctuation === ',' ? 'mention' : undefined);
+}
+
+/** Extends "the depot" to "the depot on Mill Lane", and "Flat 6" to "Flat 6, Linnet House". */
+function appendContainer(place: Place, following: Token[], isCased: boolean): Place {
+  const separator = place.tokens.at(-1)?.punctuation;
+  const preposition = following.slice(0, 1).filter(({ text }) => /^(?:on|in|at)$/.test(text));
+  if (preposition.length === 0 && place.kind !== 'room') return place;
+  if (separator !== '' && separator !== ',') return place;
+  const container = readPlace(following.slice(preposition.length), isCased);
+  if (!container) return place;
+  const isRoomPair = place.kind === 'room' && container.kind === 'room';
+  if (!CONTAINING_KINDS.includes(container.kind) && !isRoomPair) return place;
+  if (place.kind === 'name' && isPersonName(place.tokens[0]?.text ?? '')) return place;
+  if (container.kind === 'address' && preposition.length > 0) return place;
+  const kinds = Object.keys(SCORES);
+  return {
+    kind: kinds.indexOf(place.kind) < kinds.indexOf(container.kind) ? place.kind : container.kind,
+    name: `${place.kind === 'venue' ? capitalize(formatTokens(place.tokens)) : place.name}${preposition.length > 0 ? ` ${joinTokens(preposition)}` : ','} ${container.name.replace(/^The /, 'the ')}`,
+    tokens: [...place.tokens, ...preposition, ...container.tokens],
+  };
+}
+
+/** Without a preposition, most names are people: "it's Maddy", "thanks, Chef". */
+function isDoubtfulName(
+  { tokens }: Place,
+  cue: PlaceCue | undefined,
+  lead: string,
+  clause: Clause,
+): boolean {
+  const isPerson = isPersonName(tokens[0]?.text ?? '') && !isPlaceName(tokens[0]?.text ?? '');
+  if (cue !== 'mention') return isPerson && tokens.length === 1 && !/(?:at|in)$/.test(lead);
+  const isProposal =
+    clause.isQuestion &&
+    !tokens[0]?.text.endsWith('ly') &&
+    clause.tokens.at(-1) === tokens.at(-1) &&
+    clause.turnIndex > MAX_OPENING_TURN;
+  return (
+    isPerson ||
+    !(isProposal || (tokens[0]?.text === 'the' && /\d$/.test(lead)) || lead.endsWith('still'))
+  );
+}
+
+function scorePlace(
+  place: Place,
+  start: number,
+  cue: PlaceCue | undefined,
+  clause: Clause,
+): number {
+  const lead = joinTokens(clause.tokens.slice(0, start));
+  const following = clause.tokens.slice(start + place.tokens.length);
+  const endsPhrase =
+    !following[0] || !isContentWord(following[0]) || place.tokens.at(-1)?.punctuation !== '';
+  const isExcluded =
+    OTHER_PLACE_LEAD.test(lead) ||
+    OTHER_PLACE_TAIL.test(joinTokens(following)) ||
+    (cue === 'mention' && !endsPhrase && place.kind !== 'address') ||
+    (place.kind !== 'address' &&
+      lead === '' &&
+      !clause.isQuestion &&
+      /^(?:is|has|will|was)$/.test(following[0]?.text ?? '')) ||
+    (place.kind === 'name' && isDoubtfulName(place, cue, lead, clause)) ||
+    getMeanConfidence(place.tokens.filter(({ text }) => !DETERMINERS.has(text))) < MIN_CONFIDENCE;
+  const score = isExcluded ? 0 : (SCORES[place.kind][cue ?? 'none'] ?? 0);
+  const isIntroduction =
+    (clause.turnIndex <= MAX_OPENING_TURN && SELF_INTRODUCTION.test(lead)) ||
+    (clause.turnIndex <= 1 &&
+      cue === 'mention' &&
+      !/address/i.test(place.kind) &&
+      !/\d/.test(lead));
+  return isIntroduction ? Math.min(score, MAX_INTRODUCTION_SCORE) : score;
+}
+
+function findClauseLocations(clause: Clause, context: Context): Location[] {
+  const { clauses, isCased, timeTokens } = context;
+  const locations: Location[] = [];
+  for (let index = 0; index < clause.tokens.length; index += 1) {
+    const tokens = clause.tokens.slice(index, index + 2 * MAX_PLACE_TOKENS);
+    const head = canStartPlace(clause.tokens, index, timeTokens) && readPlace(tokens, isCased);
+    if (!head) continue;
+    const place = appendContainer(head, tokens.slice(head.tokens.length), isCased);
+    const score = scorePlace(place, index, findCue(clause, index, place, context), clause);
+    if (score <= 0 && place.kind !== 'address') continue;
+    const reply = clauses[clause.index + 1];
+    const isRefused = clause.isQuestion && reply !== undefined && REFUSAL.test(reply.text);
+    locations.push({
+      ...place,
+      clause,
+      score: score + (place === head ? 0 : BONUS.container) - (isRefused ? PENALTY.refusal : 0),
+    });
+    index += place.tokens.length - 1;
   }
-  const venue = run.slice(0, venueLength);
-  if (venueLength === 1)
-    return { name: formatTokens(venue), tokens: venue, specificity: SPECIFICITY.venue };
-  if (venueLength > 1)
-    return {
-      name: capitalize(article + formatTokens(venue)),
-      tokens: venue,
-      specificity: SPECIFICITY.namedVenue,
-    };
-
-  if (isMeetingPoint && start === 1 && run.length > 0 && !isGenericNoun(run.at(-1)?.text ?? '')) {
-    return { name: formatTokens(run), tokens: run, specificity: SPECIFICITY.venue };
-  }
-  return allowsName && isLowerCaseName(run, article !== '') && tokens.at(-1)?.punctuation === ''
-    ? { name: article + formatName(run), tokens: run, specificity: SPECIFICITY.lowerCaseName }
-    : undefined;
+  return locations.filter(({ score }) => score > 0);
 }
 
-function findVenues({ tokens }: Clause, previousText: string): Place[] {
-  return tokens.flatMap((_, index) => {
-    const lead = joinTokens(tokens.slice(Math.max(index - 3, 0), index));
-    const isIntroduced =
-      NAME_INTRODUCTION.test(lead) ||
-      VENUE_INTRODUCTION.test(lead) ||
-      (index === 0 && WHERE_QUESTION.test(previousText));
-    const followsTime = TIME_SUFFIX.test(index === 0 ? previousText : lead);
-    const place = (isIntroduced || followsTime) && readPlace(tokens.slice(index), lead);
-    // After a time, a place must end the clause: "at two, my office", but not "at three, school run".
-    return place && (isIntroduced || place.tokens.at(-1) === tokens.at(-1)) ? place : [];
-  });
+/** Finds each place that the call names. The time of a mention is never a house number. */
+export function findLocations(clauses: Clause[], mentions: SlotMention[]): Location[] {
+  const isCased = hasOriginalCase(clauses);
+  const timeTokens = new Set(
+    mentions.flatMap(({ clause, time }) => (time ? sliceTokens(clause.tokens, time) : [])),
+  );
+  return clauses.flatMap((clause) => findClauseLocations(clause, { clauses, isCased, timeTokens }));
 }
 
-function findLabelledPlaces({ text, tokens }: Clause): Place[] {
-  return findMatches(text, LABELLED_PLACE).map((span) => {
-    const nameTokens = sliceTokens(tokens, span);
-    return {
-      name: formatName(nameTokens),
-      tokens: nameTokens,
-      specificity: SPECIFICITY.namedVenue,
-    };
-  });
+function getHeadStem({ tokens }: Place): string {
+  return getStem(tokens.find(isContentWord)?.text ?? '');
 }
 
-/** "Lou, Janine at Corbin Fasteners" says where the caller works. */
-function isIntroduction({ turnIndex, text }: Clause): boolean {
-  return turnIndex <= 2 && CALLER_AFFILIATION.test(text);
-}
-
-/** Finds each place that the call names. */
-export function findLocations(clauses: Clause[]): Location[] {
-  return clauses
-    .filter((clause) => !OTHER_PLACE.test(clause.text) && !isIntroduction(clause))
-    .flatMap((clause) => {
-      const previousText = clauses[clause.index - 1]?.text ?? '';
-      const addresses = findAddresses(clause).map(({ hasHouseNumber, ...address }) => ({
-        ...address,
-        specificity: hasHouseNumber ? SPECIFICITY.address : SPECIFICITY.street,
-      }));
-      return [...addresses, ...findVenues(clause, previousText), ...findLabelledPlaces(clause)].map(
-        (place) => ({
-          ...place,
-          clause,
-        }),
-      );
-    })
-    .filter(({ tokens }) => getMeanConfidence(tokens) >= MIN_CONFIDENCE);
-}
-
-/** Each turn between a place and an appointment's mentions lowers the place's score. */
-const TURN_PENALTY = { perTurn: 0.4, max: 2 };
-const SAME_CLAUSE_BONUS = 1;
-
-/** Chooses the most specific place that was named near `anchors`. */
-export function selectLocation(locations: Location[], anchors: Clause[]): string | undefined {
-  const getScore = ({ clause, specificity }: Location) => {
-    const turnDistance = Math.min(
-      ...anchors.map(({ turnIndex }) => Math.abs(turnIndex - clause.turnIndex)),
+/**
+ * Chooses the place of an appointment. `anchors` are the clauses that name any time for it, and
+ * `agreedClauses` those that name the agreed time.
+ */
+export function selectLocation(
+  locations: Location[],
+  anchors: Clause[],
+  agreedClauses: Clause[],
+): string | undefined {
+  const getScore = (location: Location) => {
+    const { turnIndex, sentenceIndex } = location.clause;
+    const isInSentence = (clause: Clause) => clause.sentenceIndex === sentenceIndex;
+    const distance = Math.min(
+      ...agreedClauses.map((other) => Math.abs(other.turnIndex - turnIndex)),
     );
-    const penalty = Math.min(turnDistance * TURN_PENALTY.perTurn, TURN_PENALTY.max);
-    return specificity - penalty + (anchors.includes(clause) ? SAME_CLAUSE_BONUS : 0);
+    const isAgreed = agreedClauses.some(isInSentence);
+    const isRepeated = locations.some(
+      (other) => other !== location && getHeadStem(other) === getHeadStem(location),
+    );
+    return (
+      location.score +
+      (isAgreed && location.score > MAX_INTRODUCTION_SCORE ? BONUS.agreedSentence : 0) +
+      (isRepeated ? BONUS.repetition : 0) -
+      (!isAgreed && anchors.some(isInSentence) ? PENALTY.otherOffer : 0) -
+      Math.min(distance * PENALTY.perTurn, PENALTY.maxDistance)
+    );
   };
   return locations
-    .filter((location) => getScore(location) > 0)
-    .sort((left, right) => getScore(left) - getScore(right))
+    .map((location) => ({ name: location.name, score: getScore(location) }))
+    .filter(({ score }) => score >= MIN_SCORE)
+    .sort((left, right) => left.score - right.score)
     .at(-1)?.name;
 }

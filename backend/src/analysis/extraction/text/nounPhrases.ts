@@ -1,5 +1,12 @@
 import type { Clause } from './clauses.js';
-import { canBeVerb, flagNouns } from './partsOfSpeech.js';
+import {
+  canBeNoun,
+  canBeVerb,
+  findBaseVerb,
+  isListedNoun,
+  isParticiple,
+  isPhrasalVerb,
+} from './partsOfSpeech.js';
 import { createWordSet, type Span } from './phrases.js';
 import type { Token } from './tokens.js';
 import { DETERMINERS, isCalendarWord, isFunctionWord } from './vocabulary.js';
@@ -7,12 +14,26 @@ import { DETERMINERS, isCalendarWord, isFunctionWord } from './vocabulary.js';
 const MAX_PHRASE_WORDS = 4;
 const QUANTIFIERS = createWordSet('any another each every both all');
 const OBJECT_OPENERS = createWordSet('my your our me us');
-const VERB_COMPLEMENTS = createWordSet('on off out up my your our me us i we it');
-const NUMERIC_MODIFIER = /^(?:\d+|percent)$/;
+const VERB_COMPLEMENTS = createWordSet(
+  'on off out up my your our me us i we it the a an like very really',
+);
+const POSITION_MODIFIERS = createWordSet('back outside inside right');
+const NUMERIC_MODIFIER = /^(?:\d+(?:st|nd|rd|th)?|percent|first)$/;
 const SMALL_COUNT = /^[2-9]$/;
 
-/** After a noun's "'s", these words show that it stands for "is" or "has". */
-const PARTICIPLE = /(?:ed|ing|en)$|^(?:broke|wrong)$/;
+/** After a noun, these words begin its predicate or an adverbial, although they can be nouns. */
+const PREDICATE_WORDS = createWordSet(`
+  need needs want wants keep keeps say says said go goes come comes get gets got look looks seem
+  seems sound sounds feel feels smell smells take takes make makes cost costs stay stays start starts
+  think thinks like likes know knows run runs mean means suit suits quit put left broke ago
+  upstairs downstairs online overnight alone itself
+`);
+
+/** Plural nouns that modify another noun. Any other plural ends its phrase. */
+const PLURAL_MODIFIERS = createWordSet(`
+  sales sports savings accounts arts maths news kids parts goods customs operations communications
+  systems benefits claims admissions drinks lettings works earnings
+`);
 
 /** True for a word that can be part of a name for something. */
 export function isContentWord({ text }: Pick<Token, 'text'>): boolean {
@@ -27,12 +48,19 @@ export function isPossessive({ text }: Token): boolean {
   return text.endsWith("'s") && text !== "let's" && isContentWord({ text: text.slice(0, -2) });
 }
 
+/** True for the "back" of "the back door". */
+function isPositionModifier(tokens: Token[], index: number): boolean {
+  const [previous, word, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!previous || !word || !next || !POSITION_MODIFIERS.has(word.text)) return false;
+  return isDeterminer(previous) && word.punctuation === '' && isContentWord(next);
+}
+
 /** Returns the end of the run of content words at `start`; punctuation ends the run. */
 export function findRunEnd(tokens: Token[], start: number): number {
   let end = start;
-  for (const token of tokens.slice(start)) {
+  for (let token = tokens[end]; token; token = tokens[end]) {
     const isHyphenated = end > start && tokens[end - 1]?.punctuation === '-';
-    if (!isContentWord(token) && !isHyphenated) break;
+    if (!isContentWord(token) && !isHyphenated && !isPositionModifier(tokens, end)) break;
     end += 1;
     if (token.punctuation !== '' && token.punctuation !== '-') break;
   }
@@ -47,44 +75,76 @@ function opensNounPhrase(token: Token, index: number, tokens: Token[]): boolean 
   if (isDeterminer(token)) return true;
   const previous = tokens[index - 1];
   if (previous && (isDeterminer(previous) || isContentWord(previous))) return false;
-  const isPlural = tokens[findRunEnd(tokens, index + 1) - 1]?.text.endsWith('s') ?? false;
-  return isPossessive(token) || (SMALL_COUNT.test(token.text) && isPlural);
+  if (!SMALL_COUNT.test(token.text)) return isPossessive(token);
+  return isPlural(tokens[findRunEnd(tokens, index + 1) - 1]?.text ?? '');
+}
+
+export function isPlural(word: string): boolean {
+  return /\w[^sui']s$/.test(word) && word !== 'gas';
 }
 
 /** True for the "hit" of "a rock hit my car" and the "saying" of "a notice saying I owe". */
-function isFollowedByObject(tokens: Token[], index: number): boolean {
-  const [word, next] = tokens.slice(index);
-  if (!word || !next || word.punctuation !== '') return false;
-  const isInflected = /(?:s|ing)$/.test(word.text) && canBeVerb(getStem(word.text));
+function isFollowedByObject(word: Token, next: Token | undefined): boolean {
+  if (!next || word.punctuation !== '') return false;
+  const isInflected = /(?:s|ing)$/.test(word.text) && findBaseVerb(word.text) !== undefined;
   return (
     (isInflected && VERB_COMPLEMENTS.has(next.text)) ||
     (canBeVerb(word.text) && OBJECT_OPENERS.has(next.text))
   );
 }
 
-/** Returns the index after the last noun of the phrase that `start` opens, or `start`. */
-function findPhraseEnd(tokens: Token[], start: number): number {
-  let runStart = start + 1;
-  while (NUMERIC_MODIFIER.test(tokens[runStart]?.text ?? '')) runStart += 1;
-  const words = tokens.slice(start, findRunEnd(tokens, runStart));
-  const nounFlags = flagNouns(words.map(({ text }) => text));
+/** True when `word` cannot continue a phrase whose last noun so far is `noun`. */
+function endsPhrase(noun: Token, word: Token, next: Token | undefined): boolean {
+  if (noun.punctuation === '-') return false;
+  if (isPossessive(noun)) return isParticiple(word.text) || /ing$|^wrong$/.test(word.text);
+  return (
+    (isPlural(noun.text) &&
+      !PLURAL_MODIFIERS.has(noun.text) &&
+      ![noun, word].some(isCapitalized)) ||
+    PREDICATE_WORDS.has(word.text) ||
+    !(canBeNoun(word.text) || isCapitalized(word)) ||
+    (word.text.endsWith('ing') && !isListedNoun(word.text) && !!findBaseVerb(word.text)) ||
+    isFollowedByObject(word, next)
+  );
+}
 
+/** Skips the numbers of "a 20 foot truck", and the "walk in" of an unhyphenated "a walk in shower". */
+function skipModifiers(tokens: Token[], start: number): number {
+  const [first, second, third] = tokens.slice(start, start + 3);
+  if (first?.punctuation === '' && NUMERIC_MODIFIER.test(first.text))
+    return skipModifiers(tokens, start + 1);
+  const isCompound =
+    first?.punctuation === '' &&
+    second?.punctuation === '' &&
+    isPhrasalVerb(first.text, second.text) &&
+    /^(?:in|up|out)$/.test(second.text) &&
+    third !== undefined &&
+    isContentWord(third);
+  return isCompound ? start + 2 : start;
+}
+
+/** Returns the index after the last noun of the modifiers and nouns at `start`, or `start`. */
+export function findNominalEnd(tokens: Token[], start: number): number {
+  const runStart = skipModifiers(tokens, start);
   // In "is the shower working", the phrase ends before the participle.
-  const isInverted = /^(?:is|are)$/.test(tokens[start - 1]?.text ?? '');
-  let length = 0;
-  for (const [index, word] of words.entries()) {
-    const previous = words[index - 1];
-    if (!previous || start + index < runStart) continue;
-    const isNoun = nounFlags[index] || previous.punctuation === '-';
-    const isVerb =
-      !isNoun ||
-      (isInverted && word.text.endsWith('ing')) ||
-      isFollowedByObject(tokens, start + index);
-    const isPredicate = isPossessive(previous) ? PARTICIPLE.test(word.text) : length > 0 && isVerb;
-    if (isPredicate) break;
-    if (isNoun) length = index + 1;
+  const isInverted = /^(?:is|are)$/.test(tokens[start - 2]?.text ?? '');
+  let end = start;
+  for (const [offset, word] of tokens.slice(runStart, findRunEnd(tokens, runStart)).entries()) {
+    const index = runStart + offset;
+    const noun = end > start ? tokens[end - 1] : undefined;
+    if (noun && endsPhrase(noun, word, tokens[index + 1])) break;
+    if (noun && isInverted && word.text.endsWith('ing')) break;
+    if (canBeNoun(word.text) || isCapitalized(word) || tokens[index - 1]?.punctuation === '-')
+      end = index + 1;
   }
-  return start + length;
+  return end;
+}
+
+function findPhraseEnd(tokens: Token[], start: number): number {
+  const opener = tokens[start];
+  if (!opener || opener.punctuation !== '') return start;
+  const end = findNominalEnd(tokens, isPossessive(opener) ? start : start + 1);
+  return end > start + 1 ? end : start;
 }
 
 /** Finds the phrases of the form determiner, owner or count, then modifiers, then noun. */

@@ -5,50 +5,88 @@ interface LanguageModel {
   two: { switches: Record<string, string> };
 }
 
-// compromise declares its model as `object`.
+// compromise declares its model as `object`. Only its lexicon is used: tagging in context costs
+// about 1 ms a phrase, and is no more accurate on unpunctuated speech.
 const model = nlp.model() as LanguageModel;
-const lexicon = new Map(Object.entries(model.one.lexicon));
-const ambiguousTags = new Map(Object.entries(model.two.switches));
 
-const PERSON_TAGS = new Set(['FirstName', 'FemaleName', 'MaleName', 'LastName']);
-const NON_NOUN_TAGS = new Set(['Comparable', 'Comparative', 'Superlative', 'Adverb', 'PastTense']);
-const PLACE_TAGS = new Set(['City', 'Country', 'Region']);
+/** Each part of speech that a word can have. Most words that have no other use than noun are absent. */
+const tagsByWord = new Map(
+  Object.entries(model.one.lexicon).map(([word, tags]) => [
+    word,
+    [tags, model.two.switches[word]?.split('|') ?? []].flat(),
+  ]),
+);
 
-/** Returns each part of speech that compromise's lexicon lists for `word`, ignoring context. */
-function getLexiconTags(word: string): string[] {
-  return [lexicon.get(word) ?? [], ambiguousTags.get(word)?.split('|') ?? []].flat();
+const PERSON_TAGS = ['FirstName', 'FemaleName', 'MaleName', 'LastName'];
+const PLACE_TAGS = ['City', 'Country', 'Region', 'Place'];
+const NOUN_TAGS = ['Noun', 'Singular', 'Plural', 'Uncountable', 'Actor'];
+const MODIFIER_TAGS = ['Adjective', 'Comparative', 'Superlative', 'Adverb', 'Expression'];
+
+function hasTag(word: string, tags: string[]): boolean {
+  return tagsByWord.get(word)?.some((tag) => tags.includes(tag)) ?? false;
 }
 
 export function isKnownWord(word: string): boolean {
-  return lexicon.has(word);
+  return tagsByWord.has(word);
 }
 
 export function isPersonName(word: string): boolean {
-  return getLexiconTags(word).some((tag) => PERSON_TAGS.has(tag));
+  return hasTag(word, PERSON_TAGS);
+}
+
+export function isPlaceName(word: string): boolean {
+  return hasTag(word, PLACE_TAGS);
 }
 
 /** True when `word` is a name and has no other use, unlike "bill" or "mark". */
 export function isProperNoun(word: string): boolean {
-  const tags = getLexiconTags(word);
-  return tags.length > 0 && tags.every((tag) => PERSON_TAGS.has(tag) || PLACE_TAGS.has(tag));
+  const nameTags = [...PERSON_TAGS, ...PLACE_TAGS, 'ProperNoun'];
+  return tagsByWord.get(word)?.every((tag) => nameTags.includes(tag)) ?? false;
 }
 
 export function canBeVerb(word: string): boolean {
-  return getLexiconTags(word).some((tag) => tag === 'Infinitive' || tag === 'Verb');
+  return hasTag(word, ['Infinitive', 'Verb']);
 }
 
 export function isPastTenseVerb(word: string): boolean {
-  return getLexiconTags(word).some((tag) => tag === 'PastTense' || tag === 'Past');
+  return hasTag(word, ['PastTense', 'Past']);
 }
 
-/** Says which of `words` are nouns. `words` is a determiner and the content words after it. */
-export function flagNouns(words: string[]): boolean[] {
-  // Tagging in context costs about 1 ms, and a single word after a determiner does not need it.
-  if (words.length <= 2) {
-    return words.map((word) => !getLexiconTags(word).some((tag) => NON_NOUN_TAGS.has(tag)));
-  }
-  const terms = nlp(words.join(' '))
-    .termList()
-    .filter(({ text }) => text !== '');
-  return words.map((_, index) => terms[index]?.tags?.has('Noun') ?? false);
+export function isParticiple(word: string): boolean {
+  return isKnownWord(word)
+    ? hasTag(word, ['PastTense', 'Past', 'Participle'])
+    : /\w\w[^e]ed$/.test(word);
+}
+
+/** True when the lexicon lists `word` as a common noun, whatever else it can be. */
+export function isListedNoun(word: string): boolean {
+  return hasTag(word, NOUN_TAGS);
+}
+
+/** False for adjectives, adverbs and participles that have no use as a noun. */
+export function canBeNoun(word: string): boolean {
+  if (isListedNoun(word)) return true;
+  const isUnlistedAdverb = !isKnownWord(word) && /\w{3}ly$/.test(word);
+  return !(hasTag(word, MODIFIER_TAGS) || isParticiple(word) || isUnlistedAdverb);
+}
+
+/** True for a verb with its particle, such as "walk in". */
+export function isPhrasalVerb(verb: string, particle: string): boolean {
+  return hasTag(`${verb} ${particle}`, ['PhrasalVerb']);
+}
+
+const IRREGULAR_PARTICIPLES = new Map(
+  'sent:send resent:resend paid:pay done:do redone:redo written:write bought:buy brought:bring taken:take'
+    .split(' ')
+    .map((pair) => pair.split(':') as [string, string]),
+);
+
+/** Returns the base form of an inflected verb, such as "resubmit" for "resubmitting". */
+export function findBaseVerb(word: string): string | undefined {
+  const stem = word.replace(/(?:ing|ed|s)$/, '');
+  if (stem === word) return IRREGULAR_PARTICIPLES.get(word);
+  const candidates = [stem, `${stem}e`, stem.replace(/(.)\1$/, '$1'), stem.replace(/ie?$/, 'y')];
+  return (
+    candidates.find(canBeVerb) ?? candidates.find((verb) => canBeVerb(verb.replace(/^re/, '')))
+  );
 }

@@ -1,0 +1,90 @@
+import { describe, expect, test } from 'vitest';
+import { extractEvents } from '../testing/transcripts.js';
+
+const AGREEMENT = 'Hello. | Good morning. | Can we meet Friday at two? | Yes.';
+
+function extractLocations(transcript: string): (string | undefined)[] {
+  return extractEvents(transcript).map(({ location }) => location);
+}
+
+describe('the name of a location', () => {
+  test.each([
+    ['Meet Friday at two at the café.', 'café'],
+    ['Meet Friday at two at the Red Kite.', 'The Red Kite'],
+    ['meet friday at two at the red kite', 'The red kite'],
+    ['Meet Friday at two. Come to our Leeds office.', 'Leeds office'],
+    ['meet friday at two p m at four hundred eighteen larkspur lane', '418 Larkspur Lane'],
+    ['Meet Friday at two at 5 Willow Rise.', '5 Willow Rise'],
+    ["Meet Friday at two. | It's 420 Pecan.", '420 Pecan'],
+    ["Meet Friday at two. | We're at 16 North Pecan.", '16 North Pecan'],
+    ['Meet Friday at two on Zoom.', 'Zoom'],
+    ['Meet Friday at two. We use Teams.', 'Teams'],
+    ['Meet Friday at two in room twelve.', 'Room 12'],
+    ['Meet Friday at two at your place.', 'your place'],
+    ["Friday at two. I'll meet you in the paddock.", 'paddock'],
+    ['Meet Friday at two at the back gate.', 'The back gate'],
+    ['Meet Friday at two at the depot on Mill Lane.', 'The depot on Mill Lane'],
+    ['Meet Friday at two at Flat 4, Rowan House.', 'Flat 4, Rowan House'],
+    ['meet friday at two in tarrington', 'Tarrington'],
+  ])('in "%s" is "%s"', (transcript, expected) => {
+    expect(extractLocations(transcript)).toEqual([expected]);
+  });
+});
+
+describe('a location', () => {
+  test.each([
+    ['answers "where?"', 'Where? | The town hall.', 'The town hall'],
+    ['answers a request for the address', "What's the address? | 19 Pecan.", '19 Pecan'],
+    ['is where a speaker is based', "We're in Tarrington.", 'Tarrington'],
+    ['is a pickup point', "I'll pick you up from the station.", 'station'],
+    ['is proposed on its own', 'Tarrington?', 'Tarrington'],
+    ['replaces a refused one', 'At the gym? | No, meet me at the pool.', 'pool'],
+    [
+      'is the most exact of several',
+      "It's at the office. | Where's that? | 12 Bridge Street.",
+      '12 Bridge Street',
+    ],
+  ])('%s', (_, turns, expected) => {
+    expect(extractLocations(`${AGREEMENT} | ${turns}`)).toEqual([expected]);
+  });
+
+  test.each([
+    ['Okay, Friday, 2:15, Marigold Cafe. | See you then.', 'Marigold Cafe'],
+    ['Meet Friday at two thirty, my office.', 'my office'],
+  ])('directly follows the time in "%s"', (transcript, expected) => {
+    expect(extractLocations(transcript)).toEqual([expected]);
+  });
+
+  test('belongs to the agreed time, not to a refused one', () => {
+    const transcript =
+      "I have Thursday at ten in Leeds. | No, I can't do that. | Friday at two in York? | Yes.";
+
+    expect(extractLocations(transcript)).toEqual(['York']);
+  });
+});
+
+describe('an event has no location', () => {
+  test.each([
+    ['a postal address', 'Send the form to 12 Bridge Street.'],
+    ['a past visit', 'I was at the Leeds office.'],
+    ["a person's whereabouts", "I'm in Leeds."],
+    ['another commitment', 'I need to be at the Leeds office.'],
+    ['a set phrase', "It's in person."],
+    ["a person's name", "It's Maddy."],
+    ['an amount', "It's 420 dollars."],
+  ])('from %s', (_, turn) => {
+    expect(extractLocations(`${AGREEMENT} | ${turn}`)).toEqual([undefined]);
+  });
+
+  test.each([
+    [
+      "the caller's workplace",
+      "Hi, it's Janine at Corbin Fasteners. | Hello. | Meet Friday at two.",
+    ],
+    ['a phrase that goes on', 'Meet Friday at two, school run permitting.'],
+    ['a time and a name', 'meet friday at twelve fifteen barnaby'],
+    ['an unclear word', 'meet friday at two p m at the bakery~0.2'],
+  ])('from %s', (_, transcript) => {
+    expect(extractLocations(transcript)).toEqual([undefined]);
+  });
+});

@@ -1,0 +1,176 @@
+import { isGenericNoun } from '../mentions/topics.js';
+import { findNominalEnd, findRunEnd, isCapitalized, isPlural } from '../text/nounPhrases.js';
+import { isKnownWord, isPersonName, isPlaceName } from '../text/partsOfSpeech.js';
+import { compilePrefixes, createWordSet } from '../text/phrases.js';
+import { capitalize, formatName, formatTokens } from '../text/spelling.js';
+import { joinTokens, type Token } from '../text/tokens.js';
+import { HONORIFIC, isCalendarWord } from '../text/vocabulary.js';
+import { formatSpokenNumber, readAddress, takeLeading, takeNumber } from './addresses.js';
+
+/**
+ * - `address`: "12 Bridge Street"; `shortAddress`: "420 Pecan"; `street`: "Bridge Street".
+ * - `namedVenue`: "the Leeds office"; `venue`: "the office"; `room`: "room 114".
+ * - `service`: "Zoom"; `name`: any other name; `noun`: any other thing, such as "the paddock".
+ */
+export type PlaceKind =
+  | 'address'
+  | 'shortAddress'
+  | 'street'
+  | 'namedVenue'
+  | 'venue'
+  | 'room'
+  | 'service'
+  | 'name'
+  | 'noun';
+
+/** A phrase that can name a place. Its context decides whether it does. */
+export interface Place {
+  kind: PlaceKind;
+  name: string;
+  tokens: Token[];
+}
+
+const VENUES = createWordSet(`
+  cafe office offices warehouse depot restaurant clinic surgery hospital shop store showroom studio
+  salon gym pool school college university campus library church hall centre center hotel lobby
+  reception pub bar bistro diner bakery station airport terminal park branch bank plant factory yard
+  site garage workshop dealership apartments apartment club courthouse gallery museum theatre theater
+  cinema mall market marina farm nursery headquarters house entrance gate stadium lab pharmacy tavern
+  grill inn lounge property flat beach dock boardroom cottage crematorium clubhouse canteen cafeteria
+  chapel lodge barn shed winery brewery foyer chambers condo villa manor plaza arena pier deli
+`);
+
+/** These name a place only with a modifier or an owner: "the Lakewood location", "your place". */
+const VAGUE_VENUES = createWordSet(`
+  location building venue company room rooms kitchen unit ground field practice annex place lot home
+  firm shelter suite high elementary primary desk court yards estate facility ramp bridge
+`);
+
+const OWNERS = createWordSet('our my your their his her');
+const ARTICLES = createWordSet('the that');
+
+const ROOM_LABELS = createWordSet(
+  'room suite unit flat apartment level lot gate bay studio hall stand booth pitch court building terminal pier route',
+);
+const VIDEO_SERVICE = compilePrefixes('zoom, teams, google meet, facetime, skype, webex');
+const PERSON = compilePrefixes(`${HONORIFIC}, chef, nurse, coach, new year's, christmas`);
+
+/** Nouns that follow "at", "in" or "on" in set phrases, and name no place. */
+const IDIOM_NOUNS = createWordSet(`
+  work lunch lunchtime dinner breakfast home bed town person stock writing advance total cash charge
+  touch theory general particular fact trouble traffic transit surgery class school court training
+  leave vacation annual hold duty shift board track schedule paper video speaker account credit
+  christmas easter thanksgiving spring summer autumn fall winter sunrise sunset dawn dusk outside
+  dot nose button knocker loop way road move go cards money clear red dark rain sun heat wet cold
+  post mail inbox portal app form invoice bill quote contract lease file card screen least most
+`);
+
+const MAX_NAME_WORDS = 5;
+
+function readRoom([label, ...rest]: Token[]): Place | undefined {
+  if (!label || !ROOM_LABELS.has(label.text) || label.punctuation !== '') return undefined;
+  const letter = rest.slice(0, 1).filter(({ text }) => /^[b-h]$/.test(text));
+  const digits = takeNumber(rest.slice(letter.length));
+  if (letter.length + digits.length === 0) return undefined;
+  const number = digits.length > 0 ? formatSpokenNumber(digits.map(({ text }) => text)) : '';
+  return {
+    kind: 'room',
+    name: `${capitalize(label.text)} ${joinTokens(letter).toUpperCase()}${number}`,
+    tokens: [label, ...letter, ...digits],
+  };
+}
+
+function readService(tokens: Token[]): Place | undefined {
+  const length = VIDEO_SERVICE.exec(joinTokens(tokens.slice(0, 2)))?.[0].split(' ').length;
+  const name = tokens.slice(0, length);
+  return length ? { kind: 'service', name: formatName(name), tokens: name } : undefined;
+}
+
+/** Without capitals, a name is a word that the lexicon lacks or lists as a name. */
+function canBeName({ text }: Token): boolean {
+  const word = text.replace(/'s$/, '');
+  if (isPlaceName(word) || (word !== text && isPersonName(word))) return true;
+  return (
+    !isKnownWord(word) &&
+    word.length > 3 &&
+    !isPlural(word) &&
+    !/(?:ing|ly|less|ment|tion)$/.test(word)
+  );
+}
+
+function isPlaceNoun({ text }: Token): boolean {
+  return !isGenericNoun(text) && !IDIOM_NOUNS.has(text) && !isCalendarWord(text.replace(/'s$/, ''));
+}
+
+function getArticle([opener]: Token[]): string {
+  return opener?.text === 'the' ? 'The ' : '';
+}
+
+function readVenue(opener: Token[], words: Token[], isCased: boolean): Place | undefined {
+  const isOwned = OWNERS.has(opener[0]?.text ?? '');
+  const venueFlags = words.map(
+    ({ text }, index) => VENUES.has(text) || ((index > 0 || isOwned) && VAGUE_VENUES.has(text)),
+  );
+  // The first run of venue words ends the name, as in an unpunctuated "shire hall side entrance".
+  const length = venueFlags.findIndex((isVenue, index) => isVenue && !venueFlags[index + 1]) + 1;
+  const venue = words.slice(0, length);
+  const [first] = venue;
+  if (!first || (length === 1 && opener.length === 0 && IDIOM_NOUNS.has(first.text)))
+    return undefined;
+  const tokens = [...opener, ...venue];
+  if (length === 1) return { kind: 'venue', name: formatTokens(isOwned ? tokens : venue), tokens };
+  const isNamed = isCased ? venue.some(isCapitalized) : venue.slice(0, -1).some(canBeName);
+  if (!isNamed) return { kind: 'venue', name: capitalize(formatTokens(tokens)), tokens };
+  const name = getArticle(opener) + (isCased ? formatTokens(venue) : formatName(venue));
+  return { kind: 'namedVenue', name, tokens };
+}
+
+function readName(opener: Token[], run: Token[], isCased: boolean): Place | undefined {
+  const words = isCased ? takeLeading(run, isCapitalized) : run.slice(0, 2);
+  const head = words.at(-1);
+  if (
+    !head ||
+    PERSON.test(joinTokens(words)) ||
+    !(isPlaceNoun(head) || (isCased && words.length > 1))
+  )
+    return undefined;
+  if (!isCased && (opener.length > 0 || !words.some(canBeName))) return undefined;
+  return {
+    kind: 'name',
+    name: getArticle(opener) + formatName(words),
+    tokens: [...opener, ...words],
+  };
+}
+
+function readNoun(opener: Token[], words: Token[]): Place | undefined {
+  const head = words.at(-1);
+  if (!head || !isPlaceNoun(head) || !ARTICLES.has(opener[0]?.text ?? '')) return undefined;
+  const tokens = [...opener, ...words];
+  const name = words.length > 1 ? capitalize(formatTokens(tokens)) : formatTokens(words);
+  return { kind: 'noun', name, tokens };
+}
+
+function selectLongest(places: (Place | undefined)[]): Place | undefined {
+  return places
+    .flatMap((place) => place ?? [])
+    .sort((left, right) => right.tokens.length - left.tokens.length)[0];
+}
+
+/** Reads the place that `tokens` start with. `isCased` says whether names have capital letters. */
+export function readPlace(tokens: Token[], isCased: boolean): Place | undefined {
+  const opener = tokens
+    .slice(0, 1)
+    .filter(({ text, punctuation }) => (OWNERS.has(text) || ARTICLES.has(text)) && !punctuation);
+  const rest = tokens.slice(opener.length);
+  const run = tokens
+    .slice(opener.length, findRunEnd(tokens, opener.length))
+    .slice(0, MAX_NAME_WORDS);
+  const nominal = run.slice(0, findNominalEnd(tokens, opener.length) - opener.length);
+  const labelled = readRoom(rest) ?? readAddress(rest, isCased) ?? readService(rest);
+  const exactPlace = selectLongest([
+    labelled && { ...labelled, tokens: [...opener, ...labelled.tokens] },
+    readVenue(opener, run, isCased),
+    isCased ? readName(opener, run, isCased) : undefined,
+  ]);
+  return exactPlace ?? readName(opener, isCased ? [] : nominal, false) ?? readNoun(opener, nominal);
+}
