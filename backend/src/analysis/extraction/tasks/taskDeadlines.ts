@@ -1,25 +1,28 @@
+import type { Call } from '../call.js';
 import { findNextWeekday, FRIDAY, shiftDate, type LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import { containsPhrase, type Clause } from '../text/clauses.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
-import { joinTokens } from '../text/tokens.js';
-import type { TaskPhrase } from './taskPhrases.js';
+import { joinTokens, sliceTokens } from '../text/tokens.js';
+import { WEEKDAYS } from '../text/vocabulary.js';
+import type { TaskPhrase } from './task.js';
 
 /** A later clause that gives the task's deadline by pronoun: "we need that by the 12th". */
 const ANAPHORIC_DEADLINE = compilePhrases(`
   (?:need|needs|want|have) (?:it|that|them|those|this), deadline, at the latest, (?:it|that) is due,
+  soon enough, ^so (?:by|it is \\w+ by), go through by, you (?:will|would) have (?:it|that|them),
   (?:it|that|they) (?:will|should|has to|needs to) (?:be|go|get) (?:done|with you|ready|sent|in|there|out|over)
 `);
 const DEADLINE_QUESTION = compilePhrases(
-  'by when, when (?:do|would|can|will) you (?:need|want), when by, how soon',
+  'by when, when (?:do|would|can|will) you (?:need|want), when by, how soon, ^when$',
 );
 const FRONTED_DAY = compilePrefixes('(?:(?:and|so|then) )?(?:(?:on|by|first thing) )?\\S+$');
 
 const IMMEDIATELY = compilePhrases(`
   now, (?:right|straight) away, within the hour, right after (?:this|we),
-  as soon as (?:we|i) (?:hang|get off|am off),
+  as soon as (?:we|i) (?:hang|get off|am off|are done), before (?:i|we) (?:leave|go|close|finish)(?: home)?(?: today| tonight|$),
   in (?:a few|a couple of|\\d+|an|half an|a|the next(?: \\S+)?) (?:minutes?|hours?|moment|sec|second|bit),
-  (?:by|before) \\d\\d?$
+  (?:by|before) \\d\\d?$, (?:at|after) (?:lunch|supper|dinner)$
 `);
 const NEXT_MORNING = compilePhrases('in the morning, first thing');
 const BEFORE_THEN = compilePhrases('(?:before|by) then');
@@ -31,6 +34,11 @@ export function isBounded({ clause, start }: SlotMention): boolean {
   return /(?:^| )(?:by|before|due|us till|me till)(?: \S+)?$/.test(
     joinTokens(clause.tokens.slice(0, start)),
   );
+}
+
+/** In an unpunctuated "I'll order it then Friday at ten", the mention starts another sentence. */
+function isWithinPhrase({ clause, start }: SlotMention, phrase: TaskPhrase): boolean {
+  return start > phrase.start && start < phrase.end && clause.tokens[start - 1]?.text !== 'then';
 }
 
 /** "Take pictures and send them tomorrow" gives both verbs one deadline. */
@@ -61,17 +69,50 @@ function isLaterDeadline(mention: SlotMention, phrase: TaskPhrase, clauses: Clau
 }
 
 /** Resolves the deadlines that name no day: "right away", "in the morning" and "before then". */
-export function findImpliedDueDate(
-  clause: Clause,
+function findImpliedDueDate(
+  { clause }: TaskPhrase,
   mentions: SlotMention[],
-  today: LocalDate,
+  call: Call,
 ): LocalDate | undefined {
-  if (IMMEDIATELY.test(clause.text)) return today;
-  if (NEXT_MORNING.test(clause.text)) return shiftDate(today, 1);
-  if (clause.text.includes('this week')) return findNextWeekday(shiftDate(today, -1), FRIDAY);
-  if (!BEFORE_THEN.test(clause.text)) return undefined;
+  const today = call.start.date;
+  // "As soon as we hang up" continues in the next clause.
+  const next = call.clauses[clause.index + 1];
+  const text =
+    next && /(?:as soon as|before|after)$/.test(clause.text)
+      ? `${clause.text} ${next.text}`
+      : clause.text;
+  if (IMMEDIATELY.test(text)) return today;
+  if (NEXT_MORNING.test(text)) return shiftDate(today, 1);
+  if (text.includes('this week')) return findNextWeekday(shiftDate(today, -1), FRIDAY);
+  if (!BEFORE_THEN.test(text)) return undefined;
   return mentions.findLast((mention) => mention.day && mention.clause.index < clause.index)?.day
     ?.date;
+}
+
+/** A deadline's bare weekday is the next one, even when the call has named a later one. */
+export function findDueDate(
+  phrase: TaskPhrase,
+  deadline: SlotMention | undefined,
+  mentions: SlotMention[],
+  call: Call,
+): LocalDate | undefined {
+  if (!deadline) return findImpliedDueDate(phrase, mentions, call);
+  const { day, clause } = deadline;
+  if (!day) return call.start.date;
+  const weekday = WEEKDAYS.indexOf(joinTokens(sliceTokens(clause.tokens, day))) + 1;
+  const isBare = weekday > 0 && !/^(?:the|that)$/.test(clause.tokens[day.start - 1]?.text ?? '');
+  return isBare ? findNextWeekday(call.start.date, weekday) : day.date;
+}
+
+/** True for the "Wednesday" of "I'll ring you Wednesday. Quarter to nine?" */
+export function isTimeSettledLater(mention: SlotMention, mentions: SlotMention[]): boolean {
+  const next = mentions[mentions.indexOf(mention) + 1];
+  return (
+    next?.time !== undefined &&
+    !next.day &&
+    next.clause.turnIndex <= mention.clause.turnIndex + MAX_TURN_DISTANCE &&
+    next.clause.tokens.length - (next.end - next.start) <= 2
+  );
 }
 
 export function findDeadline(
@@ -84,7 +125,7 @@ export function findDeadline(
   );
   const ownMentions = nearbyMentions.filter(({ clause }) => clause === phrase.clause);
   return (
-    ownMentions.find(({ start }) => start > phrase.start && start < phrase.end) ??
+    ownMentions.find((mention) => isWithinPhrase(mention, phrase)) ??
     ownMentions.find((mention) => isSharedDeadline(mention, phrase)) ??
     nearbyMentions.find(
       (mention) =>

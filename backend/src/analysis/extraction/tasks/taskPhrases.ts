@@ -1,17 +1,14 @@
 import type { Clause } from '../text/clauses.js';
-import { findRunEnd, getStem, isContentWord } from '../text/nounPhrases.js';
-import { canBeVerb } from '../text/partsOfSpeech.js';
-import {
-  compilePhrases,
-  compilePrefixes,
-  compileSuffixes,
-  joinPhrases,
-  type Span,
-} from '../text/phrases.js';
+import { findRunEnd, isContentWord, isPlural } from '../text/nounPhrases.js';
+import { canBeVerb, findBaseVerb, isParticiple } from '../text/partsOfSpeech.js';
+import { compilePhrases, compilePrefixes, compileSuffixes, joinPhrases } from '../text/phrases.js';
 import { joinTokens, replaceText, type Token } from '../text/tokens.js';
 import { DETERMINERS, ERRAND_VERBS, HONORIFIC, isFunctionWord } from '../text/vocabulary.js';
+import { isAskedFor, type TaskForce, type TaskPhrase } from './task.js';
+import { findTaskStatement, readCausative } from './taskStatements.js';
 import {
   CALLBACK,
+  DEADLINE,
   DELIVERABLE,
   LIGHT_VERBS,
   LIST_VERBS,
@@ -19,16 +16,6 @@ import {
   NON_TASK_VERBS,
   SCHEDULING_VERBS,
 } from './taskVocabulary.js';
-
-export type TaskForce = 'promise' | 'request' | 'offer' | 'obligation' | 'imperative';
-
-/** A verb phrase that someone undertakes or is asked to do. `start` is the verb's index. */
-export interface TaskPhrase extends Span {
-  clause: Clause;
-  force: TaskForce;
-  /** The phrase's tokens, with the verb in its base form. */
-  tokens: Token[];
-}
 
 const ADVERB = joinPhrases(`
   just, also, definitely, then, please, quickly, probably, certainly, still, really, maybe,
@@ -47,7 +34,7 @@ const LEAD_INS: [TaskForce, RegExp][] = [
     compileLeadIns(`
     (?:i|we) (?:will|shall|must|promise to), (?:i|we) (?:am|are) going to,
     (?:i|we) will (?:have|need) to, (?:i|we) (?:will|can) (?:get|have|ask) (?:\\w+ ){1,2}to,
-    will have (?:someone|somebody|my \\w+), make sure (?:i|we), (?:i|we) (?:had|would) better,
+    will have (?:someone|somebody|(?:my|the|our) \\w+), make sure (?:i|we), (?:i|we) (?:had|would) better,
     remind me to, note to self, ^will
   `),
   ],
@@ -55,11 +42,11 @@ const LEAD_INS: [TaskForce, RegExp][] = [
     'request',
     compileLeadIns(`
     (?:can|could|would|will) you, (?:would|do) you mind, (?<!yes )please, are you able to, ^do,
-    (?:if|chance|think) you (?:can|could|would), (?:need|want|like|ask|get) you to, you must,
+    (?:if|chance|think) you (?:can|could|would), ^you can, (?:need|want|like|ask|get) you to, you must,
     (?<!do |did |if )you (?:\\w+ )?(?:need|have|have got) to,
     you (?:will|might|may) (?:\\w+ )?(?:need|want|have) to,
     (?:do not forget|remember|make sure|be sure) to, make sure (?:that )?you,
-    (?:someone|somebody) (?:needs|has) to
+    (?:someone|somebody) (?:needs|has) 
   `),
   ],
   [
@@ -78,14 +65,8 @@ const LEAD_INS: [TaskForce, RegExp][] = [
   ],
 ];
 
-/** Promises of delivery without a verb of sending: "you'll have it", "it'll be with you". */
-const IMPLIED_DELIVERY = compilePrefixes(`
-  you will (?:have|get) (?:it|them|that), you will have .* by,
-  (?:it|that|they) will (?:be|go) (?:with you|out|in the (?:post|mail)|in your inbox)
-`);
-
 const HYPOTHESIS = compilePrefixes(
-  '(?:(?:and|but|so|or) )?(?:if(?! you (?:can|could|would) )|unless|when|otherwise|in case|whether|maybe)',
+  '(?:(?:and|but|so|or) )?(?:if(?! you (?:can|could|would|(?:get|have) a|send|email|text) )|unless|otherwise|in case|whether|maybe)',
 );
 const HABIT = compilePhrases(`
   always, usually, normally, never, sometimes, every (?:day|week|month|time), any ?time, one day,
@@ -93,13 +74,15 @@ const HABIT = compilePhrases(`
 `);
 
 const OBJECT_OPENING = compilePrefixes(`
-  (?:up |off |out |over |in |back |through )?(?:\\d+|more|the|an?|my|your|our|his|her|their|some|those|these|me|us|him|them|${HONORIFIC})
+  (?:up |off |out |over |in |back |through )?(?:\\d+ (?:\\w+ ){0,2}\\w+s|more|the|an?|my|your|our|his|her|their|some|all|that \\w+|those|these|me|us|him|them|${HONORIFIC})
 `);
 const IMPERATIVE_INTRODUCTION = compileSuffixes(
-  '^(?:(?:and|so|then|just|also|oh|okay|yes|now|first|well|right|but|great|perfect) ?)*, favou?r and',
+  '^(?:(?:and|so|then|just|also|oh|okay|yes|now|first|well|right|but|great|perfect|go) ?)*, favou?r and',
 );
-const DEADLINE = compilePhrases(
-  'by, before, today, tomorrow, tonight, (?:on|this|next) \\w+day, this (?:morning|afternoon|evening|week), in \\d+ (?:days|weeks)',
+
+/** Without punctuation, "just" opens an imperative unless it follows a subject or an auxiliary. */
+const RUN_ON_INTRODUCTION = compileSuffixes(
+  '(?<!(?:i|we|you|he|she|they|it|will|can|could|would|is|are|am|have|has|to|not) )just, (?:okay|yes|thanks|great) and',
 );
 
 /** A task even without a lead-in, after "and", "just" or words that were not heard. */
@@ -109,13 +92,10 @@ const SENDING = compilePrefixes(
 const MIN_LEAD_IN_CONFIDENCE = 0.7;
 const TAG_QUESTION = compileSuffixes('(?:would|will|could|can) you, okay, yes, please, all right');
 const COPULA = compilePhrases('is, are, was, were');
-const STANDALONE_LIGHT_VERB = compilePrefixes(
-  'book, check, confirm, cancel, grab, tell, follow, circulate, add, get (?:me|us)',
-);
 
 /** Marks a light verb's phrase as handing something over: "get you a quote", "have it done". */
 const HANDOVER = compilePhrases(
-  '^\\w+ (?:you|me|us) \\w+, (?:to|for) you, over, across, out, sent, done, ready, \\w+ed',
+  '^\\w+ (?:you|me|us) \\w+, (?:to|for) (?:you|him|her|them), in by, over, across, out, sent, done, ready, \\w+ed',
 );
 const HANDOVER_VERB = compilePrefixes(
   'get, have, put, pop, run, pull, draw, work, take, look, check, find',
@@ -123,8 +103,10 @@ const HANDOVER_VERB = compilePrefixes(
 
 /** As requests, these are usually answered within the call. */
 const VAGUE_REQUEST = compilePrefixes(
-  'look, confirm, give, make, find, check, get(?! (?:me|us)), change, move, set, tell me',
+  'look, confirm, give, make, find, check, get(?! (?:me|us|some)), change, move, set, tell me, take',
 );
+
+const REVIEW = compilePrefixes('go (?:through|over) (?:the|your|my|our), have a look at');
 
 /** An obligation with these verbs is an excuse: "I have to pick up the kids". */
 const EXCUSE_VERB = compilePrefixes('pick, drop, collect, finish, feed, fix');
@@ -133,26 +115,28 @@ function isClauseInitial(tokens: Token[], index: number): boolean {
   const pauseIndex = tokens
     .slice(0, index)
     .findLastIndex(({ punctuation }) => /[,:]/.test(punctuation));
-  return IMPERATIVE_INTRODUCTION.test(joinTokens(tokens.slice(pauseIndex + 1, index)));
+  const lead = joinTokens(tokens.slice(pauseIndex + 1, index));
+  const isPunctuated = tokens.at(-1)?.punctuation !== '';
+  return IMPERATIVE_INTRODUCTION.test(lead) || (!isPunctuated && RUN_ON_INTRODUCTION.test(lead));
 }
 
 function isImperative({ tokens, text, isQuestion }: Clause, index: number): boolean {
   const verb = tokens[index];
   if (!verb || verb.punctuation !== '' || (isQuestion && !TAG_QUESTION.test(text))) return false;
   const isErrand = ERRAND_VERBS.has(verb.text);
-  if (!(isErrand || LIGHT_VERBS.has(verb.text)) || !isClauseInitial(tokens, index)) return false;
+  const isVerb =
+    isErrand || LIGHT_VERBS.has(verb.text) || canBeVerb(verb.text) || verb.text === 'have';
+  if (!isVerb || !isClauseInitial(tokens, index)) return false;
 
   const objectText = joinTokens(tokens.slice(index + 1));
-  const hasDeadline = DEADLINE.test(objectText);
-  if (OBJECT_OPENING.test(objectText))
-    return isErrand || hasDeadline || STANDALONE_LIGHT_VERB.test(`${verb.text} ${objectText}`);
-  if (isErrand && /^(?:it|that) /.test(objectText)) return true;
+  if (OBJECT_OPENING.test(objectText)) return !COPULA.test(objectText) || isErrand;
+  if (isErrand && /^(?:it|them|for) /.test(objectText)) return true;
   const hasBareObject =
     findRunEnd(tokens, index + 1) > index + 1 || objectText.startsWith('up with ');
   return (
     hasBareObject &&
     !COPULA.test(objectText) &&
-    (LIST_VERBS.has(verb.text) || (isErrand && hasDeadline))
+    (LIST_VERBS.has(verb.text) || (isErrand && DEADLINE.test(objectText)))
   );
 }
 
@@ -163,7 +147,7 @@ function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskFo
   if (force) return force;
   if (previous && /(?:^| )(?:and|then)$/.test(precedingText)) {
     const objectText = joinTokens(tokens.slice(index + 1, index + 3));
-    const hasObject = OBJECT_OPENING.test(objectText) || /^(?:it|you)\b/.test(objectText);
+    const hasObject = OBJECT_OPENING.test(objectText) || /^(?:it|you|one)\b/.test(objectText);
     const hasName =
       LIST_VERBS.has(tokens[index]?.text ?? '') && /^\p{Lu}/u.test(tokens[index + 1]?.source ?? '');
     if (hasObject || hasName) return previous.force;
@@ -172,7 +156,7 @@ function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskFo
     .slice(Math.max(index - 2, 0), index)
     .some(({ confidence }) => confidence < MIN_LEAD_IN_CONFIDENCE);
   if (
-    (hasUnclearLeadIn || /(?:^| )(?:and|just)$/.test(precedingText)) &&
+    (hasUnclearLeadIn || /(?:^| )(?:and|just|if you)$/.test(precedingText)) &&
     SENDING.test(joinTokens(tokens.slice(index, index + 3)))
   )
     return 'imperative';
@@ -181,7 +165,7 @@ function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskFo
 
 function hasObject([verb, next]: Token[]): boolean {
   if (!verb || !next) return false;
-  const isClosedClassObject = /^(?:you|me|us|it|them|up|out|over|off|to|with|into)$/.test(
+  const isClosedClassObject = /^(?:you|me|us|it|them|up|out|over|off|to|with|into|through)$/.test(
     next.text,
   );
   return (
@@ -192,47 +176,68 @@ function hasObject([verb, next]: Token[]): boolean {
 }
 
 /** The weaker the force, the more clearly the verb has to name a task. */
-function namesTask({ tokens, force }: TaskPhrase): boolean {
+function canNameTask(phrase: TaskPhrase): boolean {
+  const { tokens, force } = phrase;
   const verb = tokens[0]?.text ?? '';
   const text = joinTokens(tokens);
   if (CALLBACK.test(text)) return true;
-  if (NON_TASK_VERBS.has(verb) || NON_TASK_PHRASE.test(text)) return false;
+  if (NON_TASK_PHRASE.test(text) || (NON_TASK_VERBS.has(verb) && !REVIEW.test(text))) return false;
   if (force === 'obligation' && EXCUSE_VERB.test(text)) return DELIVERABLE.test(text);
-  if (ERRAND_VERBS.has(verb) || force === 'imperative') return true;
+  if (ERRAND_VERBS.has(verb)) return true;
+  if (verb === 'have')
+    return (
+      !isAskedFor(phrase) && force !== 'obligation' && (HANDOVER.test(text) || REVIEW.test(text))
+    );
+  if (verb === 'do')
+    return (
+      force !== 'imperative' &&
+      !isContentWord(tokens[1] ?? { text: '' }) &&
+      hasObject(tokens) &&
+      (force === 'promise' || DEADLINE.test(text))
+    );
+  if (!LIGHT_VERBS.has(verb) && (isFunctionWord(verb) || !hasObject(tokens))) return false;
 
-  const hasDeadline = DEADLINE.test(text);
-  const isOpenClassVerb = !isFunctionWord(verb) && hasObject(tokens);
   switch (force) {
     case 'promise':
-      if (verb === 'have') return HANDOVER.test(text) || text.startsWith('have a look at ');
-      return verb === 'do' ? hasObject(tokens) : LIGHT_VERBS.has(verb) || isOpenClassVerb;
+      return true;
     case 'request':
-      if (VAGUE_REQUEST.test(text)) return hasDeadline || DELIVERABLE.test(text);
-      return LIGHT_VERBS.has(verb) || (isOpenClassVerb && (hasDeadline || DELIVERABLE.test(text)));
+    case 'imperative':
+      return !VAGUE_REQUEST.test(text) || DEADLINE.test(text) || DELIVERABLE.test(text);
     case 'offer':
-      return (
-        HANDOVER_VERB.test(text) && (HANDOVER.test(text) || (hasDeadline && DELIVERABLE.test(text)))
-      );
+      return HANDOVER_VERB.test(text) && (HANDOVER.test(text) || DELIVERABLE.test(text));
     case 'obligation':
-      return LIGHT_VERBS.has(verb) && !SCHEDULING_VERBS.has(verb) && hasDeadline;
+      return !SCHEDULING_VERBS.has(verb);
   }
 }
 
-/** Turns the "sending" of "would you mind sending" into "send". */
-function toBaseForm(verb: Token): Token {
-  if (!verb.text.endsWith('ing') || ERRAND_VERBS.has(verb.text)) return verb;
-  const stem = getStem(verb.text);
-  const isKnownVerb = (word: string) => ERRAND_VERBS.has(word) || LIGHT_VERBS.has(word);
-  return replaceText(verb, [stem, `${stem}e`, stem.slice(0, -1)].find(isKnownVerb) ?? 'be');
+/** Puts the action first in its base form: "sending it" and "get it sent" become "send it". */
+function normalizeVerb([verb, ...rest]: Token[]): Token[] {
+  if (!verb) return [];
+  const causative = /^(?:get|have)$/.test(verb.text) ? readCausative(rest) : undefined;
+  if (causative) return causative;
+  if (!verb.text.endsWith('ing') || ERRAND_VERBS.has(verb.text)) return [verb, ...rest];
+  return [replaceText(verb, findBaseVerb(verb.text) ?? 'be'), ...rest];
 }
 
-function findImpliedDelivery(clause: Clause): TaskPhrase[] {
-  const [subject, , verb] = clause.tokens;
-  if (!subject || !verb || !IMPLIED_DELIVERY.test(clause.text)) return [];
-  const objectTokens =
-    subject.text === 'you' ? clause.tokens.slice(3) : [replaceText(subject, 'it')];
-  const tokens = [replaceText(verb, 'send'), ...objectTokens];
-  return [{ clause, force: 'promise', start: 2, end: clause.tokens.length, tokens }];
+/** Rules out most tokens before the slower search for a lead-in. */
+function canBeTaskVerb({ text }: Token, previous: Token | undefined): boolean {
+  if (
+    previous &&
+    DETERMINERS.has(previous.text) &&
+    previous.text !== 'all' &&
+    previous.punctuation === ''
+  )
+    return false;
+  if (isPlural(text)) return false;
+  if (
+    text === 'have' ||
+    text === 'do' ||
+    canBeVerb(text) ||
+    ERRAND_VERBS.has(text) ||
+    LIGHT_VERBS.has(text)
+  )
+    return true;
+  return isContentWord({ text }) && (text.endsWith('ing') || !isParticiple(text));
 }
 
 /** Finds the promises, offers, requests and imperatives of `clause`, in order. */
@@ -241,17 +246,27 @@ export function findTaskPhrases(clause: Clause): TaskPhrase[] {
   const phrases: TaskPhrase[] = [];
   clause.tokens.forEach((verb, start) => {
     const previous = phrases.at(-1);
-    const force = findForce(clause, start, previous);
+    const force =
+      canBeTaskVerb(verb, clause.tokens[start - 1]) && findForce(clause, start, previous);
     if (!force) return;
-    const tokens = [toBaseForm(verb), ...clause.tokens.slice(start + 1)];
-    const phrase = { clause, force, start, end: clause.tokens.length, tokens };
-    if (!namesTask(phrase)) return;
+    const spokenTokens = clause.tokens.slice(start);
+    if (NON_TASK_PHRASE.test(joinTokens(spokenTokens)) && !CALLBACK.test(joinTokens(spokenTokens)))
+      return;
+    const phrase = {
+      clause,
+      force,
+      start,
+      end: clause.tokens.length,
+      tokens: normalizeVerb(spokenTokens),
+    };
+    if (!canNameTask(phrase)) return;
     if (previous)
       Object.assign(previous, {
         end: start,
-        tokens: previous.tokens.slice(0, start - previous.start),
+        tokens: normalizeVerb(clause.tokens.slice(previous.start, start)),
       });
     phrases.push(phrase);
   });
-  return phrases.length > 0 ? phrases : findImpliedDelivery(clause);
+  const statement = phrases.length === 0 ? findTaskStatement(clause) : undefined;
+  return statement ? [statement] : phrases;
 }

@@ -1,6 +1,6 @@
 import { getShortName } from '../call.js';
 import type { Clause } from '../text/clauses.js';
-import { isContentWord } from '../text/nounPhrases.js';
+import { findNominalEnd, isContentWord, isPlural } from '../text/nounPhrases.js';
 import { compilePhrases, compilePrefixes, createWordSet } from '../text/phrases.js';
 import { capitalize, formatTokens } from '../text/spelling.js';
 import { joinTokens, replaceText, type Token } from '../text/tokens.js';
@@ -10,10 +10,11 @@ import {
   DETERMINERS,
   DISCOURSE_WORDS,
   isCalendarWord,
+  MONTHS,
   PREPOSITIONS,
   RELATIONS,
 } from '../text/vocabulary.js';
-import { NON_TASK_VERBS } from './taskVocabulary.js';
+import { DELIVERABLE, NON_TASK_VERBS, TRANSFER_VERBS } from './taskVocabulary.js';
 
 const MAX_TITLE_WORDS = 10;
 
@@ -25,7 +26,7 @@ const PARTICLES = createWordSet('up off out back down');
 const OBJECT_END = compilePrefixes(`
   (?:over |across |through |out |back |round )?(?:to|for|with|from) (?:you|me|us|ya|both|yourself|everyone),
   (?:in )?with (?:him|her|them), (?:over|across|through|round)$, along, ready, directly, ahead,
-  early, online$, by, before, till, within, after, as soon, first thing, right (?:now|away),
+  early, online, yourself, myself, in writing, at the moment, by, before, till, within, after, as soon, first thing, right (?:now|away),
   no later, end of, in advance, at once, in the (?:morning|afternoon|evening|meantime|next),
   in a (?:bit|minute|moment|few|sec), (?:next|this) time, at (?:some point|the same time),
   at (?:your|the) (?:earliest|latest), (?:on|over|at) the weekend, on (?:the|my|your) (?:way|day),
@@ -35,20 +36,43 @@ const OBJECT_END = compilePrefixes(`
 
 /** With these, "get" and "have" mean "send". */
 const DELIVERY = compilePhrases(`
-  ^(?:get|give|drop) (?:you|me|us), ^(?:get|have) .*(?:to (?:you|me|us)|with you|over|across)
+  ^(?:get|give|drop) (?:you|me|us)(?! from), ^(?:get|have) .*(?:to (?:you|me|us|him|her)|with you|over|across)
 `);
 
 /** Informal verb phrases, as the user would write them on a list. */
 const REWORDINGS: [RegExp, string][] = [
   [/^(?:flick|shoot|ping|fire)\b(?: over| through| across| off)?/, 'send'],
   [/^(?:put|pop|stick|get|drop) (.+) in (?:the|an) (post|mail|email)$/, '$2 $1'],
+  [/^get on ?to\b/, 'contact'],
   [/^give (.+?) a (?:call|ring|bell|buzz)\b/, 'call $1'],
   [/^(refund|invoice)(?: it| that| them)?\s*$/, 'send the $1'],
-  [/^have (.+) (?:done|finished)$/, 'finish $1'],
-  [/^get (.+?) (?:sent out|sent|out)$/, 'send $1'],
+  [/^have (.+?)(?: in| ready)?$(?<!look at.*)/, 'prepare $1'],
+  [/^get (.+?) out$/, 'send $1'],
   [/^(?:let have|send (?:over|through|across))\b/, 'send'],
   [/^(email|text|forward) (?:over|through|across)\b/, '$1'],
 ];
+
+/** True for the "sellers" of "send the sellers an extension". */
+function isRecipient(tokens: Token[], index: number): boolean {
+  const word = tokens[index]?.text ?? '';
+  return index <= 2 && TRANSFER_VERBS.has(tokens[0]?.text ?? '') && !DELIVERABLE.test(word);
+}
+
+/** Without punctuation, a determiner or a verb after the object's noun starts another sentence. */
+function startsNewPhrase(tokens: Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!previous || !token) return false;
+  if (/^(?:it|that|those|both)$/.test(previous.text) && index === 2)
+    return DETERMINERS.has(token.text) || token.text === 'same';
+  if (index < 3 || !isContentWord(previous)) return false;
+  if (tokens[index - 2]?.text === 'to' || tokens[index - 2]?.text === 'and') return false;
+  if (DETERMINERS.has(token.text) || token.text === 'same') return !isRecipient(tokens, index - 1);
+  return (
+    isContentWord(token) &&
+    (isPlural(previous.text) || token.text.endsWith('ing')) &&
+    findNominalEnd(tokens, index - 1) === index
+  );
+}
 
 function endsObject(tokens: Token[], index: number): boolean {
   const [previous, token, next] = tokens.slice(index - 1);
@@ -56,10 +80,20 @@ function endsObject(tokens: Token[], index: number): boolean {
   if (/[,:—–]/.test(previous.punctuation)) return true;
   if (token.text === 'and' || token.text === 'or') {
     return (
-      !next || NON_TASK_VERBS.has(next.text) || !(isContentWord(next) || DETERMINERS.has(next.text))
+      !next ||
+      NON_TASK_VERBS.has(next.text) ||
+      next.text === 'ask' ||
+      next.text === 'let' ||
+      !(isContentWord(next) || DETERMINERS.has(next.text) || MONTHS.includes(next.text))
     );
   }
-  const isModifier = DETERMINERS.has(previous.text) && next !== undefined && isContentWord(next);
+  if (startsNewPhrase(tokens, index)) return true;
+  const isModifier =
+    (DETERMINERS.has(previous.text) &&
+      next !== undefined &&
+      (isContentWord(next) || token.text === 'last')) ||
+    (index === 1 && next !== undefined && /^(?:first|together|last|whether)$/.test(token.text)) ||
+    (MONTHS.includes(token.text) && !PREPOSITIONS.has(previous.text));
   const isLetComplement = tokens[0]?.text === 'let' && /^(?:know|have)$/.test(token.text);
   if (isModifier || isLetComplement) return false;
   const isClosedClass = [AUXILIARIES, CONJUNCTIONS, DISCOURSE_WORDS].some((words) =>
@@ -102,6 +136,7 @@ function neutralizeDeterminer(token: Token, index: number, tokens: Token[]): Tok
     !DETERMINERS.has(token.text) ||
     !next ||
     PREPOSITIONS.has(next.text) ||
+    next.text === 'own' ||
     RELATIONS.has(next.text.replace(/'s$/, ''))
   )
     return token;

@@ -23,6 +23,32 @@ describe('a task', () => {
       "We need a copy of your licence. | I'll email it.",
       'Email a copy of the licence',
     ],
+    ['a need', 'I need your signed lease by Friday.', 'Send the signed lease'],
+    ['a need for money', "We'll need a deposit by Friday.", 'Pay a deposit'],
+    ['a need for work', 'We need the garage cleared by Friday.', 'Clear the garage'],
+    ['a passive obligation', 'The deposit has to be paid by Friday.', 'Pay the deposit'],
+    ['a payment that is due', 'The balance is due on Friday.', 'Pay the balance'],
+    ['a plan in progress', "I'm ordering the part today.", 'Order the part'],
+    ['work to be arranged', "I'll get the permit renewed.", 'Renew the permit'],
+    ['an expected delivery', "You'll have the report by Friday.", 'Send the report'],
+    ['an acknowledged instruction', 'Shut the windows. | Will do.', 'Shut the windows'],
+    ['a polite condition', 'If you get a minute, email me the plans.', 'Email the plans'],
+    ['a run-on imperative', 'that is all just upload the receipts', 'Upload the receipts'],
+    [
+      'a substitute for a noun',
+      "Your certificate has expired. | I'll send a new one.",
+      'Send the certificate',
+    ],
+    [
+      'a noun that needs a complement',
+      "I've lost the invoice. | I'll post you a copy.",
+      'Post a copy of the invoice',
+    ],
+    [
+      'a request and the means of meeting it',
+      "Can you send some samples? | I'll have my driver leave a box.",
+      'Send some samples',
+    ],
     [
       'a request and its answer',
       "Can you send the photos? | Yes, I'll send them.",
@@ -41,6 +67,10 @@ describe('a task', () => {
     ['a condition', "If it leaks again, I'll replace the valve."],
     ['a habit', 'I will always send the invoice.'],
     ['an excuse', 'I have to pick up the kids.'],
+    ['a remark about the appointment', "See you Friday at two. | I'll put the kettle on."],
+    ['a dispatched worker', "I'll send a technician."],
+    ['directions for the call', 'Friday at two? | Yes. | Okay, ring my mobile.'],
+    ['the reason for the call', "I'm calling today about the invoice."],
     ['a past action', 'I sent the invoice.'],
     ['unclear words', "i'll send the giraffe~0.1"],
   ])('does not come from %s', (_, transcript) => {
@@ -51,6 +81,18 @@ describe('a task', () => {
     expect(extractTitles("I'll print the plans and call the council.")).toEqual([
       'Print the plans',
       'Call the council',
+    ]);
+  });
+
+  test('can act on the result of another', () => {
+    expect(
+      extractTitles("I'll email the lease today. | Thanks. | Please sign it by Friday."),
+    ).toEqual(['Email the lease', 'Sign the lease']);
+  });
+
+  test('needs confirmation when its pronoun is unclear', () => {
+    expect(extractTasks("I like the ladder. | Good. I'll return it.")).toMatchObject([
+      { title: 'Return the ladder', needsConfirmation: true },
     ]);
   });
 
@@ -68,6 +110,10 @@ describe('the due date', () => {
     ["I'll send the quote this week.", '2027-01-15'],
     ["I'll send the quote right away.", '2027-01-11'],
     ["I'll send the quote in the morning.", '2027-01-12'],
+    ["I'll send the quote as soon as we hang up.", '2027-01-11'],
+    ["I'll send the quote before I go home.", '2027-01-11'],
+    ["I need the quote by Friday. | I'll send it tonight.", '2027-01-15'],
+    ["Meet Thursday the 21st at two. | Yes. I'll send the quote Thursday.", '2027-01-14'],
     ["Tomorrow I'll send the quote.", '2027-01-12'],
     ['Please send the quote. We need it by the 20th.', '2027-01-20'],
     ["Can you send the quote? | I'll do it on Wednesday.", '2027-01-13'],
@@ -99,6 +145,12 @@ describe('the due date', () => {
 test('a callback at a clock time is an event', () => {
   expect(analyzeText("I'll ring you tomorrow at four. | Okay.").items).toMatchObject([
     { kind: 'event', title: 'Call' },
+  ]);
+});
+
+test('a callback whose time is settled next is an event', () => {
+  expect(analyzeText("I'll ring you on Wednesday. Quarter to nine? | Okay.").items).toMatchObject([
+    { kind: 'event' },
   ]);
 });
 

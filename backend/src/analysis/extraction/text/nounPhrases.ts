@@ -32,7 +32,7 @@ const PREDICATE_WORDS = createWordSet(`
 /** Plural nouns that modify another noun. Any other plural ends its phrase. */
 const PLURAL_MODIFIERS = createWordSet(`
   sales sports savings accounts arts maths news kids parts goods customs operations communications
-  systems benefits claims admissions drinks lettings works earnings
+  systems benefits claims admissions drinks lettings works earnings returns dollars pounds euros
 `);
 
 /** True for a word that can be part of a name for something. */

@@ -45,7 +45,7 @@ export function isProperNoun(word: string): boolean {
 }
 
 export function canBeVerb(word: string): boolean {
-  return hasTag(word, ['Infinitive', 'Verb']);
+  return hasTag(word, ['Infinitive', 'Verb', 'Present']);
 }
 
 export function isPastTenseVerb(word: string): boolean {
