@@ -1,6 +1,6 @@
 import { isCapitalized, isContentWord } from '../text/nounPhrases.js';
 import { parseNumber } from '../text/numberWords.js';
-import { isKnownWord, isParticiple, isPlaceName } from '../text/partsOfSpeech.js';
+import { isKnownWord, isParticiple, isProperNoun } from '../text/partsOfSpeech.js';
 import { compilePrefixes, createWordSet } from '../text/phrases.js';
 import { formatName } from '../text/spelling.js';
 import { joinTokens, type Token } from '../text/tokens.js';
@@ -19,15 +19,15 @@ const AMBIGUOUS_STREET_TYPES = createWordSet(
 
 /** These end a street's name only after a house number. */
 const RARE_STREET_TYPES = createWordSet(
-  'rise walk hill green yard view park loop path croft circuit promenade plaza pike ridge run fold approach chase vale',
+  'rise walk hill green yard view park loop path croft circuit promenade plaza pike ridge run fold approach chase vale cottages villas mansions buildings',
 );
 const DIRECTIONS = createWordSet('north south east west upper lower old new');
 
 /** After a number, these show that it is an amount, a time or a date. */
 const UNIT = compilePrefixes(`
-  dollars?, pounds?, euros?, quid, bucks, grand, cents?, percent, sharp, ish, oh, hundred, thousand,
-  (?:minute|hour|day|week|year|mile|metre|meter|kilo|litre|liter|gallon|ton|tonne|inch|acre)s?,
-  foot, feet, people, plus, per, eastern, central, pacific, mountain
+  dollars?, pounds?, euros?, quid, bucks, grand$, cents?, percent, sharp, ish, oh, hundred, thousand,
+  (?:minute|hour|day|week|year|mile|metre|meter|kilo|litre|liter|gallon|ton|tonne|inch|acre)s?'?,
+  foot, feet, people, plus, per, (?:eastern|central|pacific|mountain)(?: time|$)
 `);
 
 const MAX_NAME_WORDS = 3;
@@ -70,10 +70,10 @@ function takeStreetWords(tokens: Token[], isCased: boolean): Token[] {
 
 /** Without capitals, a street that has no type is "pecan" or "east cholla". */
 function takeUntypedName(words: Token[], isCased: boolean): Token[] {
-  if (isCased) return takeLeading(words, ({ text }) => /^\p{L}{3}/u.test(text));
+  if (isCased) return takeLeading(words, ({ text }) => text.length > 2);
   const length = DIRECTIONS.has(words[0]?.text ?? '') ? 2 : 1;
   const name = words[length - 1]?.text ?? '';
-  const isName = isPlaceName(name) || (!isKnownWord(name) && /^\p{L}+[^sy']$/u.test(name));
+  const isName = isProperNoun(name) || (!isKnownWord(name) && /^\p{L}+[^sy']$/u.test(name));
   return isName ? words.slice(0, length) : [];
 }
 
@@ -86,8 +86,8 @@ function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefin
   );
   const houseNumber = formatSpokenNumber(digits.map(({ text }) => text));
   const street = typeIndex > 0 ? words.slice(0, typeIndex + 1) : takeUntypedName(words, isCased);
-  const isQuantity = UNIT.test(joinTokens(words)) || YEAR.test(houseNumber);
-  if (street.length === 0 || (typeIndex < 0 && isQuantity)) return undefined;
+  const isCountOrYear = typeIndex < 0 && (houseNumber.length === 1 || YEAR.test(houseNumber));
+  if (street.length === 0 || isCountOrYear || UNIT.test(joinTokens(words))) return undefined;
   return {
     kind: typeIndex > 0 ? 'address' : 'shortAddress',
     name: `${houseNumber} ${formatName(street)}`,

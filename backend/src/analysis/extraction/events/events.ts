@@ -22,16 +22,28 @@ function selectQuotedMention({ mentions }: Agreement): SlotMention | undefined {
   return mentions.toSorted((left, right) => getScore(left) - getScore(right)).at(-1);
 }
 
-/** Gives each clause to the agreement that is mentioned next in its sentence, turn or call. */
+/**
+ * Gives each clause to the agreement that is mentioned next in its sentence or turn, or else in the
+ * nearest turn that is about one agreement only.
+ */
 function groupClauses(agreements: Agreement[], clauses: Clause[]): Map<Agreement, Clause[]> {
   const anchors = agreements
     .flatMap((agreement) => agreement.history.map(({ clause }) => ({ agreement, ...clause })))
     .sort((left, right) => left.index - right.index);
+  const exclusiveAnchors = anchors.filter(({ turnIndex, agreement }) =>
+    anchors.every((other) => other.turnIndex !== turnIndex || other.agreement === agreement),
+  );
   const groups = new Map(agreements.map((agreement): [Agreement, Clause[]] => [agreement, []]));
   for (const clause of clauses) {
     const inTurn = anchors.filter(({ turnIndex }) => turnIndex === clause.turnIndex);
     const inSentence = inTurn.filter(({ sentenceIndex }) => sentenceIndex === clause.sentenceIndex);
-    const candidates = [inSentence, inTurn, anchors].find((group) => group.length > 0) ?? [];
+    const inNearbyTurns = exclusiveAnchors.filter(
+      ({ turnIndex }) => turnIndex >= clause.turnIndex - 2 && turnIndex <= clause.turnIndex + 1,
+    );
+    const candidates =
+      [inSentence, inTurn, inNearbyTurns, exclusiveAnchors, anchors].find(
+        (group) => group.length > 0,
+      ) ?? [];
     const owner = candidates.find(({ index }) => index >= clause.index) ?? candidates.at(-1);
     const isShared = inSentence.some(
       ({ index, agreement }) => index === clause.index && agreement !== owner?.agreement,

@@ -1,6 +1,6 @@
 import type { SlotMention } from '../mentions/slotMentions.js';
-import type { Clause } from '../text/clauses.js';
-import { getStem, isContentWord } from '../text/nounPhrases.js';
+import { selectTurns, type Clause } from '../text/clauses.js';
+import { getStem, isCapitalized, isContentWord } from '../text/nounPhrases.js';
 import { isPersonName, isPlaceName } from '../text/partsOfSpeech.js';
 import { compilePrefixes } from '../text/phrases.js';
 import { capitalize, formatTokens } from '../text/spelling.js';
@@ -12,9 +12,10 @@ import {
   OTHER_PLACE_TAIL,
   SELF_INTRODUCTION,
   WHERE_QUESTION,
+  WHEREABOUTS,
   type PlaceCue,
 } from './placeCues.js';
-import { readPlace, type Place, type PlaceKind } from './places.js';
+import { canBeName, readPlace, type Place, type PlaceKind } from './places.js';
 
 export interface Location extends Place {
   clause: Clause;
@@ -31,14 +32,14 @@ interface Context {
 /** The score of each kind of phrase after each cue. A pair that is absent names no place. */
 const SCORES: Record<PlaceKind, Partial<Record<PlaceCue | 'none', number>>> = {
   address: { meeting: 7, time: 7, position: 6, preposition: 5, mention: 6, none: 5 },
-  shortAddress: { meeting: 6, position: 4, mention: 2.5 },
+  shortAddress: { meeting: 6, time: 4, position: 4, preposition: 2, mention: 2.5 },
   street: { meeting: 5, time: 5, position: 4, preposition: 3.2, mention: 3.2, none: 2.5 },
-  namedVenue: { meeting: 5, time: 4.5, position: 4, preposition: 2.2, mention: 2.5 },
+  namedVenue: { meeting: 5, time: 4.5, position: 4, preposition: 2.2, mention: 2.5, none: 1.5 },
   room: { meeting: 4, time: 3.5, position: 3, preposition: 2, mention: 2.5 },
   service: { meeting: 4, time: 4, position: 4, preposition: 3, mention: 2 },
   name: { meeting: 4.5, time: 3.5, position: 2.5, preposition: 1.2, mention: 2 },
-  venue: { meeting: 3.5, time: 3, position: 2.2, preposition: 0.8, mention: 0.8 },
-  noun: { meeting: 3, time: 1.5 },
+  venue: { meeting: 3.5, time: 3, position: 2.4, preposition: 0.8, mention: 0.8 },
+  noun: { meeting: 2.5, time: 1.5, position: 0.5 },
 };
 
 const BONUS = { agreedSentence: 1.5, repetition: 0.7, container: 0.5 };
@@ -58,6 +59,9 @@ const ANSWER_OPENING = /^(?:(?:oh|so|yes|well|it|that|we|i|they|is|are|am|at|in|
 
 /** These kinds can follow another place, to say where it is: "the depot on Mill Lane". */
 const CONTAINING_KINDS: PlaceKind[] = ['address', 'street', 'name', 'namedVenue'];
+
+/** A place with its container has the first of these kinds that either has, or else is a named venue. */
+const KIND_PRECEDENCE: PlaceKind[] = ['address', 'shortAddress', 'street'];
 
 /** The restored capitals of unpunctuated text mark only the names that the lexicon knows. */
 function hasOriginalCase(clauses: Clause[]): boolean {
@@ -89,11 +93,19 @@ function findCue(
   const isPlainName = place.kind === 'name' && place.tokens.length === 1;
   // "At two, my office", but neither "at three, school run" nor "at four, Barry".
   if (previous && timeTokens.has(previous) && endsClause && !isPlainName) return 'time';
-  if (index === 0) return 'mention';
+  if (index === 0)
+    return place.kind !== 'noun' && isChoice(clause, clauses) ? 'meeting' : 'mention';
   const cue =
     previous?.punctuation === ',' && /(?:at|in|on)$/.test(lead) ? undefined : findPlaceCue(lead);
   const isElliptical = /^(?:\w+ )?(?:at|in|on)$/.test(lead) && clause.tokens.length - index <= 3;
   if (cue === 'preposition' && isElliptical) return 'position';
+  if (
+    cue === 'mention' &&
+    place.kind === 'venue' &&
+    lead.endsWith(' is') &&
+    place.tokens.length > 2
+  )
+    return 'position';
   return cue ?? (previous?.punctuation === ',' ? 'mention' : undefined);
 }
 
@@ -107,14 +119,32 @@ function appendContainer(place: Place, following: Token[], isCased: boolean): Pl
   if (!container) return place;
   const isRoomPair = place.kind === 'room' && container.kind === 'room';
   if (!CONTAINING_KINDS.includes(container.kind) && !isRoomPair) return place;
-  if (place.kind === 'name' && isPersonName(place.tokens[0]?.text ?? '')) return place;
+  if (place.kind === 'name' && place.tokens.some(({ text }) => isPersonName(text))) return place;
+  if (place.kind === 'noun' && container.kind === 'name') return place;
   if (container.kind === 'address' && preposition.length > 0) return place;
-  const kinds = Object.keys(SCORES);
   return {
-    kind: kinds.indexOf(place.kind) < kinds.indexOf(container.kind) ? place.kind : container.kind,
+    kind:
+      KIND_PRECEDENCE.find((kind) => kind === place.kind || kind === container.kind) ??
+      'namedVenue',
     name: `${place.kind === 'venue' ? capitalize(formatTokens(place.tokens)) : place.name}${preposition.length > 0 ? ` ${joinTokens(preposition)}` : ','} ${container.name.replace(/^The /, 'the ')}`,
     tokens: [...place.tokens, ...preposition, ...container.tokens],
   };
+}
+
+/** True when the previous turn offers a choice, and `clause` opens by repeating one option. */
+function isChoice(clause: Clause, clauses: Clause[]): boolean {
+  const word = clause.tokens[0]?.text;
+  return (
+    clauses[clause.index - 1]?.turnIndex !== clause.turnIndex &&
+    selectTurns(clauses, clause, -1, -1).some(({ tokens }) =>
+      tokens.some(
+        (token, index) =>
+          token.text === word &&
+          isCapitalized(token) &&
+          [tokens[index - 1], tokens[index + 1]].some((other) => other?.text === 'or'),
+      ),
+    )
+  );
 }
 
 /** Without a preposition, most names are people: "it's Maddy", "thanks, Chef". */
@@ -124,16 +154,20 @@ function isDoubtfulName(
   lead: string,
   clause: Clause,
 ): boolean {
-  const isPerson = isPersonName(tokens[0]?.text ?? '') && !isPlaceName(tokens[0]?.text ?? '');
+  const word = tokens[0]?.text ?? '';
+  const isPerson = isPersonName(word) && !isPlaceName(word);
+  const isSentenceOpening = lead === '' && tokens.length === 1 && !canBeName(word);
+  if (isSentenceOpening || WHEREABOUTS.test(lead)) return true;
   if (cue !== 'mention') return isPerson && tokens.length === 1 && !/(?:at|in)$/.test(lead);
-  const isProposal =
-    clause.isQuestion &&
-    !tokens[0]?.text.endsWith('ly') &&
-    clause.tokens.at(-1) === tokens.at(-1) &&
-    clause.turnIndex > MAX_OPENING_TURN;
+  const isProposal = clause.isQuestion && clause.tokens.at(-1) === tokens.at(-1);
+  const isStatement =
+    tokens.length > 1 &&
+    /(?:it is|\d)$/.test(lead) &&
+    !tokens.some(({ text }) => isPersonName(text));
   return (
     isPerson ||
-    !(isProposal || (tokens[0]?.text === 'the' && /\d$/.test(lead)) || lead.endsWith('still'))
+    clause.turnIndex <= MAX_OPENING_TURN ||
+    !(isProposal || isStatement || lead.endsWith('still'))
   );
 }
 
@@ -161,7 +195,7 @@ function scorePlace(
   const isIntroduction =
     (clause.turnIndex <= MAX_OPENING_TURN && SELF_INTRODUCTION.test(lead)) ||
     (clause.turnIndex <= 1 &&
-      cue === 'mention' &&
+      (cue === 'mention' || !cue) &&
       !/address/i.test(place.kind) &&
       !/\d/.test(lead));
   return isIntroduction ? Math.min(score, MAX_INTRODUCTION_SCORE) : score;

@@ -24,6 +24,7 @@ const CUES: [PlaceCue, RegExp][] = [
     (?:come|coming|pop|head|swing|stop|drive)(?: (?:straight|up|down|out|over|round|along|in|on))* (?:to|into|by),
     (?:pick|picking|collect|get|fetch) (?:you|me|us|him|her)(?: up)? (?:from|${LOCATIVE}),
     (?:do|have|hold|holding|doing) (?:it|those|them) ${LOCATIVE}, (?:meet|table) \\w+ at, (?:table|got you|have you) at, (?:bring|deliver|drop|take) (?:it|them|him|her)(?: \\w+)? (?:to|at),
+    (?:can|could) you (?:get|make it)(?: out| over| in)? to, (?:arrive|report|check in) (?:at|to),
     (?:address|venue|location) is, is the address, (?:located|based|held|hosted) ${LOCATIVE}
   `),
   ],
@@ -37,7 +38,7 @@ const CUES: [PlaceCue, RegExp][] = [
     'position',
     compileSuffixes(`
     (?:is|are|am|be|still|here|live|lives|the one|to you)(?: both| all| now| just| only| out| over| up| down| right)? ${LOCATIVE},
-    (?:up|out|over|down) at
+    (?:up|out|over|down) at, (?:will|can) use, we said
   `),
   ],
   [
@@ -74,18 +75,23 @@ export const OTHER_PLACE_LEAD = compilePhrases(`
   (?:was|were|been) (?:\\w+ )?(?:at|in|on|outside)$, calling from, for calling, welcome to,
   not(?: at| in| on| to)?$, (?:instead of|rather than)(?: at| in| on)?$, (?:park|parking) (?:\\w+ )?(?:at|in|on)$,
   (?:i|we) (?:have|need|have got) to (?:be|go|get) (?:back )?(?:at|in|to)$,
-  (?:i am|he is|she is)(?: up| over| down| out)? in$, (?:am|are|is) from$, (?:i|we|he|she|they) (?:work|works|teach|start),
+  (?:am|are|is) from$, (?:i|we|he|she|they) works?,
   (?:next|close) to$, (?:opposite|behind|above|past|near)$
 `);
 
+/** Before a town, these give a person's whereabouts. */
+export const WHEREABOUTS = compileSuffixes(
+  '(?:i am|he is|she is|they are|(?:i|he|she) (?:will|might) be)(?: up| over| down| out)? in, (?:flight|flying|fly) to',
+);
+
 /** "It's Janine at Corbin Fasteners" says where the caller works. */
 export const SELF_INTRODUCTION = compileSuffixes(`
-  (?:this is|it is|^hi|^hello|^morning)(?: (?!still|over|out|down|up|here|the)[a-z']+){1,3} (?:at|from|in),
+  (?:this is|it is|^hi|^hello|^morning)(?: (?!(?:still|over|out|down|up|here|the|i|we|for) )[a-z']+){1,3} (?:at|from|in),
   ^(?:(?!(?:meet|come|see|be|is|are|am|still|table|lunch|dinner|viewing|appointment|the|we|i|you|\\w+day) )[a-z]+ ){1,3}at
 `);
 
 /** Text after a place that shows that the speaker is there for another reason. */
 export const OTHER_PLACE_TAIL = compilePrefixes(`
   all (?:day|week|morning|afternoon), till, is (?:letting|doing|having), at the moment, last (?:week|month|year|time|night), yesterday,
-  speaking, here$, is (?:closed|shut|full|booked|no)
+  speaking, here$, is (?:closed|shut|full|booked|no), can not
 `);

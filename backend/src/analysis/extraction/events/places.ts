@@ -37,7 +37,7 @@ const VENUES = createWordSet(`
   site garage workshop dealership apartments apartment club courthouse gallery museum theatre theater
   cinema mall market marina farm nursery headquarters house entrance gate stadium lab pharmacy tavern
   grill inn lounge property flat beach dock boardroom cottage crematorium clubhouse canteen cafeteria
-  chapel lodge barn shed winery brewery foyer chambers condo villa manor plaza arena pier deli
+  chapel lodge barn shed winery brewery foyer chambers harbour harbor rectory stables ballroom townhouse bungalow pavilion condo villa manor plaza arena pier deli
 `);
 
 /** These name a place only with a modifier or an owner: "the Lakewood location", "your place". */
@@ -87,12 +87,13 @@ function readService(tokens: Token[]): Place | undefined {
 }
 
 /** Without capitals, a name is a word that the lexicon lacks or lists as a name. */
-function canBeName({ text }: Token): boolean {
+export function canBeName(text: string): boolean {
   const word = text.replace(/'s$/, '');
   if (isPlaceName(word) || (word !== text && isPersonName(word))) return true;
   return (
     !isKnownWord(word) &&
     word.length > 3 &&
+    !isGenericNoun(word) &&
     !isPlural(word) &&
     !/(?:ing|ly|less|ment|tion)$/.test(word)
   );
@@ -119,7 +120,9 @@ function readVenue(opener: Token[], words: Token[], isCased: boolean): Place | u
     return undefined;
   const tokens = [...opener, ...venue];
   if (length === 1) return { kind: 'venue', name: formatTokens(isOwned ? tokens : venue), tokens };
-  const isNamed = isCased ? venue.some(isCapitalized) : venue.slice(0, -1).some(canBeName);
+  const isNamed = isCased
+    ? venue.some(isCapitalized)
+    : venue.slice(0, -1).some(({ text }) => canBeName(text));
   if (!isNamed) return { kind: 'venue', name: capitalize(formatTokens(tokens)), tokens };
   const name = getArticle(opener) + (isCased ? formatTokens(venue) : formatName(venue));
   return { kind: 'namedVenue', name, tokens };
@@ -134,7 +137,7 @@ function readName(opener: Token[], run: Token[], isCased: boolean): Place | unde
     !(isPlaceNoun(head) || (isCased && words.length > 1))
   )
     return undefined;
-  if (!isCased && (opener.length > 0 || !words.some(canBeName))) return undefined;
+  if (!isCased && (opener.length > 0 || !canBeName(words[0]?.text ?? ''))) return undefined;
   return {
     kind: 'name',
     name: getArticle(opener) + formatName(words),
@@ -144,7 +147,12 @@ function readName(opener: Token[], run: Token[], isCased: boolean): Place | unde
 
 function readNoun(opener: Token[], words: Token[]): Place | undefined {
   const head = words.at(-1);
-  if (!head || !isPlaceNoun(head) || !ARTICLES.has(opener[0]?.text ?? '')) return undefined;
+  if (
+    !head ||
+    !(isPlaceNoun(head) || (words.length > 1 && !isGenericNoun(head.text))) ||
+    !ARTICLES.has(opener[0]?.text ?? '')
+  )
+    return undefined;
   const tokens = [...opener, ...words];
   const name = words.length > 1 ? capitalize(formatTokens(tokens)) : formatTokens(words);
   return { kind: 'noun', name, tokens };
