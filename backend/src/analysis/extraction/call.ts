@@ -15,6 +15,7 @@ export interface Call {
   clauses: Clause[];
   start: LocalDateTime;
   timeZone: string;
+  direction: CallContext['direction'];
   contactName: string | null;
   scheduledEvents: ScheduledEvent[];
   topics: Topic[];
@@ -36,6 +37,7 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
     clauses,
     start,
     timeZone,
+    direction: context.direction,
     contactName: context.contactName?.trim() || null,
     scheduledEvents: context.existingEvents
       .map((event) => ({

@@ -41,7 +41,8 @@ function getEventVerb({ kind, refersToExisting, needsConfirmation }: AnalysisIte
 function describeEvent(item: AnalysisItem, call: Call): string {
   const { title, startAt, allDay, location } = item;
   const when = startAt ? ` ${formatWhen(startAt, allDay, call.timeZone)}` : '';
-  const where = location && !title.includes(location) ? ` (${location})` : '';
+  const where =
+    location && !title.toLowerCase().includes(location.toLowerCase()) ? ` (${location})` : '';
   return `${title} ${getEventVerb(item)}${when}${where}`;
 }
 

@@ -1,88 +1,64 @@
 import type { Call } from '../extraction/call.js';
 import type { Topic } from '../extraction/mentions/topics.js';
-import { selectSentence } from '../extraction/text/clauses.js';
-import { getContentStems, isCapitalized } from '../extraction/text/nounPhrases.js';
-import { compilePhrases } from '../extraction/text/phrases.js';
+import { isGenericNoun } from '../extraction/text/genericNouns.js';
+import { getContentStems } from '../extraction/text/nounPhrases.js';
+import { createWordSet } from '../extraction/text/phrases.js';
 import { capitalize, formatTokens } from '../extraction/text/spelling.js';
-import { joinTokens, type Token } from '../extraction/text/tokens.js';
-import { isCalendarWord } from '../extraction/text/vocabulary.js';
+import { joinTokens } from '../extraction/text/tokens.js';
+import { REASON } from './reasons.js';
+import { findStatements, type Statement } from './statements.js';
 
-const WORD_COUNT = { min: 5, max: 22 };
-const MIN_CONFIDENCE = 0.8;
+const WEIGHTS = { reason: 1, newWord: 0.3, question: -1.5, perTurn: -0.35, perStatement: -0.3 };
 
-/** Callers state their business early, so only this many sentences are candidates. */
-const MAX_SENTENCES = 60;
+/** A topic adds its own score plus this to a statement that names it, if the sum is positive. */
+const TOPIC_OFFSET = 2;
+const MIN_SCORE = 0.5;
+const NEW_WORD_COUNT = { min: 2, max: 5 };
 
-const WEIGHTS = { contentWord: 0.2, earliness: 2, reason: 1.5 };
-
-/** Sentences that make no sense out of context. */
-const UNQUOTABLE = compilePhrases(`
-  this is, speaking, my name, good (?:morning|afternoon|evening), thanks, thank you, bye,
-  it is \\w+ (?:\\w+ )?(?:from|at|with|here),
-  ^(?:he|she|they|it|that|this|those|and|but|so|then|or|no|yes|well|oh|ha), (?:i|we) will, let me,
-  note to self, lol
+/** Words that introduce a reason without saying anything about it. */
+const FRAME_WORDS = createWordSet(`
+  calling ringing phoning checking wondering wondered hoping looking need want wanted like got get
+  booked cancel asked asking left messaged due set move change reschedule coming come new
 `);
 
-const REASON = compilePhrases(`
-  (?:calling|ringing|phoning) (?:about|to|because),
-  (?:i|we) (?:need|want|would like|am after|am looking),
-  (?:my|our) \\w+ (?:\\w+ )?(?:is|has|keeps|will not|needs)
-`);
-
-const GREETING = /^(?:hi|hello|hey|hiya|g'day|yes|okay|right|so|well|oh|look|listen)$/;
-
-/** A quoted "tomorrow" or "the 5th" would mislead a reader a week later. */
-function isRelativeDate({ text }: Token): boolean {
-  return isCalendarWord(text) || /^\d+(?:st|nd|rd|th)$/.test(text);
+function countNewWords({ tokens }: Statement, statedStems: Set<string>): number {
+  return getContentStems(
+    tokens.filter(({ text }) => !isGenericNoun(text) && !FRAME_WORDS.has(text)),
+  ).filter((stem) => !statedStems.has(stem)).length;
 }
 
-/** Drops an opening "Yeah," or "Hi Gary,". */
-function dropGreeting(sentence: Token[]): Token[] {
-  const greetingEnd = sentence.slice(0, 2).findIndex(({ punctuation }) => punctuation === ',') + 1;
-  const hasGreeting = greetingEnd > 0 && GREETING.test(sentence[0]?.text ?? '');
-  return hasGreeting ? dropGreeting(sentence.slice(greetingEnd)) : sentence;
-}
-
-/** "Wes, Carla from the brewery" and "Mrs Okada, it's Ben's dad" only say who is calling. */
-function isIntroduction(sentence: Token[]): boolean {
-  const nameEnd = sentence.findIndex(({ punctuation }) => punctuation === ',') + 1;
-  const [next] = sentence.slice(nameEnd);
-  const startsWithName =
-    nameEnd > 0 && nameEnd <= 2 && sentence.slice(0, nameEnd).every(isCapitalized);
-  return startsWithName && next !== undefined && (isCapitalized(next) || next.text === 'it');
-}
-
-function isQuotable(sentence: Token[]): boolean {
+function getScore(
+  statement: Statement,
+  index: number,
+  topics: Topic[],
+  statedStems: Set<string>,
+): number {
+  const { tokens, turnIndex, isQuestion } = statement;
+  const stems = getContentStems(tokens);
+  const namedTopics = topics.filter((topic) => stems.includes(topic.stems.at(-1) ?? ''));
+  const newWordCount = countNewWords(statement, statedStems);
+  if (newWordCount < (namedTopics.length > 0 ? 1 : NEW_WORD_COUNT.min)) return 0;
   return (
-    sentence.length >= WORD_COUNT.min &&
-    sentence.length <= WORD_COUNT.max &&
-    /[.!]/.test(sentence.at(-1)?.punctuation ?? '') &&
-    !isIntroduction(sentence) &&
-    !UNQUOTABLE.test(joinTokens(sentence)) &&
-    sentence.every((token) => token.confidence >= MIN_CONFIDENCE && !isRelativeDate(token))
+    namedTopics.reduce((sum, { score }) => sum + Math.max(score + TOPIC_OFFSET, 0), 0) +
+    WEIGHTS.newWord * Math.min(newWordCount, NEW_WORD_COUNT.max) +
+    WEIGHTS.perTurn * Math.max(turnIndex - 1, 0) +
+    WEIGHTS.perStatement * index +
+    (REASON.test(joinTokens(tokens)) ? WEIGHTS.reason : WEIGHTS.question * Number(isQuestion))
   );
 }
 
-/** Quotes the statement that says the most about `topics`, if one scores at least `minScore`. */
-export function quoteKeySentence({ clauses }: Call, topics: Topic[], minScore: number): string {
-  const sentences = clauses
-    .filter((clause) => clause.sentenceIndex !== clauses[clause.index - 1]?.sentenceIndex)
-    .slice(0, MAX_SENTENCES)
-    .map((clause) => dropGreeting(selectSentence(clauses, clause)));
-  const getScore = (sentence: Token[], index: number) => {
-    const stems = getContentStems(sentence);
-    const topicScores = topics
-      .filter((topic) => stems.includes(topic.stems.at(-1) ?? ''))
-      .map(({ score }) => score);
-    return (
-      Math.max(0, ...topicScores) +
-      WEIGHTS.contentWord * stems.length +
-      WEIGHTS.earliness * (1 - index / sentences.length) +
-      WEIGHTS.reason * Number(REASON.test(joinTokens(sentence)))
-    );
-  };
-  const [best] = sentences
-    .map((tokens, index) => ({ tokens, score: isQuotable(tokens) ? getScore(tokens, index) : 0 }))
+export function isStated({ stems }: Topic, statedStems: Set<string>): boolean {
+  return statedStems.has(stems.at(-1) ?? '');
+}
+
+/** Quotes the statement that best says why the call was made, or returns an empty string. */
+export function quoteKeySentence(call: Call, statedStems: Set<string>): string {
+  const [best] = findStatements(call)
+    .map((statement, index) => ({
+      ...statement,
+      score: getScore(statement, index, call.topics, statedStems),
+    }))
     .sort((left, right) => right.score - left.score);
-  return best && best.score >= minScore ? `“${capitalize(formatTokens(best.tokens))}.”` : '';
+  if (!best || best.score < MIN_SCORE) return '';
+  return `“${capitalize(formatTokens(best.tokens))}${best.isQuestion ? '?' : '.'}”`;
 }

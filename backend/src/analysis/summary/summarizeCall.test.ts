@@ -45,9 +45,7 @@ test('quotes the key sentence of a call without items', () => {
 });
 
 test('lists topics where unpunctuated text has no sentence to quote', () => {
-  const { summary } = analyzeText(
-    'i am calling about the kitchen renovation | meet friday at two for lunch',
-  );
+  const { summary } = analyzeText('about the kitchen renovation | meet friday at two for lunch');
 
   expect(summary).toBe(
     'Lunch set for Friday, Jan 15 at 2 pm. Talked about the kitchen renovation.',
@@ -58,6 +56,28 @@ test('quotes no sentence with a relative day', () => {
   const { summary } = analyzeText('My parcel went missing in the post yesterday.');
 
   expect(summary).not.toContain('yesterday');
+});
+
+test('leads with the reason for a call that only sets tasks', () => {
+  const { summary } = analyzeText("I'm calling about my tax return. | I'll send the forms.");
+
+  expect(summary).toBe("“I'm calling about my tax return.” To do: send the forms.");
+});
+
+test.each([
+  ['a greeting', 'Hi Sam, my drain is blocked.', 'My drain is blocked.'],
+  ['a final day', 'My drain got blocked on Sunday.', 'My drain got blocked.'],
+  ['an unpunctuated run-on', 'hi my drain is blocked okay', 'My drain is blocked.'],
+])('quotes the reason without %s', (_, transcript, expected) => {
+  expect(analyzeText(transcript).summary).toContain(`“${expected}”`);
+});
+
+test.each([
+  ['a fragment', 'Navy, with a yellow lining.'],
+  ['an embedded clause', 'i wonder whether the library has reopened'],
+  ['an unpunctuated clause with two verbs', 'i need someone to tell me what my house is worth'],
+])('does not quote %s', (_, transcript) => {
+  expect(analyzeText(transcript).summary).not.toContain('“');
 });
 
 test('names no topic that was heard unclearly', () => {

@@ -6,7 +6,7 @@ import { compilePhrases } from '../extraction/text/phrases.js';
 import { tokenizeSegment } from '../extraction/text/tokens.js';
 import type { AnalysisItem } from '../types.js';
 import { describeEvents, describeTasks } from './itemSentences.js';
-import { quoteKeySentence } from './keySentence.js';
+import { isStated, quoteKeySentence } from './keySentence.js';
 
 export const UNINTELLIGIBLE_SUMMARY = 'This call could not be understood.';
 const UNCLEAR_SENTENCE = 'Much of this call could not be understood.';
@@ -19,20 +19,22 @@ const MAX_SENTENCES = 3;
 const MIN_WORD_COUNT = 8;
 
 /** The more that a summary already says, the stronger a further topic has to be. */
-const MIN_TOPIC_SCORE = { alone: 0.5, afterItems: 1.1, afterQuote: 2 };
-const MIN_QUOTE_SCORE = { alone: 1.5, afterItems: 2.5 };
+const MIN_TOPIC_SCORE = { alone: -1.8, afterItems: -1.2, afterQuote: -0.4 };
 const MAX_TOPICS = 2;
 
 const listFormat = new Intl.ListFormat('en-GB');
 
-function selectUnstatedTopics(topics: Topic[], sentences: string[]): Topic[] {
-  const statedStems = new Set(getContentStems(tokenizeSegment({ text: sentences.join(' ') })));
-  return topics.filter(({ stems }) => !statedStems.has(stems.at(-1) ?? ''));
+function getStatedStems(sentences: string[]): Set<string> {
+  return new Set(getContentStems(tokenizeSegment({ text: sentences.join(' ') })));
 }
 
-function describeTopics(topics: Topic[], minScore: number): string {
+function describeTopics(topics: Topic[], itemSentences: string[], quote: string): string {
+  const statedStems = getStatedStems([...itemSentences, quote]);
+  const position = statedStems.size > 0 ? 'afterItems' : 'alone';
+  const minScore = MIN_TOPIC_SCORE[quote ? 'afterQuote' : position];
   const names = topics
     .filter(({ score }) => score >= minScore)
+    .filter((topic) => !isStated(topic, statedStems))
     .slice(0, MAX_TOPICS)
     .sort((left, right) => left.clause.index - right.clause.index)
     .map(({ name }) => name);
@@ -41,22 +43,15 @@ function describeTopics(topics: Topic[], minScore: number): string {
 
 /** Says what the call was about, beyond what `itemSentences` say. */
 function describeSubject(itemSentences: string[], call: Call): string[] {
-  const position = itemSentences.length > 0 ? 'afterItems' : 'alone';
-  const topics = selectUnstatedTopics(call.topics, itemSentences);
-  const quote = quoteKeySentence(call, topics, MIN_QUOTE_SCORE[position]);
-  return [
-    quote,
-    describeTopics(
-      selectUnstatedTopics(topics, [quote]),
-      MIN_TOPIC_SCORE[quote ? 'afterQuote' : position],
-    ),
-  ];
+  const quote = quoteKeySentence(call, getStatedStems(itemSentences));
+  return [quote, describeTopics(call.topics, itemSentences, quote)];
 }
 
 function listSentences(items: AnalysisItem[], call: Call): string[] {
   if (items.length > 0) {
-    const itemSentences = [describeEvents(items, call), describeTasks(items, call)];
-    return [...itemSentences, ...describeSubject(itemSentences, call)];
+    const [events, tasks] = [describeEvents(items, call), describeTasks(items, call)];
+    const subject = describeSubject([events, tasks], call);
+    return events ? [events, tasks, ...subject] : [...subject, tasks];
   }
   if (containsPhrase(call.clauses, WRONG_NUMBER)) return ['Wrong number.'];
   const subject = describeSubject([], call);
@@ -66,7 +61,7 @@ function listSentences(items: AnalysisItem[], call: Call): string[] {
   return [...subject, call.isClear ? '' : UNCLEAR_SENTENCE, NO_ITEMS_SENTENCE];
 }
 
-/** Writes the appointments, the tasks, the reason for the call and other topics, in that order. */
+/** Leads with the appointments, or else with what the call was about. */
 export function summarizeCall(items: AnalysisItem[], call: Call): string {
   return listSentences(items, call)
     .filter((sentence) => sentence !== '')

@@ -1,4 +1,4 @@
-import { isCapitalized, isContentWord } from '../text/nounPhrases.js';
+import { isCapitalized, isContentWord, takeLeading } from '../text/nounPhrases.js';
 import { parseNumber } from '../text/numberWords.js';
 import { isKnownWord, isParticiple, isProperNoun } from '../text/partsOfSpeech.js';
 import { compilePrefixes, createWordSet } from '../text/phrases.js';
@@ -8,7 +8,7 @@ import { STREET_TYPE } from '../text/vocabulary.js';
 import type { Place } from './places.js';
 
 const STREET = new RegExp(`^${STREET_TYPE}$`);
-const NUMBERED_STREET = /^\d+(?:st|nd|rd|th)$/;
+const NUMBERED_STREET = /^(?:\d+(?:st|nd|rd|th)|first|second)$/;
 const NUMBER_WORD = /^(?:\d+|one|oh|hundred|thousand)$/;
 const YEAR = /^(?:19|20)\d\d$/;
 
@@ -19,7 +19,7 @@ const AMBIGUOUS_STREET_TYPES = createWordSet(
 
 /** These end a street's name only after a house number. */
 const RARE_STREET_TYPES = createWordSet(
-  'rise walk hill green yard view park loop path croft circuit promenade plaza pike ridge run fold approach chase vale cottages villas mansions buildings',
+  'rise walk hill green yard view park loop path croft circuit promenade plaza pike ridge run fold approach chase vale bank cottages villas mansions buildings',
 );
 const DIRECTIONS = createWordSet('north south east west upper lower old new');
 
@@ -46,30 +46,34 @@ export function formatSpokenNumber(words: string[]): string {
   return String(values.reduce((sum, value) => sum + value, 0));
 }
 
-/** Returns the leading tokens that satisfy `isPart`, up to the first punctuation. */
-export function takeLeading(tokens: Token[], isPart: (token: Token) => boolean): Token[] {
-  const end = tokens.findIndex(
-    (token, index) => !isPart(token) || (tokens[index - 1]?.punctuation ?? '') !== '',
-  );
-  return end < 0 ? tokens : tokens.slice(0, end);
-}
-
 export function takeNumber(tokens: Token[]): Token[] {
   const startsWithNumber = /^(?:\d+|one)$/.test(tokens[0]?.text ?? '');
   return startsWithNumber ? takeLeading(tokens, ({ text }) => NUMBER_WORD.test(text)) : [];
 }
 
+function isStreetWord(token: Token, index: number, isCased: boolean): boolean {
+  if (NUMBERED_STREET.test(token.text)) return true;
+  if (token.text === 'the') return index === 0;
+  return isCased ? isCapitalized(token) : isContentWord(token) && !isParticiple(token.text);
+}
+
 function takeStreetWords(tokens: Token[], isCased: boolean): Token[] {
-  return takeLeading(
-    tokens,
-    (token) =>
-      NUMBERED_STREET.test(token.text) ||
-      (isCased ? isCapitalized(token) : isContentWord(token) && !isParticiple(token.text)),
-  ).slice(0, MAX_NAME_WORDS + 1);
+  return takeLeading(tokens, (token, index) => isStreetWord(token, index, isCased)).slice(
+    0,
+    MAX_NAME_WORDS + 1,
+  );
+}
+
+/** Returns the index of the word that ends the name: the "Road" of "Quaker Hill Road". */
+function findTypeIndex(words: Token[], isType: (word: string) => boolean): number {
+  return words.findIndex(
+    ({ text }, index) => index > 0 && isType(text) && !isType(words[index + 1]?.text ?? ''),
+  );
 }
 
 /** Without capitals, a street that has no type is "pecan" or "east cholla". */
 function takeUntypedName(words: Token[], isCased: boolean): Token[] {
+  if (words[0]?.text === 'the') return [];
   if (isCased) return takeLeading(words, ({ text }) => text.length > 2);
   const length = DIRECTIONS.has(words[0]?.text ?? '') ? 2 : 1;
   const name = words[length - 1]?.text ?? '';
@@ -80,26 +84,32 @@ function takeUntypedName(words: Token[], isCased: boolean): Token[] {
 function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefined {
   const digits = takeNumber(tokens);
   if (digits.at(-1)?.punctuation !== '') return undefined;
-  const words = takeStreetWords(tokens.slice(digits.length), isCased);
-  const typeIndex = words.findLastIndex(
-    ({ text }, index) => index > 0 && (STREET.test(text) || RARE_STREET_TYPES.has(text)),
+  const letter = tokens
+    .slice(digits.length, digits.length + 1)
+    .filter(({ text }) => /^[a-d]$/.test(text));
+  const words = takeStreetWords(tokens.slice(digits.length + letter.length), isCased);
+  const typeIndex = findTypeIndex(
+    words,
+    (word) => STREET.test(word) || RARE_STREET_TYPES.has(word),
   );
   const houseNumber = formatSpokenNumber(digits.map(({ text }) => text));
   const street = typeIndex > 0 ? words.slice(0, typeIndex + 1) : takeUntypedName(words, isCased);
-  const isCountOrYear = typeIndex < 0 && (houseNumber.length === 1 || YEAR.test(houseNumber));
+  const isCountOrYear =
+    typeIndex < 0 && (houseNumber.length === 1 || letter.length > 0 || YEAR.test(houseNumber));
   if (street.length === 0 || isCountOrYear || UNIT.test(joinTokens(words))) return undefined;
   return {
     kind: typeIndex > 0 ? 'address' : 'shortAddress',
-    name: `${houseNumber} ${formatName(street)}`,
-    tokens: [...digits, ...street],
+    name: `${houseNumber}${joinTokens(letter).toUpperCase()} ${formatName(street)}`,
+    tokens: [...digits, ...letter, ...street],
   };
 }
 
 function readStreet(tokens: Token[], isCased: boolean): Place | undefined {
   const words = takeStreetWords(tokens, isCased);
-  const typeIndex = words.findLastIndex(({ text }, index) => index > 0 && STREET.test(text));
+  const typeIndex = findTypeIndex(words, (word) => STREET.test(word));
   const streetType = words[typeIndex];
-  if (!streetType || (isCased && typeIndex < words.length - 1)) return undefined;
+  if (!streetType || words[0]?.text === 'the' || (isCased && typeIndex < words.length - 1))
+    return undefined;
   const isCertain = isCased || !AMBIGUOUS_STREET_TYPES.has(streetType.text);
   const routeNumber =
     streetType.punctuation === '' && /^(?:road|highway)$/.test(streetType.text)

@@ -60,6 +60,12 @@ describe('the title', () => {
     ["I'd like a check-up with Dr. Amy Lee.", 'Check-up with Dr Lee'],
     ['Hillside Dental.', 'Dental appointment with Dana'],
     ['I need a meeting about the lease.', 'Meeting about the lease'],
+    ['My fuse box keeps tripping.', 'Appointment about the fuse box'],
+    ['Can I book a spray tan?', 'Spray tan with Dana'],
+    ['Your fridge has come in, and we can do the delivery.', 'Fridge delivery with Dana'],
+    ["Let's have lunch.", 'Lunch with Dana'],
+    ['I can come home for lunch.', 'Appointment with Dana'],
+    ['She saw your ultrasound.', 'Appointment with Dana'],
     ['The interview was great.', 'Appointment with Dana'],
     ["I'll email the inspection report.", 'Appointment with Dana'],
   ])('after "%s" is "%s"', (opening, title) => {

@@ -75,6 +75,7 @@ function createArrangedItem(
     locations.filter(({ clause }) => clauses.includes(clause)),
     anchors,
     agreement.mentions.map(({ clause }) => clause),
+    event !== undefined,
   );
   return [
     {

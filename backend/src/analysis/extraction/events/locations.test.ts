@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { extractEvents } from '../testing/transcripts.js';
+import { extractEvents, FRIDAY_VIEWING } from '../testing/transcripts.js';
 
 const AGREEMENT = 'Hello. | Good morning. | Can we meet Friday at two? | Yes.';
 
@@ -25,6 +25,11 @@ describe('the name of a location', () => {
     ['Meet Friday at two at the back gate.', 'The back gate'],
     ['Meet Friday at two at the depot on Mill Lane.', 'The depot on Mill Lane'],
     ['Meet Friday at two at Flat 4, Rowan House.', 'Flat 4, Rowan House'],
+    ['meet friday at two p m at flat two fourteen mill lane', 'Flat 2, 14 Mill Lane'],
+    ['Meet Friday at two at 12B First Avenue.', '12B First Avenue'],
+    ['meet friday at two p m in long meadow', 'Long Meadow'],
+    ['Meet Friday at two at the Rose and Crown.', 'The Rose and Crown'],
+    ['Meet Friday at two p.m. at 31 The Crescent.', '31 The Crescent'],
     ['meet friday at two in tarrington', 'Tarrington'],
   ])('in "%s" is "%s"', (transcript, expected) => {
     expect(extractLocations(transcript)).toEqual([expected]);
@@ -55,6 +60,27 @@ describe('a location', () => {
     expect(extractLocations(transcript)).toEqual([expected]);
   });
 
+  test('is the option that a speaker chooses', () => {
+    expect(extractLocations(`${AGREEMENT} | Tarrington or Ledbury? | Ledbury, please.`)).toEqual([
+      'Ledbury',
+    ]);
+  });
+
+  test('stays with its appointment when two are read back', () => {
+    const transcript =
+      "Can we meet Tuesday at ten? | Yes. | And the inspection is Friday at two. | Fine. It's at the depot. | So Tuesday at ten and Friday at two. | Yes.";
+
+    expect(extractLocations(transcript)).toEqual([undefined, 'depot']);
+  });
+
+  test('of a scheduled event is not replaced by a place that is only mentioned', () => {
+    const events = extractEvents("Let's move Friday to 4 pm. We're at the garage before that.", {
+      existingEvents: [FRIDAY_VIEWING],
+    });
+
+    expect(events.map(({ location }) => location)).toEqual([undefined]);
+  });
+
   test('belongs to the agreed time, not to a refused one', () => {
     const transcript =
       "I have Thursday at ten in Leeds. | No, I can't do that. | Friday at two in York? | Yes.";
@@ -69,6 +95,8 @@ describe('an event has no location', () => {
     ['a past visit', 'I was at the Leeds office.'],
     ["a person's whereabouts", "I'm in Leeds."],
     ['another commitment', 'I need to be at the Leeds office.'],
+    ["a person's errand", "I'm at the bank."],
+    ['a country', "We're in Sweden."],
     ['a set phrase', "It's in person."],
     ["a person's name", "It's Maddy."],
     ['an amount', "It's 420 dollars."],

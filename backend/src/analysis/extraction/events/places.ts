@@ -1,22 +1,37 @@
-import { isGenericNoun } from '../mentions/topics.js';
-import { findNominalEnd, findRunEnd, isCapitalized, isPlural } from '../text/nounPhrases.js';
-import { isKnownWord, isPersonName, isPlaceName } from '../text/partsOfSpeech.js';
+import { isGenericNoun } from '../text/genericNouns.js';
+import {
+  findNominalEnd,
+  findRunEnd,
+  isCapitalized,
+  isPlural,
+  takeName,
+} from '../text/nounPhrases.js';
+import {
+  findBaseVerb,
+  isKnownWord,
+  isListedNoun,
+  isOrganizationName,
+  isPersonName,
+  isPlaceName,
+  isProperNoun,
+} from '../text/partsOfSpeech.js';
 import { compilePrefixes, createWordSet } from '../text/phrases.js';
 import { capitalize, formatName, formatTokens } from '../text/spelling.js';
 import { joinTokens, type Token } from '../text/tokens.js';
-import { HONORIFIC, isCalendarWord } from '../text/vocabulary.js';
-import { formatSpokenNumber, readAddress, takeLeading, takeNumber } from './addresses.js';
+import { HONORIFIC, isCalendarWord, OWNERS } from '../text/vocabulary.js';
+import { formatSpokenNumber, readAddress, takeNumber } from './addresses.js';
 
 /**
  * - `address`: "12 Bridge Street"; `shortAddress`: "420 Pecan"; `street`: "Bridge Street".
- * - `namedVenue`: "the Leeds office"; `venue`: "the office"; `room`: "room 114".
- * - `service`: "Zoom"; `name`: any other name; `noun`: any other thing, such as "the paddock".
+ * - `namedVenue`: "the Leeds office"; `describedVenue`: "the village hall"; `venue`: "the office".
+ * - `room`: "room 114"; `service`: "Zoom"; `name`: any other name; `noun`: any other thing, such as "the paddock".
  */
 export type PlaceKind =
   | 'address'
   | 'shortAddress'
   | 'street'
   | 'namedVenue'
+  | 'describedVenue'
   | 'venue'
   | 'room'
   | 'service'
@@ -37,7 +52,9 @@ const VENUES = createWordSet(`
   site garage workshop dealership apartments apartment club courthouse gallery museum theatre theater
   cinema mall market marina farm nursery headquarters house entrance gate stadium lab pharmacy tavern
   grill inn lounge property flat beach dock boardroom cottage crematorium clubhouse canteen cafeteria
-  chapel lodge barn shed winery brewery foyer chambers harbour harbor rectory stables ballroom townhouse bungalow pavilion condo villa manor plaza arena pier deli
+  chapel lodge barn shed winery brewery foyer chambers harbour harbor rectory stables ballroom
+  townhouse bungalow pavilion condo villa manor plaza arena pier deli hut cabin hangar guildhall
+  courtroom kindergarten daycare showground auditorium gymnasium
 `);
 
 /** These name a place only with a modifier or an owner: "the Lakewood location", "your place". */
@@ -46,14 +63,14 @@ const VAGUE_VENUES = createWordSet(`
   firm shelter suite high elementary primary desk court yards estate facility ramp bridge
 `);
 
-const OWNERS = createWordSet('our my your their his her');
 const ARTICLES = createWordSet('the that');
 
-const ROOM_LABELS = createWordSet(
-  'room suite unit flat apartment level lot gate bay studio hall stand booth pitch court building terminal pier route',
-);
+const ROOM_LABELS = createWordSet(`
+  room suite unit flat apartment level lot gate bay studio hall stand booth pitch court building
+  terminal pier hangar courtroom dock highway route
+`);
 const VIDEO_SERVICE = compilePrefixes('zoom, teams, google meet, facetime, skype, webex');
-const PERSON = compilePrefixes(`${HONORIFIC}, chef, nurse, coach, new year's, christmas`);
+const OTHER_NAME = compilePrefixes(`${HONORIFIC}, chef, nurse, coach, new year's, christmas`);
 
 /** Nouns that follow "at", "in" or "on" in set phrases, and name no place. */
 const IDIOM_NOUNS = createWordSet(`
@@ -67,10 +84,13 @@ const IDIOM_NOUNS = createWordSet(`
 
 const MAX_NAME_WORDS = 5;
 
-function readRoom([label, ...rest]: Token[]): Place | undefined {
+function readRoom([label, ...rest]: Token[], isCased: boolean): Place | undefined {
   if (!label || !ROOM_LABELS.has(label.text) || label.punctuation !== '') return undefined;
   const letter = rest.slice(0, 1).filter(({ text }) => /^[b-h]$/.test(text));
-  const digits = takeNumber(rest.slice(letter.length));
+  const numberTokens = rest.slice(letter.length);
+  // In an unpunctuated "flat 2 14 mill lane", only the first number is the flat's.
+  const precedesAddress = readAddress(numberTokens.slice(1), isCased)?.kind === 'address';
+  const digits = takeNumber(numberTokens).slice(0, precedesAddress ? 1 : undefined);
   if (letter.length + digits.length === 0) return undefined;
   const number = digits.length > 0 ? formatSpokenNumber(digits.map(({ text }) => text)) : '';
   return {
@@ -89,13 +109,15 @@ function readService(tokens: Token[]): Place | undefined {
 /** Without capitals, a name is a word that the lexicon lacks or lists as a name. */
 export function canBeName(text: string): boolean {
   const word = text.replace(/'s$/, '');
-  if (isPlaceName(word) || (word !== text && isPersonName(word))) return true;
+  if (isPlaceName(word) || isOrganizationName(word) || (word !== text && isPersonName(word)))
+    return true;
   return (
     !isKnownWord(word) &&
     word.length > 3 &&
     !isGenericNoun(word) &&
     !isPlural(word) &&
-    !/(?:ing|ly|less|ment|tion)$/.test(word)
+    !findBaseVerb(word) &&
+    !/(?:ly|less|ment|tion)$/.test(word)
   );
 }
 
@@ -107,6 +129,12 @@ function getArticle([opener]: Token[]): string {
   return opener?.text === 'the' ? 'The ' : '';
 }
 
+/** Without capitals, "brook cottage" is a name because it has no determiner. */
+function hasLowerCaseName(opener: Token[], venue: Token[]): boolean {
+  const modifiers = venue.slice(0, -1).map(({ text }) => text);
+  return modifiers.some(canBeName) || (opener.length === 0 && modifiers.every(isListedNoun));
+}
+
 function readVenue(opener: Token[], words: Token[], isCased: boolean): Place | undefined {
   const isOwned = OWNERS.has(opener[0]?.text ?? '');
   const venueFlags = words.map(
@@ -116,46 +144,49 @@ function readVenue(opener: Token[], words: Token[], isCased: boolean): Place | u
   const length = venueFlags.findIndex((isVenue, index) => isVenue && !venueFlags[index + 1]) + 1;
   const venue = words.slice(0, length);
   const [first] = venue;
-  if (!first || (length === 1 && opener.length === 0 && IDIOM_NOUNS.has(first.text)))
-    return undefined;
+  // "In school", "on my way home" and "the same room" name no place.
+  const isIdiom =
+    /^(?:way|same|different|other)$/.test(first?.text ?? '') ||
+    (length === 1 && opener.length === 0 && IDIOM_NOUNS.has(first?.text ?? ''));
+  if (!first || isIdiom) return undefined;
   const tokens = [...opener, ...venue];
   if (length === 1) return { kind: 'venue', name: formatTokens(isOwned ? tokens : venue), tokens };
-  const isNamed = isCased
-    ? venue.some(isCapitalized)
-    : venue.slice(0, -1).some(({ text }) => canBeName(text));
-  if (!isNamed) return { kind: 'venue', name: capitalize(formatTokens(tokens)), tokens };
+  const isNamed = isCased ? venue.some(isCapitalized) : hasLowerCaseName(opener, venue);
+  if (!isNamed) return { kind: 'describedVenue', name: capitalize(formatTokens(tokens)), tokens };
   const name = getArticle(opener) + (isCased ? formatTokens(venue) : formatName(venue));
   return { kind: 'namedVenue', name, tokens };
 }
 
-function readName(opener: Token[], run: Token[], isCased: boolean): Place | undefined {
-  const words = isCased ? takeLeading(run, isCapitalized) : run.slice(0, 2);
+function createName(opener: Token[], words: Token[]): Place | undefined {
   const head = words.at(-1);
-  if (
-    !head ||
-    PERSON.test(joinTokens(words)) ||
-    !(isPlaceNoun(head) || (isCased && words.length > 1))
-  )
-    return undefined;
-  if (!isCased && (opener.length > 0 || !canBeName(words[0]?.text ?? ''))) return undefined;
-  return {
-    kind: 'name',
-    name: getArticle(opener) + formatName(words),
-    tokens: [...opener, ...words],
-  };
+  if (!head || OTHER_NAME.test(joinTokens(words))) return undefined;
+  const isName = isPlaceNoun(head) || (words.length > 1 && isCapitalized(head));
+  const name =
+    getArticle(opener) +
+    formatName(words).replace(/ (?:And|Of) /, (joiner) => joiner.toLowerCase());
+  return isName ? { kind: 'name', name, tokens: [...opener, ...words] } : undefined;
+}
+
+/** A singular phrase without a determiner, such as "long meadow", is usually a name. */
+function readLowerCaseName(opener: Token[], words: Token[]): Place | undefined {
+  const name = words.slice(0, 2);
+  const firstWord = name[0]?.text ?? '';
+  const isBareCompound =
+    name.length === 2 && name.every((word) => isPlaceNoun(word) && !isPlural(word.text));
+  const isName =
+    opener.length === 0 && (canBeName(firstWord) || isProperNoun(firstWord) || isBareCompound);
+  return isName ? createName(opener, name) : undefined;
 }
 
 function readNoun(opener: Token[], words: Token[]): Place | undefined {
   const head = words.at(-1);
-  if (
-    !head ||
-    !(isPlaceNoun(head) || (words.length > 1 && !isGenericNoun(head.text))) ||
-    !ARTICLES.has(opener[0]?.text ?? '')
-  )
-    return undefined;
+  if (!head || !ARTICLES.has(opener[0]?.text ?? '')) return undefined;
   const tokens = [...opener, ...words];
-  const name = words.length > 1 ? capitalize(formatTokens(tokens)) : formatTokens(words);
-  return { kind: 'noun', name, tokens };
+  if (words.length === 1)
+    return isPlaceNoun(head) ? { kind: 'noun', name: formatTokens(words), tokens } : undefined;
+  return isGenericNoun(head.text)
+    ? undefined
+    : { kind: 'noun', name: capitalize(formatTokens(tokens)), tokens };
 }
 
 function selectLongest(places: (Place | undefined)[]): Place | undefined {
@@ -174,11 +205,12 @@ export function readPlace(tokens: Token[], isCased: boolean): Place | undefined 
     .slice(opener.length, findRunEnd(tokens, opener.length))
     .slice(0, MAX_NAME_WORDS);
   const nominal = run.slice(0, findNominalEnd(tokens, opener.length) - opener.length);
-  const labelled = readRoom(rest) ?? readAddress(rest, isCased) ?? readService(rest);
+  const labelled = readRoom(rest, isCased) ?? readAddress(rest, isCased) ?? readService(rest);
   const exactPlace = selectLongest([
     labelled && { ...labelled, tokens: [...opener, ...labelled.tokens] },
     readVenue(opener, run, isCased),
-    isCased ? readName(opener, run, isCased) : undefined,
+    isCased ? createName(opener, takeName(rest).slice(0, MAX_NAME_WORDS)) : undefined,
   ]);
-  return exactPlace ?? readName(opener, isCased ? [] : nominal, false) ?? readNoun(opener, nominal);
+  const lowerCaseName = isCased ? undefined : readLowerCaseName(opener, nominal);
+  return exactPlace ?? lowerCaseName ?? readNoun(opener, nominal);
 }

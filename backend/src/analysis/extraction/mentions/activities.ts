@@ -38,7 +38,7 @@ const DISTINCT_NOUN = compilePhrases(`
   pedicure, test drive, oil change, walk ?through, kickoff, (?<=(?:the|a) )kick off, demo, audition,
   rehearsal, mri, x ray, ultrasound, vaccinations?, blood test, mot, installation, orientation,
   mediation, deposition, open house, root canal, photo ?shoot, brunch, induction, handover,
-  tastings?, grooming, physio, hygienist,
+  tastings?, grooming, (?<=(?:for|play|of) )(?:golf|tennis), physio, hygienist,
   (?<!(?:after|before|at|my|in|during|starting|over|is|got|having|making|cooking) )(?:lunch|dinner|coffee|(?<=(?:for|grab|get) )drinks)(?! (?:hour|break|time|service|rush))
 `);
 
@@ -49,7 +49,7 @@ const COMMON_NOUN = compilePhrases(`
   physical, assessment, survey, review, lesson, session, training, workshop, presentation, tour,
   closing, signing, hearing, treatment, trim, cut, breakfast, drink, party(?! of), catch up,
   follow up, estimate, measure, trial, adjustment, screening, audit, briefing, shoot, removal,
-  extraction, procedure, groom, golf, tennis, (?:skin|health|safety|eye) check
+  extraction, procedure, groom, (?:skin|health|safety|eye) check
 `);
 
 const GENERIC_NOUN = compilePhrases(
@@ -70,7 +70,7 @@ const IMPLIED_ACTIVITIES: [name: string, score: number, phraseList: string][] = 
   [
     'pickup',
     SCORES.weaklyImplied,
-    'pick(?:ing)? (?:\\w+ ){0,2}up, collect (?:it|the|them), come (?:and )?get',
+    '(?<!school )pick(?:ing)? (?!you|me|us)(?:\\w+ ){0,2}up, collect (?:it|the|them), come (?:and )?get',
   ],
   [
     'call',

@@ -1,7 +1,7 @@
-import { isGenericNoun } from '../mentions/topics.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
+import { isGenericNoun } from '../text/genericNouns.js';
 import {
-  findNominalEnd,
+  findBareNounPhrases,
   findNounPhrases,
   isCapitalized,
   isContentWord,
@@ -79,10 +79,10 @@ function addArticle(phrase: Token[]): Token[] {
 }
 
 function findSpans(clause: Clause): Span[] {
-  const bareSpans = findMatches(clause.text, BARE_NOUN_INTRODUCTION)
-    .map(({ end }) => ({ start: end, end: findNominalEnd(clause.tokens, end) }))
-    .filter(({ start, end }) => end > start);
-  const spans = [...findNounPhrases(clause), ...bareSpans];
+  const spans = [
+    ...findNounPhrases(clause),
+    ...findBareNounPhrases(clause, BARE_NOUN_INTRODUCTION),
+  ];
   const isNoun = ({ start }: Span) =>
     start === 0 || !VERB_INTRODUCTION.test(clause.tokens[start - 1]?.text ?? '');
   const deliverables = findMatches(clause.text, DELIVERABLE).filter(

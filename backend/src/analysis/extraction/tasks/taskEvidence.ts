@@ -2,6 +2,7 @@ import type { Call } from '../call.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
 import { getContentStems } from '../text/nounPhrases.js';
 import { compilePhrases, compilePrefixes, createWordSet } from '../text/phrases.js';
+import { sumSigns, type Sign } from '../text/signs.js';
 import { joinTokens } from '../text/tokens.js';
 import { ERRAND_VERBS } from '../text/vocabulary.js';
 import {
@@ -83,10 +84,8 @@ export function isSpecific(task: Task): boolean {
   return getObjectStems(task).length > 0 || SELF_CONTAINED.test(getVerb(task));
 }
 
-interface Context {
-  call: Call;
-  hasAppointment: boolean;
-}
+/** A task with what is known of its call. */
+type TaskInCall = Task & { call: Call; hasAppointment: boolean };
 
 function getVerbScore(verb: string): number {
   if (CASUAL_VERBS.has(verb)) return 2;
@@ -94,15 +93,15 @@ function getVerbScore(verb: string): number {
   return LIGHT_VERBS.has(verb) ? 1 : 0;
 }
 
-function hasKnownObject(task: Task, { call }: Context): boolean {
+function hasKnownObject(task: TaskInCall): boolean {
   const stems = getObjectStems(task);
-  return selectTurns(call.clauses, task.phrase.clause, -Infinity, -1).some(({ tokens }) =>
+  return selectTurns(task.call.clauses, task.phrase.clause, -Infinity, -1).some(({ tokens }) =>
     getContentStems(tokens).some((stem) => stems.includes(stem)),
   );
 }
 
 /** The caller's first sentence says why they called: "I have to renew my licence". */
-function isReasonForCall({ phrase: { clause } }: Task, { call }: Context): boolean {
+function isReasonForCall({ phrase: { clause }, call }: TaskInCall): boolean {
   return clause.turnIndex <= 1 && (call.clauses.at(-1)?.turnIndex ?? 0) > MAX_VOICEMAIL_TURNS;
 }
 
@@ -115,11 +114,11 @@ const FORCE_SCORES: Record<TaskForce, number> = {
 };
 
 /** What sets a task apart from a remark such as "I'll put the kettle on". */
-const SIGNS: [score: number, applies: (task: Task, context: Context) => boolean][] = [
+const SIGNS: Sign<TaskInCall>[] = [
   [4, ({ dueDate }) => dueDate !== undefined],
   [3, ({ titleTokens }) => DELIVERABLE.test(joinTokens(titleTokens.slice(1)))],
   [3, ({ isAgreed }) => isAgreed],
-  [1, (_, { hasAppointment }) => !hasAppointment],
+  [1, ({ hasAppointment }) => !hasAppointment],
   [1, hasKnownObject],
   [-2, ({ hasInferredObject }) => hasInferredObject],
   [-3, isReasonForCall],
@@ -127,14 +126,10 @@ const SIGNS: [score: number, applies: (task: Task, context: Context) => boolean]
   [-4, ({ phrase }) => phrase.hasImpliedVerb === true],
 ];
 
-export function isLikelyTask(task: Task, context: Context): boolean {
-  if (task.isCallback)
-    return task.phrase.force !== 'offer' || task.isAgreed || !context.hasAppointment;
-  const signScore = SIGNS.filter(([, applies]) => applies(task, context)).reduce(
-    (sum, [score]) => sum + score,
-    0,
-  );
-  return getVerbScore(getVerb(task)) + FORCE_SCORES[task.phrase.force] + signScore >= MIN_SCORE;
+export function isLikelyTask(task: TaskInCall): boolean {
+  const { force } = task.phrase;
+  if (task.isCallback) return force !== 'offer' || task.isAgreed || !task.hasAppointment;
+  return getVerbScore(getVerb(task)) + FORCE_SCORES[force] + sumSigns(SIGNS, task) >= MIN_SCORE;
 }
 
 /** Misheard speech is full of accidental verb phrases, but rarely of typical errands. */

@@ -82,10 +82,12 @@ export function findTasks(mentions: SlotMention[], call: Call): Task[] {
     if (earlier) tasks[index] = mergeTasks(earlier, task);
     else tasks.push(task);
   }
-  const context = { call, hasAppointment: mentions.some(({ time }) => time) };
+  const hasAppointment = mentions.some(({ time }) => time);
   return tasks.filter(
     (task) =>
-      isSpecific(task) && isLikelyTask(task, context) && (!call.hasWordErrors || isTypical(task)),
+      isSpecific(task) &&
+      isLikelyTask({ ...task, call, hasAppointment }) &&
+      (!call.hasWordErrors || isTypical(task)),
   );
 }
 

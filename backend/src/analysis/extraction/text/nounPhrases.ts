@@ -1,13 +1,15 @@
 import type { Clause } from './clauses.js';
 import {
+  canBeAdjective,
   canBeNoun,
   canBeVerb,
   findBaseVerb,
   isListedNoun,
   isParticiple,
   isPhrasalVerb,
+  isProperNoun,
 } from './partsOfSpeech.js';
-import { createWordSet, type Span } from './phrases.js';
+import { createWordSet, findMatches, type Span } from './phrases.js';
 import type { Token } from './tokens.js';
 import { DETERMINERS, isCalendarWord, isFunctionWord } from './vocabulary.js';
 
@@ -18,14 +20,15 @@ const VERB_COMPLEMENTS = createWordSet(
   'on off out up my your our me us i we it the a an like very really',
 );
 const POSITION_MODIFIERS = createWordSet('back outside inside right');
-const NUMERIC_MODIFIER = /^(?:\d+(?:st|nd|rd|th)?|percent|first)$/;
-const SMALL_COUNT = /^[2-9]$/;
+const NUMERIC_MODIFIER = /^(?:\d+(?:st|nd|rd|th)?|percent|first|second)$/;
+const NAME_JOINER = /^(?:and|&|of)$/;
+const SMALL_COUNT = /^(?:[2-9]|1\d)$/;
 
 /** After a noun, these words begin its predicate or an adverbial, although they can be nouns. */
 const PREDICATE_WORDS = createWordSet(`
   need needs want wants keep keeps say says said go goes come comes get gets got look looks seem
   seems sound sounds feel feels smell smells take takes make makes cost costs stay stays start starts
-  think thinks like likes know knows run runs mean means suit suits quit put left broke ago
+  think thinks like likes know knows run runs mean means suit suits quit put left broke ago saying working
   upstairs downstairs online overnight alone itself
 `);
 
@@ -46,6 +49,26 @@ export function isCapitalized(token: Token): boolean {
 
 export function isPossessive({ text }: Token): boolean {
   return text.endsWith("'s") && text !== "let's" && isContentWord({ text: text.slice(0, -2) });
+}
+
+/** Returns the leading tokens that satisfy `isPart`, up to the first punctuation. */
+export function takeLeading(
+  tokens: Token[],
+  isPart: (token: Token, index: number) => boolean,
+): Token[] {
+  const end = tokens.findIndex(
+    (token, index) => !isPart(token, index) || (tokens[index - 1]?.punctuation ?? '') !== '',
+  );
+  return end < 0 ? tokens : tokens.slice(0, end);
+}
+
+/** Returns the capitalized name that `tokens` start with, such as "Rose and Crown". */
+export function takeName(tokens: Token[]): Token[] {
+  return takeLeading(tokens, (token, index) => {
+    const next = tokens[index + 1];
+    const isJoiner = index > 0 && NAME_JOINER.test(token.text) && next && isCapitalized(next);
+    return isJoiner || isCapitalized(token);
+  });
 }
 
 /** True for the "back" of "the back door". */
@@ -74,7 +97,11 @@ function isDeterminer({ text }: Token): boolean {
 function opensNounPhrase(token: Token, index: number, tokens: Token[]): boolean {
   if (isDeterminer(token)) return true;
   const previous = tokens[index - 1];
-  if (previous && (isDeterminer(previous) || isContentWord(previous))) return false;
+  if (
+    previous &&
+    (isDeterminer(previous) || (isContentWord(previous) && !canBeVerb(previous.text)))
+  )
+    return false;
   if (!SMALL_COUNT.test(token.text)) return isPossessive(token);
   return isPlural(tokens[findRunEnd(tokens, index + 1) - 1]?.text ?? '');
 }
@@ -96,13 +123,19 @@ function isFollowedByObject(word: Token, next: Token | undefined): boolean {
 /** True when `word` cannot continue a phrase whose last noun so far is `noun`. */
 function endsPhrase(noun: Token, word: Token, next: Token | undefined): boolean {
   if (noun.punctuation === '-') return false;
-  if (isPossessive(noun)) return isParticiple(word.text) || /ing$|^wrong$/.test(word.text);
+  if (isPossessive(noun))
+    return isParticiple(word.text) || /ing$|^(?:wrong|ready)$/.test(word.text);
   return (
     (isPlural(noun.text) &&
       !PLURAL_MODIFIERS.has(noun.text) &&
       ![noun, word].some(isCapitalized)) ||
     PREDICATE_WORDS.has(word.text) ||
-    !(canBeNoun(word.text) || isCapitalized(word)) ||
+    (isProperNoun(word.text) && !isCapitalized(word)) ||
+    !(
+      canBeNoun(word.text) ||
+      isCapitalized(word) ||
+      (canBeAdjective(noun.text) && !isParticiple(word.text))
+    ) ||
     (word.text.endsWith('ing') && !isListedNoun(word.text) && !!findBaseVerb(word.text)) ||
     isFollowedByObject(word, next)
   );
@@ -111,10 +144,11 @@ function endsPhrase(noun: Token, word: Token, next: Token | undefined): boolean 
 /** Skips the numbers of "a 20 foot truck", and the "walk in" of an unhyphenated "a walk in shower". */
 function skipModifiers(tokens: Token[], start: number): number {
   const [first, second, third] = tokens.slice(start, start + 3);
-  if (first?.punctuation === '' && NUMERIC_MODIFIER.test(first.text))
+  if (first?.punctuation === '' && second && NUMERIC_MODIFIER.test(first.text))
     return skipModifiers(tokens, start + 1);
   const isCompound =
     first?.punctuation === '' &&
+    !POSITION_MODIFIERS.has(first.text) &&
     second?.punctuation === '' &&
     isPhrasalVerb(first.text, second.text) &&
     /^(?:in|up|out)$/.test(second.text) &&
@@ -154,6 +188,14 @@ export function findNounPhrases({ tokens }: Clause): Span[] {
       opensNounPhrase(token, start, tokens) ? { start, end: findPhraseEnd(tokens, start) } : [],
     )
     .filter(({ start, end }) => end > start && end - start - 1 <= MAX_PHRASE_WORDS);
+}
+
+/** Finds the phrases without a determiner that directly follow a match of `introduction`. */
+export function findBareNounPhrases({ text, tokens }: Clause, introduction: RegExp): Span[] {
+  return findMatches(text, introduction)
+    .filter(({ end }) => tokens[end - 1]?.punctuation === '')
+    .map(({ end }) => ({ start: end, end: findNominalEnd(tokens, end) }))
+    .filter(({ start, end }) => end > start);
 }
 
 /** Reduces a word to a prefix that its inflections share, for comparing words. */

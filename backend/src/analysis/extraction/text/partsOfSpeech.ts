@@ -9,7 +9,7 @@ interface LanguageModel {
 // about 1 ms a phrase, and is no more accurate on unpunctuated speech.
 const model = nlp.model() as LanguageModel;
 
-/** Each part of speech that a word can have. Most words that have no other use than noun are absent. */
+/** Each part of speech that a word can have. The lexicon omits most words that are only nouns. */
 const tagsByWord = new Map(
   Object.entries(model.one.lexicon).map(([word, tags]) => [
     word,
@@ -38,6 +38,14 @@ export function isPlaceName(word: string): boolean {
   return hasTag(word, PLACE_TAGS);
 }
 
+export function isOrganizationName(word: string): boolean {
+  return hasTag(word, ['Organization']);
+}
+
+export function isRegionName(word: string): boolean {
+  return hasTag(word, ['Country', 'Region']) && !hasTag(word, ['City']);
+}
+
 /** True when `word` is a name and has no other use, unlike "bill" or "mark". */
 export function isProperNoun(word: string): boolean {
   const nameTags = [...PERSON_TAGS, ...PLACE_TAGS, 'ProperNoun'];
@@ -63,9 +71,13 @@ export function isListedNoun(word: string): boolean {
   return hasTag(word, NOUN_TAGS);
 }
 
+export function canBeAdjective(word: string): boolean {
+  return hasTag(word, ['Adjective', 'Adj']);
+}
+
 /** False for adjectives, adverbs and participles that have no use as a noun. */
 export function canBeNoun(word: string): boolean {
-  if (isListedNoun(word)) return true;
+  if (isListedNoun(word) || word.endsWith('ing')) return true;
   const isUnlistedAdverb = !isKnownWord(word) && /\w{3}ly$/.test(word);
   return !(hasTag(word, MODIFIER_TAGS) || isParticiple(word) || isUnlistedAdverb);
 }
@@ -89,4 +101,9 @@ export function findBaseVerb(word: string): string | undefined {
   return (
     candidates.find(canBeVerb) ?? candidates.find((verb) => canBeVerb(verb.replace(/^re/, '')))
   );
+}
+
+/** True for a noun that names a person by occupation or role, such as "plumber". */
+export function isRoleNoun(word: string): boolean {
+  return hasTag(word, ['Actor']);
 }

@@ -9,6 +9,8 @@ export const DETERMINERS = createWordSet(
   'the a an my your his her its our their this that these those some any another each every both all',
 );
 
+export const OWNERS = createWordSet('my your our his her their');
+
 const PRONOUNS = createWordSet(`
   i you he she we they it me him us them em ya one ones something anything everything nothing someone
   somebody anyone everyone myself yourself itself himself herself themselves ourselves mine yours ours theirs

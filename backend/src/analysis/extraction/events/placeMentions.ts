@@ -1,0 +1,153 @@
+import { selectTurns, type Clause } from '../text/clauses.js';
+import { isCapitalized } from '../text/nounPhrases.js';
+import { isPersonName, isPlaceName } from '../text/partsOfSpeech.js';
+import { compilePrefixes } from '../text/phrases.js';
+import { capitalize, formatTokens } from '../text/spelling.js';
+import { joinTokens, type Token } from '../text/tokens.js';
+import { isCalendarWord, isFunctionWord } from '../text/vocabulary.js';
+import { findPlaceCue, opensWhereAnswer, type PlaceCue } from './placeCues.js';
+import { readPlace, type Place, type PlaceKind } from './places.js';
+
+/** A phrase that can name a place, in its clause. */
+export interface PlaceMention extends Place {
+  clause: Clause;
+  cue: PlaceCue;
+  /** The clause's text before the phrase. */
+  lead: string;
+  /** The clause's tokens after the phrase. */
+  following: Token[];
+}
+
+interface Context {
+  clauses: Clause[];
+  /** The transcript has its own capitals. Restored ones mark only the names that the lexicon knows. */
+  isCased: boolean;
+  timeTokens: Set<Token>;
+}
+
+const MAX_LEAD_TOKENS = 6;
+const MAX_PLACE_TOKENS = 18;
+
+const PLACE_OPENING = compilePrefixes('the, our, my, your, their, his, her, one, first, \\d+');
+
+/** A name without a capital letter or a determiner follows one of these words. */
+const NAME_INTRODUCTION = compilePrefixes(`
+  at, in, on, to, from, by, into, over, via, outside, inside, is, be, still, use, say, said, about,
+  an?, and, so, then, yes, okay, good, it, \\w+day
+`);
+
+/** These kinds can follow another place and a preposition: "the depot on Mill Lane". */
+const CONTAINER_KINDS: PlaceKind[] = ['street', 'name', 'namedVenue'];
+
+/** A place of two parts has the first of these kinds that either has, or else is a named venue. */
+const KIND_PRECEDENCE: PlaceKind[] = ['address', 'shortAddress', 'street'];
+
+/** True at the first word of a phrase: "bed" does not start one in "a two-bed flat". */
+function canStartPlace(tokens: Token[], index: number, timeTokens: Set<Token>): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!token || timeTokens.has(token) || previous?.punctuation === '-') return false;
+  if (PLACE_OPENING.test(token.text)) return true;
+  if (isFunctionWord(token.text) || isCalendarWord(token.text)) return false;
+  return (
+    previous?.punctuation !== '' ||
+    isCapitalized(token) ||
+    timeTokens.has(previous) ||
+    NAME_INTRODUCTION.test(previous.text)
+  );
+}
+
+/** "The depot on Mill Lane" is one place, but "Tom at Mill Lane" and "a job in Leeds" are not. */
+function canContain(container: Place, { kind, tokens }: Place): boolean {
+  const isPerson = kind === 'name' && tokens.some(({ text }) => isPersonName(text));
+  const isVague = kind === 'noun' && container.kind === 'name';
+  return CONTAINER_KINDS.includes(container.kind) && !isPerson && !isVague;
+}
+
+/** "Flat 6, Rowan House" and "the Leeds office, level 9" are one place each. */
+function isRoomAndBuilding(first: Place, second: Place): boolean {
+  const kinds = [first.kind, second.kind];
+  return kinds.includes('room') && !kinds.includes('noun') && !kinds.includes('venue');
+}
+
+function joinPlaces(first: Place, preposition: Token[], second: Place): Place {
+  const kinds = [first.kind, second.kind];
+  const firstName = first.kind === 'venue' ? capitalize(formatTokens(first.tokens)) : first.name;
+  const separator = preposition.length > 0 ? ` ${joinTokens(preposition)}` : ',';
+  return {
+    kind: KIND_PRECEDENCE.find((kind) => kinds.includes(kind)) ?? 'namedVenue',
+    name: `${firstName}${separator} ${second.name.replace(/^The /, 'the ')}`,
+    tokens: [...first.tokens, ...preposition, ...second.tokens],
+  };
+}
+
+/** Reads the place that `tokens` start with, and a second part that says where it is. */
+function readFullPlace(tokens: Token[], isCased: boolean): Place | undefined {
+  const first = readPlace(tokens, isCased);
+  if (!first || !/^,?$/.test(first.tokens.at(-1)?.punctuation ?? '')) return first;
+  const following = tokens.slice(first.tokens.length);
+  const preposition = following.slice(0, 1).filter(({ text }) => /^(?:on|in|at)$/.test(text));
+  const second = readPlace(following.slice(preposition.length), isCased);
+  if (!second) return first;
+  const isOnePlace =
+    preposition.length > 0 ? canContain(second, first) : isRoomAndBuilding(first, second);
+  return isOnePlace ? joinPlaces(first, preposition, second) : first;
+}
+
+/** True when the previous turn offers "this or that", and `clause` opens by repeating one option. */
+function opensWithChoice(clause: Clause, clauses: Clause[]): boolean {
+  const word = clause.tokens[0]?.text ?? '';
+  const opensTurn = clauses[clause.index - 1]?.turnIndex !== clause.turnIndex;
+  return (
+    opensTurn &&
+    selectTurns(clauses, clause, -1, -1).some(({ text }) =>
+      [` ${word} or `, ` or ${word} `].some((option) => ` ${text} `.includes(option)),
+    )
+  );
+}
+
+function findCue(clause: Clause, start: number, place: Place, context: Context): PlaceCue {
+  const { tokens } = clause;
+  const lead = joinTokens(tokens.slice(Math.max(start - MAX_LEAD_TOKENS, 0), start));
+  const previousClause = context.clauses[clause.index - 1];
+  if (opensWhereAnswer(lead, previousClause?.text ?? '')) return 'meeting';
+
+  const previous = tokens[start - 1] ?? previousClause?.tokens.at(-1);
+  const endsClause = start + place.tokens.length === tokens.length;
+  const isSingleName =
+    place.kind === 'name' && place.tokens.length === 1 && !isPlaceName(tokens[start]?.text ?? '');
+  // "At two, my office", but neither "at three, school run" nor "at four, Barry".
+  if (previous && context.timeTokens.has(previous) && endsClause && !isSingleName) return 'time';
+
+  if (start === 0) {
+    const isChoice = place.kind !== 'noun' && opensWithChoice(clause, context.clauses);
+    return isChoice ? 'meeting' : 'mention';
+  }
+  return previous?.punctuation === ',' ? 'mention' : findPlaceCue(lead, endsClause);
+}
+
+function findClauseMentions(clause: Clause, context: Context): PlaceMention[] {
+  const { tokens } = clause;
+  const mentions: PlaceMention[] = [];
+  for (let start = 0; start < tokens.length; start += 1) {
+    const place =
+      canStartPlace(tokens, start, context.timeTokens) &&
+      readFullPlace(tokens.slice(start, start + MAX_PLACE_TOKENS), context.isCased);
+    if (!place) continue;
+    mentions.push({
+      ...place,
+      clause,
+      cue: findCue(clause, start, place, context),
+      lead: joinTokens(tokens.slice(0, start)),
+      following: tokens.slice(start + place.tokens.length),
+    });
+    // A weak reading may have taken in the first word of a real place.
+    if (place.kind !== 'noun' && place.kind !== 'name') start += place.tokens.length - 1;
+  }
+  return mentions;
+}
+
+/** Finds every phrase that can name a place. None starts with one of `timeTokens`. */
+export function findPlaceMentions(clauses: Clause[], timeTokens: Set<Token>): PlaceMention[] {
+  const isCased = clauses.some(({ tokens }) => tokens.some(({ punctuation }) => punctuation));
+  return clauses.flatMap((clause) => findClauseMentions(clause, { clauses, isCased, timeTokens }));
+}
