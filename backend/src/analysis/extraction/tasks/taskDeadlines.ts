@@ -1,7 +1,8 @@
 import type { Call } from '../call.js';
 import { findNextWeekday, FRIDAY, shiftDate, type LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
-import { containsPhrase, type Clause } from '../text/clauses.js';
+import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
+import { getContentStems } from '../text/nounPhrases.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
 import { joinTokens, sliceTokens } from '../text/tokens.js';
 import { WEEKDAYS } from '../text/vocabulary.js';
@@ -100,7 +101,8 @@ export function findDueDate(
   const { day, clause } = deadline;
   if (!day) return call.start.date;
   const weekday = WEEKDAYS.indexOf(joinTokens(sliceTokens(clause.tokens, day))) + 1;
-  const isBare = weekday > 0 && !/^(?:the|that)$/.test(clause.tokens[day.start - 1]?.text ?? '');
+  const isBare =
+    weekday > 0 && !/(?:^| )(?:the|that)$/.test(joinTokens(clause.tokens.slice(0, day.start)));
   return isBare ? findNextWeekday(call.start.date, weekday) : day.date;
 }
 
@@ -133,5 +135,26 @@ export function findDeadline(
         (!mention.time || isBounded(mention)) &&
         (isFrontedDeadline(mention, phrase) || isLaterDeadline(mention, phrase, clauses)),
     )
+  );
+}
+
+/** Finds the "by Friday" of "There's a deposit, due by Friday." before "I'll pay the deposit." */
+export function findEarlierDeadline(
+  { clause }: TaskPhrase,
+  objectStems: string[],
+  mentions: SlotMention[],
+  clauses: Clause[],
+): SlotMention | undefined {
+  const earlierClauses = selectTurns(clauses, clause, -MAX_TURN_DISTANCE, -1);
+  const namesObject = (other: Clause) =>
+    getContentStems(selectTurns(clauses, other, 0, 0).flatMap(({ tokens }) => tokens)).some(
+      (stem) => objectStems.includes(stem),
+    );
+  return mentions.findLast(
+    (mention) =>
+      earlierClauses.includes(mention.clause) &&
+      mention.day &&
+      isBounded(mention) &&
+      namesObject(mention.clause),
   );
 }

@@ -28,6 +28,9 @@ const CONTINGENCY = compilePrefixes(`
   (?:(?:and|but|so|or) )?(?:if (?!you (?:like|want|can|could|would|do)|that|it (?:helps|is okay))\\w+|unless)
 `);
 
+/** A condition that opens another main clause: "I'll appeal, and if that fails, we pay". */
+const NEW_CONDITION = compilePrefixes('and, but, so, or');
+
 const EXPLICIT_CALLBACK = compilePhrases('(?:call|ring|phone) (?:\\w+ )?back');
 
 /** Errand verbs that are as common in remarks: "I'll ask my sister", "bring a coat". */
@@ -70,7 +73,10 @@ export function isRefused(phrase: TaskPhrase, clauses: Clause[]): boolean {
 
 export function isContingent({ clause }: TaskPhrase, clauses: Clause[]): boolean {
   return [clauses[clause.index - 1], clauses[clause.index + 1]].some(
-    (other) => other?.sentenceIndex === clause.sentenceIndex && CONTINGENCY.test(other.text),
+    (other) =>
+      other?.sentenceIndex === clause.sentenceIndex &&
+      CONTINGENCY.test(other.text) &&
+      !(other.index > clause.index && NEW_CONDITION.test(other.text)),
   );
 }
 
@@ -122,7 +128,8 @@ const SIGNS: Sign<TaskInCall>[] = [
   [1, hasKnownObject],
   [-2, ({ hasInferredObject }) => hasInferredObject],
   [-3, isReasonForCall],
-  [-3, ({ titleTokens }) => HOSPITALITY.test(joinTokens(titleTokens))],
+  [-3, (task) => isReasonForCall(task) && task.phrase.hasImpliedVerb === true],
+  [-5, ({ titleTokens }) => HOSPITALITY.test(joinTokens(titleTokens))],
   [-4, ({ phrase }) => phrase.hasImpliedVerb === true],
 ];
 

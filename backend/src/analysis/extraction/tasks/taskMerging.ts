@@ -61,7 +61,8 @@ export function isSameTask(earlier: Task, later: Task): boolean {
   if (sharedCount === 0) return false;
   const isSubset = sharedCount === Math.min(laterStems.length, earlierStems.length);
   if (isSameTurn) return isSubset && (hasSameAction(earlier, later) || later.hasInferredObject);
-  const isTakenUp = isReply(earlier, later) && earlier.phrase.force !== 'promise';
+  const isAnswered = earlier.isAgreed && getTurnDistance(earlier, later) > 1;
+  const isTakenUp = isReply(earlier, later) && earlier.phrase.force !== 'promise' && !isAnswered;
   const hasOwnDeadline = later.dueDate && earlier.dueDate && later.dueDate !== earlier.dueDate;
   return isTakenUp || (isSubset && (hasSameAction(earlier, later) || !hasOwnDeadline));
 }

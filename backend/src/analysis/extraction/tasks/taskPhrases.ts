@@ -20,7 +20,7 @@ import {
 const ADVERB = joinPhrases(`
   just, also, definitely, then, please, quickly, probably, certainly, still, really, maybe,
   possibly, kindly, personally, at least, go and, go ahead and, try and, try to, make sure to,
-  be sure to, be able to, go, now, first, all
+  be sure to, be able to, ever, go, now, first, all
 `);
 
 function compileLeadIns(phraseList: string): RegExp {
@@ -41,7 +41,7 @@ const LEAD_INS: [TaskForce, RegExp][] = [
   [
     'request',
     compileLeadIns(`
-    (?:can|could|would|will) you, (?:would|do) you mind, (?<!yes )please, are you able to, ^do,
+    (?:can|could|would|will) you, (?:would|do) you mind, (?<!yes )please, are you able to, ^(?:and |but |so )?do,
     (?:if|chance|think) you (?:can|could|would), ^you can, (?:need|want|like|ask|get) you to, you must,
     (?<!do |did |if )you (?:\\w+ )?(?:need|have|have got) to,
     you (?:will|might|may) (?:\\w+ )?(?:need|want|have) to,
@@ -122,7 +122,12 @@ function isClauseInitial(tokens: Token[], index: number): boolean {
 
 function isImperative({ tokens, text, isQuestion }: Clause, index: number): boolean {
   const verb = tokens[index];
-  if (!verb || verb.punctuation !== '' || (isQuestion && !TAG_QUESTION.test(text))) return false;
+  if (
+    !verb ||
+    verb.punctuation !== '' ||
+    (isQuestion && !TAG_QUESTION.test(text) && !SENDING.test(text))
+  )
+    return false;
   const isErrand = ERRAND_VERBS.has(verb.text);
   const isVerb =
     isErrand || LIGHT_VERBS.has(verb.text) || canBeVerb(verb.text) || verb.text === 'have';
@@ -140,17 +145,21 @@ function isImperative({ tokens, text, isQuestion }: Clause, index: number): bool
   );
 }
 
-function findForce(clause: Clause, index: number, previous?: TaskPhrase): TaskForce | undefined {
+function findForce(
+  clause: Clause,
+  index: number,
+  previousForce?: TaskForce,
+): TaskForce | undefined {
   const { tokens } = clause;
   const precedingText = joinTokens(tokens.slice(Math.max(index - 9, 0), index));
   const [force] = LEAD_INS.find(([, pattern]) => pattern.test(precedingText)) ?? [];
   if (force) return force;
-  if (previous && /(?:^| )(?:and|then)$/.test(precedingText)) {
+  if (previousForce && /(?:^| )(?:and|then)$/.test(precedingText)) {
     const objectText = joinTokens(tokens.slice(index + 1, index + 3));
     const hasObject = OBJECT_OPENING.test(objectText) || /^(?:it|you|one)\b/.test(objectText);
     const hasName =
       LIST_VERBS.has(tokens[index]?.text ?? '') && /^\p{Lu}/u.test(tokens[index + 1]?.source ?? '');
-    if (hasObject || hasName) return previous.force;
+    if (hasObject || hasName) return previousForce;
   }
   const hasUnclearLeadIn = tokens
     .slice(Math.max(index - 2, 0), index)
@@ -175,6 +184,11 @@ function hasObject([verb, next]: Token[]): boolean {
   );
 }
 
+/** True for "have it with you" and "have a quote by Friday". */
+function isDelivery(text: string): boolean {
+  return HANDOVER.test(text) || (DELIVERABLE.test(text) && DEADLINE.test(text));
+}
+
 /** The weaker the force, the more clearly the verb has to name a task. */
 function canNameTask(phrase: TaskPhrase): boolean {
   const { tokens, force } = phrase;
@@ -185,9 +199,7 @@ function canNameTask(phrase: TaskPhrase): boolean {
   if (force === 'obligation' && EXCUSE_VERB.test(text)) return DELIVERABLE.test(text);
   if (ERRAND_VERBS.has(verb)) return true;
   if (verb === 'have')
-    return (
-      !isAskedFor(phrase) && force !== 'obligation' && (HANDOVER.test(text) || REVIEW.test(text))
-    );
+    return !isAskedFor(phrase) && force !== 'obligation' && (isDelivery(text) || REVIEW.test(text));
   if (verb === 'do')
     return (
       force !== 'imperative' &&
@@ -244,11 +256,13 @@ function canBeTaskVerb({ text }: Token, previous: Token | undefined): boolean {
 export function findTaskPhrases(clause: Clause): TaskPhrase[] {
   if (HYPOTHESIS.test(clause.text) || HABIT.test(clause.text)) return [];
   const phrases: TaskPhrase[] = [];
+  let previousForce: TaskForce | undefined;
   clause.tokens.forEach((verb, start) => {
     const previous = phrases.at(-1);
     const force =
-      canBeTaskVerb(verb, clause.tokens[start - 1]) && findForce(clause, start, previous);
+      canBeTaskVerb(verb, clause.tokens[start - 1]) && findForce(clause, start, previousForce);
     if (!force) return;
+    previousForce = force;
     const spokenTokens = clause.tokens.slice(start);
     if (NON_TASK_PHRASE.test(joinTokens(spokenTokens)) && !CALLBACK.test(joinTokens(spokenTokens)))
       return;

@@ -12,6 +12,11 @@ type Reading = Pick<TaskPhrase, 'force' | 'tokens' | 'hasImpliedVerb'>;
 const BOUNDED_DEADLINE = compilePhrases('(?:by|before|no later than|back) \\w+');
 const LEADING_WORDS = /^(?:and|but|so|then|also|yes|okay|well|oh|now|just)$/;
 
+/** In the present tense, these verbs give the reason for the call or an excuse. */
+const OTHER_BUSINESS = compilePrefixes(
+  'call, ring, phone, ask, return, chase, pick, drop, bring, collect, finish, deliver',
+);
+
 /** These participles describe the appointment or its price, and not something to do first. */
 const NON_TASK_PARTICIPLE = compilePrefixes(
   'booked, scheduled, moved, delivered, looked, included, confirmed, involved, closed, based, used',
@@ -108,12 +113,17 @@ function readProgressive({ tokens }: Clause, match: PhraseMatch): Reading | unde
   const [gerund, ...rest] = tokens.slice(match.end);
   const verb = gerund && findBaseVerb(gerund.text);
   const isErrand = verb && [verb, verb.replace(/^re/, '')].some((word) => ERRAND_VERBS.has(word));
-  const isReasonForCall = /^(?:call|ring|phone|ask|return|chase|pick|drop|bring|collect)$/.test(
-    verb ?? '',
-  );
-  return isErrand && !isReasonForCall && DEADLINE.test(joinTokens(rest))
+
+  return isErrand && !OTHER_BUSINESS.test(verb) && DEADLINE.test(joinTokens(rest))
     ? { force: 'promise', tokens: [createWord(verb, gerund), ...rest] }
     : undefined;
+}
+
+function readPresent({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
+  const phrase = tokens.slice(match.end);
+  const isErrand =
+    ERRAND_VERBS.has(phrase[0]?.text ?? '') && !OTHER_BUSINESS.test(phrase[0]?.text ?? '');
+  return isErrand ? { force: 'promise', tokens: phrase } : undefined;
 }
 
 function readDelivery({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
@@ -139,6 +149,7 @@ const STATEMENTS: [RegExp, (clause: Clause, match: PhraseMatch) => Reading | und
   [compilePhrases('(?:has|have|needs?)(?: got)? to be'), readPassive],
   [compilePhrases('(?:is|are) due'), readDue],
   [compilePhrases('(?:i am|we are)(?: just| also)?(?= \\w+ing )'), readProgressive],
+  [compilePhrases('(?:i|we)(?= .* (?:today|tonight|tomorrow))'), readPresent],
   [compilePhrases('you (?:will|would|should) (?:have|get)'), readDelivery],
   [
     compilePhrases(

@@ -1,6 +1,6 @@
 import { getShortName } from '../call.js';
 import type { Clause } from '../text/clauses.js';
-import { findNominalEnd, isContentWord, isPlural } from '../text/nounPhrases.js';
+import { findNominalEnd, isContentWord, isPlural, isPossessive } from '../text/nounPhrases.js';
 import { compilePhrases, compilePrefixes, createWordSet } from '../text/phrases.js';
 import { capitalize, formatTokens } from '../text/spelling.js';
 import { joinTokens, replaceText, type Token } from '../text/tokens.js';
@@ -43,6 +43,7 @@ const DELIVERY = compilePhrases(`
 const REWORDINGS: [RegExp, string][] = [
   [/^(?:flick|shoot|ping|fire)\b(?: over| through| across| off)?/, 'send'],
   [/^(?:put|pop|stick|get|drop) (.+) in (?:the|an) (post|mail|email)$/, '$2 $1'],
+  [/^let know\b/, 'confirm'],
   [/^get on ?to\b/, 'contact'],
   [/^give (.+?) a (?:call|ring|bell|buzz)\b/, 'call $1'],
   [/^(refund|invoice)(?: it| that| them)?\s*$/, 'send the $1'],
@@ -92,7 +93,10 @@ function endsObject(tokens: Token[], index: number): boolean {
     (DETERMINERS.has(previous.text) &&
       next !== undefined &&
       (isContentWord(next) || token.text === 'last')) ||
-    (index === 1 && next !== undefined && /^(?:first|together|last|whether)$/.test(token.text)) ||
+    (index === 1 &&
+      next !== undefined &&
+      /^(?:first|together|last|whether|which)$/.test(token.text)) ||
+    (/^(?:next|last)$/.test(token.text) && next !== undefined && isPossessive(next)) ||
     (MONTHS.includes(token.text) && !PREPOSITIONS.has(previous.text));
   const isLetComplement = tokens[0]?.text === 'let' && /^(?:know|have)$/.test(token.text);
   if (isModifier || isLetComplement) return false;
@@ -145,7 +149,9 @@ function neutralizeDeterminer(token: Token, index: number, tokens: Token[]): Tok
 
 /** Returns the verb and object of a task phrase, without its recipient, deadline and asides. */
 export function selectTitleTokens(phraseTokens: Token[]): Token[] {
-  const [verb, ...complement] = phraseTokens;
+  const [verb, ...complement] = phraseTokens.filter(
+    (token, index) => token.text !== phraseTokens[index + 1]?.text,
+  );
   if (!verb) return [];
   const tokens = [
     DELIVERY.test(joinTokens(phraseTokens)) ? replaceText(verb, 'send') : verb,

@@ -22,7 +22,7 @@ export const NON_TASK_VERBS = createWordSet(`
   miss spell repeat start begin use feel mean bet admit guess believe imagine understand live survive
   manage pass consider remember forget enjoy appreciate receive notice show explain suggest recommend
   offer fit squeeze pencil arrive stop swing head visit join connect continue sit stand expect watch
-  lose end note search categorize summarize describe thank scratch skip knock stick shuffle prefer invent catch ignore risk beat cost pretend
+  lose end note search categorize summarize describe thank scratch skip knock stick shuffle prefer invent act drive travel catch ignore risk beat cost pretend
 `);
 
 /** Verbs that hand something over, so that any of them can answer a request made with another. */
@@ -61,17 +61,19 @@ export const CALLBACK = compilePrefixes(`
   (?:call|ring|phone|try) (?:you|me|us)(?: back)?, (?:call|ring|phone) back,
   (?:text|email) (?:you|me|us)(?=$| (?:when|on|by|today|tomorrow|tonight|later|this|next)),
   give (?:you|me|us) a (?:\\w+ )?(?:call|ring|bell|buzz|shout), (?:get|come) back to (?:you|me|us),
-  follow up(?: with you|$), check (?:in|back)(?: with you)?, touch base, let (?:you|me|us) know
+  follow up(?: with you|$), check (?:in|back)(?: with you)?, touch base, let (?:you|me|us) know(?! (?:the|your) )
 `);
 
 /** Arranging the appointment, which the event already records. */
 const SCHEDULING_ACTION = `
   (?:book|put|pop|get|have|slot|mark|write|set|sign|take|pick|move|schedule|add|leave|bring|find|check|fix|transfer) (?:you|me|us|him|her)(?:$| (?:in|down|up|on|off|to|for|at|through|back|with|there|home|over|\\w+day|tomorrow|\\w+ed)),
   (?:get|find|book|give|offer) (?:you|me|us|him|her) (?:an?|the|some) (?:\\w+ )?(?:appointment|table|slot|time|discount|minute|second|moment|hand|hint|idea|reservation),
-  (?:book|(?:re)?schedule|make|set up|arrange|reserve|confirm|cancel|move|change|get|take|put|find|check|do|finish|complete|update|switch) (?:\\S+ ){0,3}(?:appointments?|booking|reservation|table|slot|visit|viewing|showing|time|date|following),
+  (?:book|(?:re)?schedule|make|set up|arrange|reserve|confirm|cancel|move|change|get|take|put|find|check|do|finish|complete|update|switch) (?:\\S+ ){0,3}(?:appointments?|booking|reservation|table|slot|visit|viewing|showing|meeting|time|date|day|following),
   (?:remove|take|put|add|pop) (?:\\S+ ){1,3}(?:the|my|your) (?:diary|calendar|schedule|book|system),
   (?:get|bring) (?:my|our|the) \\w+ in for, (?:drop|send) you a (?:text|reminder|confirmation),
-  put (?:it|that|this) (?:down|in$|as), bring (?:it|that|you) forward, (?:push|swap|switch) (?:you|it|that),
+  put (?:it|that|this) (?:down|in$|as), bring (?:it|that|you) forward, free up, waive, put a line,
+  (?:release|give|fill) (?:\\S+ ){1,2}(?:slot|spot|room|table), (?:take|pull) (?:you|the \\w+) off,
+  (?:push|swap|switch) (?:you|it|that),
   (?:send|get) (?:someone|somebody|(?:an?|the|our|my) (?:\\w+ )?(?:technician|tech|engineer|crew|truck|van|driver|plumber|electrician|guy|lad|notary)),
   (?:make|call|leave|move|take) (?:it|that)(?! (?:to|with) (?:the|me)), take the (?:\\w+ )?one,
   (?:do|give you|give me) (?:\\w+day|\\S*\\d\\S*|one|half|quarter|the \\d\\w+),
@@ -94,7 +96,7 @@ const IN_CALL_ACTION = `
 
 const IDIOM = `
   take (?:care|your time), tell a lie, tell .* (?:thanks|hello|hi), run out, have \\w+ed,
-  (?:cross|block|rub|scratch) (?:\\S+ ){1,2}(?:out|off), save (?:you|me|us), leave the (?:day|time),
+  (?:cross|block|rub|scratch) (?:\\S+ ){1,2}(?:out|off), save (?:you|me|us|your|my), leave the (?:day|time),
   make (?:sure|do|sense|a note|a start), have (?:to|been|you), turn up,
   get (?:there|here|in|going|started|to(?! (?:it|that))|through|home|away|on(?! to)|by|out|off|lost|well|back$),
   look (?:forward|after|like|out|for (?:you|me|us|an?)|good), work (?!out|up|on|it|them)\\w+,

@@ -3,12 +3,18 @@ import type { Call } from '../call.js';
 import { ALL_DAY_MINUTE, formatInstant } from '../mentions/calendar.js';
 import { resolveMeridiem } from '../mentions/meridiem.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
-import { isContentWord } from '../text/nounPhrases.js';
+import { getContentStems, isContentWord } from '../text/nounPhrases.js';
 import { compilePrefixes } from '../text/phrases.js';
 import { createQuote } from '../text/quotes.js';
 import { joinTokens, type Token } from '../text/tokens.js';
 import type { Task, TaskPhrase } from './task.js';
-import { findDeadline, findDueDate, isBounded, isTimeSettledLater } from './taskDeadlines.js';
+import {
+  findDeadline,
+  findDueDate,
+  findEarlierDeadline,
+  isBounded,
+  isTimeSettledLater,
+} from './taskDeadlines.js';
 import {
   isAcknowledged,
   isContingent,
@@ -49,15 +55,18 @@ function isAppointment(text: string, deadline: SlotMention, mentions: SlotMentio
 function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Task | undefined {
   if (isRefused(phrase, call.clauses) || isContingent(phrase, call.clauses)) return undefined;
   const text = joinTokens(phrase.tokens);
-  const deadline = findDeadline(phrase, mentions, call.clauses);
-  if (deadline && isAppointment(text, deadline, mentions)) return undefined;
+  const ownDeadline = findDeadline(phrase, mentions, call.clauses);
+  if (ownDeadline && isAppointment(text, ownDeadline, mentions)) return undefined;
 
   const deadlineIndex = phrase.tokens.findIndex(
-    (token) => token === deadline?.clause.tokens[deadline.start],
+    (token) => token === ownDeadline?.clause.tokens[ownDeadline.start],
   );
   const titleTokens = selectTitleTokens(
     deadlineIndex > 1 ? phrase.tokens.slice(0, deadlineIndex) : phrase.tokens,
   );
+  const deadline =
+    ownDeadline ??
+    findEarlierDeadline(phrase, getContentStems(titleTokens.slice(1)), mentions, call.clauses);
   return {
     phrase,
     titleTokens,
