@@ -8,7 +8,7 @@ import { joinTokens } from '../extraction/text/tokens.js';
 import { REASON } from './reasons.js';
 import { findStatements, type Statement } from './statements.js';
 
-const WEIGHTS = { reason: 1, newWord: 0.3, question: -1.5, perTurn: -0.35, perStatement: -0.3 };
+const WEIGHTS = { reason: 1, newWord: 0.3, perTurn: -0.35, perStatement: -0.3 };
 
 /** A topic adds its own score plus this to a statement that names it, if the sum is positive. */
 const TOPIC_OFFSET = 2;
@@ -37,13 +37,15 @@ function getScore(
   const stems = getContentStems(tokens);
   const namedTopics = topics.filter((topic) => stems.includes(topic.stems.at(-1) ?? ''));
   const newWordCount = countNewWords(statement, statedStems);
+  const isReason = REASON.test(joinTokens(tokens));
   if (newWordCount < (namedTopics.length > 0 ? 1 : NEW_WORD_COUNT.min)) return 0;
+  if (isQuestion && !isReason) return 0;
   return (
     namedTopics.reduce((sum, { score }) => sum + Math.max(score + TOPIC_OFFSET, 0), 0) +
     WEIGHTS.newWord * Math.min(newWordCount, NEW_WORD_COUNT.max) +
     WEIGHTS.perTurn * Math.max(turnIndex - 1, 0) +
     WEIGHTS.perStatement * index +
-    (REASON.test(joinTokens(tokens)) ? WEIGHTS.reason : WEIGHTS.question * Number(isQuestion))
+    WEIGHTS.reason * Number(isReason)
   );
 }
 

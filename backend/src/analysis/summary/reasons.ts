@@ -18,7 +18,7 @@ export const REASON = compilePhrases(`
   (?:can|could) (?:i|we) (?:book|order|get|have), do you (?:\\w+ )?(?:do|take|sell|fix),
   you (?:asked|were asking|rang|called|messaged me|left a message) about, you are (?:just )?due,
   (?:i|we) (?:have got (?:an?|some)|(?:have )?just \\w+|have (?:put|lost|seen|had|\\w+ed)),
-  (?:my|our|your|his|her|the) (?:(?!(?:the|and|my|your|name) )[a-z]+ ){1,3}?(?:is|are|has|have|keeps?|will not|needs|\\w+[^e]ed)
+  (?:my|our|your|his|her|the) (?:(?!(?:the|and|my|your|name|you|i|we|other|which) )[a-z]+ ){1,3}?(?:is|are|has|have|keeps?|will not|needs|\\w+[^e]ed)
 `);
 
 const MAX_WORDS = 16;
@@ -26,7 +26,8 @@ const MAX_WORDS = 16;
 const SENTENCE_OPENING =
   /^(?:yes|no|okay|oh|well|right|sure|please|thanks|sorry|great|hi|hello|actually)$/;
 const VERB_INTRODUCTION = /^(?:to|and|i|we|you|just)$/;
-const RUN_ON_WORD = /^(?:he|she|they|what|how|where|who|came|went|says?|said|keeps?|needs|wants)$/;
+const RUN_ON_WORD =
+  /^(?:you|he|she|they|what|how|where|who|came|went|says?|said|keeps?|needs|wants)$/;
 
 /** Without punctuation, an interjection or a determiner after a noun begins another sentence. */
 function startsSentence(tokens: Token[], index: number): boolean {
@@ -44,7 +45,7 @@ function startsSentence(tokens: Token[], index: number): boolean {
 function isEmbedded(first: Token | undefined, previous: Token | undefined): boolean {
   const word = previous?.text ?? 'and';
   if (/^(?:and|but|so)$/.test(word)) return false;
-  const isObject = canBeVerb(word) && DETERMINERS.has(first?.text ?? '');
+  const isObject = (canBeVerb(word) || word.endsWith('ing')) && DETERMINERS.has(first?.text ?? '');
   return isObject || [AUXILIARIES, PREPOSITIONS, CONJUNCTIONS].some((words) => words.has(word));
 }
 
@@ -52,7 +53,8 @@ function isEmbedded(first: Token | undefined, previous: Token | undefined): bool
 function isSinglePredicate(rest: Token[]): boolean {
   const last = rest.at(-1);
   const runsOn = rest.slice(1).some(({ text }) => AUXILIARIES.has(text) || RUN_ON_WORD.test(text));
-  return last !== undefined && canEndSentence(last) && !runsOn;
+  const isQuestion = rest[0]?.text === 'it' || rest[0]?.text === 'you';
+  return last !== undefined && canEndSentence(last) && !runsOn && !isQuestion;
 }
 
 /** Cuts the stated reason out of an unpunctuated clause, or returns no tokens. */

@@ -26,7 +26,7 @@ const UNQUOTABLE = compilePhrases(`
   this is, speaking, my name, name is, good (?:morning|afternoon|evening), thanks, thank you, bye,
   it is \\w+ (?:\\w+ )?(?:from|at|with|here), is (?:that|this) \\w+, (?:your|the) (?:name|address|number),
   ^(?:he|she|they|it(?! is (?:about|time))|that|this|those|then|or|no|yes|ha|which|because|only|if),
-  (?:i|we) will, let me, note to self, lol, ^(?:what|how|when|where|who|why)
+  (?:i|we) will, let me, go ahead, sorry, unfortunately, ^do not, note to self, lol, ^(?:what|how|when|where|who|why)
 `);
 
 const OPENING_WORD = compilePrefixes(`

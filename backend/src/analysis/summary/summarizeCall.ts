@@ -19,8 +19,8 @@ const MAX_SENTENCES = 3;
 const MIN_WORD_COUNT = 8;
 
 /** The more that a summary already says, the stronger a further topic has to be. */
-const MIN_TOPIC_SCORE = { alone: -1.8, afterItems: -1.2, afterQuote: -0.4 };
-const MAX_TOPICS = 2;
+const MIN_TOPIC_SCORE = { alone: -1.8, afterItems: -1.5, afterQuote: -0.8 };
+const MAX_TOPICS = 3;
 
 const listFormat = new Intl.ListFormat('en-GB');
 

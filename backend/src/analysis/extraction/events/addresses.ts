@@ -87,7 +87,11 @@ function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefin
   const letter = tokens
     .slice(digits.length, digits.length + 1)
     .filter(({ text }) => /^[a-d]$/.test(text));
-  const words = takeStreetWords(tokens.slice(digits.length + letter.length), isCased);
+  const rest = tokens.slice(digits.length + letter.length);
+  // A house number and a street type make an address, however the transcript capitalizes it.
+  const anyCaseWords = takeStreetWords(rest, false);
+  const hasType = findTypeIndex(anyCaseWords, (word) => STREET.test(word)) > 0;
+  const words = hasType ? anyCaseWords : takeStreetWords(rest, isCased);
   const typeIndex = findTypeIndex(
     words,
     (word) => STREET.test(word) || RARE_STREET_TYPES.has(word),

@@ -1,5 +1,10 @@
 import { isContentWord } from '../text/nounPhrases.js';
-import { isPersonName, isPlaceName, isRegionName } from '../text/partsOfSpeech.js';
+import {
+  isOrganizationName,
+  isPersonName,
+  isPlaceName,
+  isRegionName,
+} from '../text/partsOfSpeech.js';
 import { compilePhrases, compilePrefixes, compileSuffixes } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens } from '../text/tokens.js';
 import { DETERMINERS } from '../text/vocabulary.js';
@@ -8,7 +13,7 @@ import { canBeName } from './places.js';
 
 /** Text before a place that shows that the appointment is not there. */
 const OTHER_PLACE_LEAD = compilePhrases(`
-  (?:send|mail|post|ship|email|forward) .* to$, used to, calling from, for calling, welcome to,
+  (?:send|mail|post|ship|email|forward) .* to$, used to, calling from, for calling, welcome to, name is$,
   (?:spoke|met|talked|worked|bought) (?:\\S+ )*(?:at|in|on)$,
   (?:was|were|been) (?:\\w+ )?(?:at|in|on|outside)$, not(?: at| in| on| to)?$,
   (?:instead of|rather than)(?: at| in| on)?$, (?:park|parking) (?:\\w+ )?(?:at|in|on)$,
@@ -36,17 +41,18 @@ const SELF_INTRODUCTION = compileSuffixes(`
 
 const PERSON_POSITION = compileSuffixes('(?:i am|he is|she is)(?: up| out| down)? (?:at|in|on)');
 const PREDICATE = compilePrefixes('is, has, will, was');
-const NAME_STATEMENT = compileSuffixes('it is, \\S*\\d');
 
-const MIN_CONFIDENCE = 0.6;
+/** A misheard word is far more likely to look like a name than like a venue or a street. */
+const MIN_CONFIDENCE = { name: 0.9, other: 0.6 };
 const MAX_OPENING_TURN = 2;
 
 function isAddress({ kind }: PlaceMention): boolean {
   return kind === 'address' || kind === 'shortAddress';
 }
 
-function isUnclear({ tokens }: PlaceMention): boolean {
-  return getMeanConfidence(tokens.filter(({ text }) => !DETERMINERS.has(text))) < MIN_CONFIDENCE;
+function isUnclear({ kind, tokens }: PlaceMention): boolean {
+  const confidence = getMeanConfidence(tokens.filter(({ text }) => !DETERMINERS.has(text)));
+  return confidence < MIN_CONFIDENCE[kind === 'name' || kind === 'noun' ? 'name' : 'other'];
 }
 
 /** True for "I'm at the dentist", where only an exact place would be an invitation. */
@@ -80,9 +86,7 @@ function isProposedName({ tokens, lead, clause, following }: PlaceMention): bool
   if (clause.turnIndex <= MAX_OPENING_TURN) return false;
   const isQuestion = clause.isQuestion && following.length === 0;
   const isStatement =
-    tokens.length > 1 &&
-    NAME_STATEMENT.test(lead) &&
-    !tokens.some(({ text }) => isPersonName(text));
+    tokens.length > 1 && lead.endsWith('it is') && !tokens.some(({ text }) => isPersonName(text));
   return isQuestion || isStatement || lead.endsWith('still');
 }
 
@@ -95,7 +99,7 @@ function isOtherName(mention: PlaceMention): boolean {
   if (WHEREABOUTS.test(lead) || (isSingleWord && isRegionName(word))) return true;
   if (lead === '' && isSingleWord && !canBeName(word)) return true;
   const isPerson = isPersonName(word) && !isPlaceName(word);
-  if (cue === 'mention') return isPerson || !isProposedName(mention);
+  if (cue === 'mention') return isPerson || isOrganizationName(word) || !isProposedName(mention);
   return isPerson && isSingleWord && !/(?:at|in)$/.test(lead);
 }
 

@@ -94,14 +94,14 @@ function readFullPlace(tokens: Token[], isCased: boolean): Place | undefined {
 }
 
 /** True when the previous turn offers "this or that", and `clause` opens by repeating one option. */
-function opensWithChoice(clause: Clause, clauses: Clause[]): boolean {
-  const word = clause.tokens[0]?.text ?? '';
+function opensWithChoice(clause: Clause, { clauses, isCased }: Context): boolean {
+  const isOption = (token: Token, index: number, tokens: Token[]) =>
+    token.text === clause.tokens[0]?.text &&
+    (!isCased || (index > 0 ? isCapitalized(token) : tokens.slice(2, 3).some(isCapitalized))) &&
+    [tokens[index - 1], tokens[index + 1]].some((other) => other?.text === 'or');
   const opensTurn = clauses[clause.index - 1]?.turnIndex !== clause.turnIndex;
   return (
-    opensTurn &&
-    selectTurns(clauses, clause, -1, -1).some(({ text }) =>
-      [` ${word} or `, ` or ${word} `].some((option) => ` ${text} `.includes(option)),
-    )
+    opensTurn && selectTurns(clauses, clause, -1, -1).some(({ tokens }) => tokens.some(isOption))
   );
 }
 
@@ -119,7 +119,7 @@ function findCue(clause: Clause, start: number, place: Place, context: Context):
   if (previous && context.timeTokens.has(previous) && endsClause && !isSingleName) return 'time';
 
   if (start === 0) {
-    const isChoice = place.kind !== 'noun' && opensWithChoice(clause, context.clauses);
+    const isChoice = place.kind !== 'noun' && opensWithChoice(clause, context);
     return isChoice ? 'meeting' : 'mention';
   }
   return previous?.punctuation === ',' ? 'mention' : findPlaceCue(lead, endsClause);

@@ -80,6 +80,7 @@ const IDIOM_NOUNS = createWordSet(`
   christmas easter thanksgiving spring summer autumn fall winter sunrise sunset dawn dusk outside
   dot nose button knocker loop way road move go cards money clear red dark rain sun heat wet cold
   post mail inbox portal app form invoice bill quote contract lease file card screen least most
+  somewhere anywhere
 `);
 
 const MAX_NAME_WORDS = 5;

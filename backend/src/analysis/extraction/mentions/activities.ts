@@ -137,7 +137,7 @@ function findPhraseStart(tokens: Token[], nounStart: number): number | undefined
     if (!previous || (previous.punctuation !== '' && previous.punctuation !== '-'))
       return undefined;
     if (DETERMINERS.has(previous.text) || /^for$|'s$/.test(previous.text)) return start;
-    if (!isContentWord(previous)) return undefined;
+    if (!isContentWord(previous) || /^needs?$/.test(previous.text)) return undefined;
   }
   return undefined;
 }

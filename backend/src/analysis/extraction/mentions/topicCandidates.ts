@@ -58,7 +58,7 @@ const GREETING = compilePhrases(
 const BUSINESS_WORD = compilePhrases('i, we, my, our, you, your, about');
 
 /** Spelled letters, amounts and hedges make no sense in a list of topics. */
-const UNNAMEABLE_WORD = /^(?:[b-z]|\d.*|own|little|same|other|whole|hundred|thousand)$/;
+const UNNAMEABLE_WORD = /^(?:[b-z]|\d.*|name|having|own|little|same|other|whole|hundred|thousand)$/;
 
 /** Callers state their business early. */
 const MAX_CLAUSES = 120;

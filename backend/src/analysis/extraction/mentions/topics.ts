@@ -56,6 +56,13 @@ const PREDICATE = compilePrefixes(
 
 const PLACE_INTRODUCTION = compileSuffixes('in, at, on, from, by, to, over, under, off');
 
+/** True for the "a miracle" of "it's a miracle", said once and not asked for. */
+function isPassingMention({ opener, words, count, lead }: Candidate): boolean {
+  const isIndefinite = /^(?:an?)?$/.test(opener?.text ?? '');
+  const isIntroduced = REASON_INTRODUCTION.test(lead) || INTEREST_INTRODUCTION.test(lead);
+  return isIndefinite && words.length === 1 && count === 1 && !isIntroduced;
+}
+
 /** The signs that a phrase names what the call is about. A sum above 0 makes that likely. */
 const SIGNS: Sign<Candidate>[] = [
   [1.6, ({ lead }) => REASON_INTRODUCTION.test(lead)],
@@ -66,6 +73,7 @@ const SIGNS: Sign<Candidate>[] = [
   [0.6, ({ isAnswer }) => isAnswer],
   [0.3, ({ words }) => words.filter(isContentWord).length > 1],
   [-0.3, ({ opener }) => !opener],
+  [-0.8, isPassingMention],
   [-0.7, ({ lead }) => PLACE_INTRODUCTION.test(lead)],
   [-1, ({ words }) => isRoleNoun(words.at(-1)?.text ?? '')],
   [-1, ({ words }) => words.every(isCapitalized)],

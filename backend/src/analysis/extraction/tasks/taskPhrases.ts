@@ -1,6 +1,6 @@
 import type { Clause } from '../text/clauses.js';
 import { findRunEnd, isContentWord, isPlural } from '../text/nounPhrases.js';
-import { canBeVerb, findBaseVerb, isParticiple } from '../text/partsOfSpeech.js';
+import { canBeVerb, findBaseVerb, canBeNoun } from '../text/partsOfSpeech.js';
 import { compilePhrases, compilePrefixes, compileSuffixes, joinPhrases } from '../text/phrases.js';
 import { joinTokens, replaceText, type Token } from '../text/tokens.js';
 import { DETERMINERS, ERRAND_VERBS, HONORIFIC, isFunctionWord } from '../text/vocabulary.js';
@@ -42,7 +42,7 @@ const LEAD_INS: [TaskForce, RegExp][] = [
     'request',
     compileLeadIns(`
     (?:can|could|would|will) you, (?:would|do) you mind, (?<!yes )please, are you able to, ^(?:and |but |so )?do,
-    (?:if|chance|think) you (?:can|could|would), ^you can, (?:need|want|like|ask|get) you to, you must,
+    (?:if|chance|think) you (?:can|could|would),  (?:need|want|like|ask|get) you to, you must,
     (?<!do |did |if )you (?:\\w+ )?(?:need|have|have got) to,
     you (?:will|might|may) (?:\\w+ )?(?:need|want|have) to,
     (?:do not forget|remember|make sure|be sure) to, make sure (?:that )?you,
@@ -87,7 +87,7 @@ const RUN_ON_INTRODUCTION = compileSuffixes(
 
 /** A task even without a lead-in, after "and", "just" or words that were not heard. */
 const SENDING = compilePrefixes(
-  '(?:send|email|text|forward) (?:me|us|you|the) \\w+, get (?:me|us) (?:the|your)',
+  '(?:send|email|text|forward|mail|post) (?:me|us|you|the) \\w+, get (?:me|us) (?:the|your)',
 );
 const MIN_LEAD_IN_CONFIDENCE = 0.7;
 const TAG_QUESTION = compileSuffixes('(?:would|will|could|can) you, okay, yes, please, all right');
@@ -165,7 +165,7 @@ function findForce(
     .slice(Math.max(index - 2, 0), index)
     .some(({ confidence }) => confidence < MIN_LEAD_IN_CONFIDENCE);
   if (
-    (hasUnclearLeadIn || /(?:^| )(?:and|just|if you)$/.test(precedingText)) &&
+    (hasUnclearLeadIn || /(?:^| )(?:and|just|if you|you can)$/.test(precedingText)) &&
     SENDING.test(joinTokens(tokens.slice(index, index + 3)))
   )
     return 'imperative';
@@ -249,7 +249,7 @@ function canBeTaskVerb({ text }: Token, previous: Token | undefined): boolean {
     LIGHT_VERBS.has(text)
   )
     return true;
-  return isContentWord({ text }) && (text.endsWith('ing') || !isParticiple(text));
+  return isContentWord({ text }) && canBeNoun(text);
 }
 
 /** Finds the promises, offers, requests and imperatives of `clause`, in order. */

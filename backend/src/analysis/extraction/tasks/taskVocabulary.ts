@@ -22,7 +22,7 @@ export const NON_TASK_VERBS = createWordSet(`
   miss spell repeat start begin use feel mean bet admit guess believe imagine understand live survive
   manage pass consider remember forget enjoy appreciate receive notice show explain suggest recommend
   offer fit squeeze pencil arrive stop swing head visit join connect continue sit stand expect watch
-  lose end note search categorize summarize describe thank scratch skip knock stick shuffle prefer invent act drive travel catch ignore risk beat cost pretend
+  lose end note search categorize summarize describe thank scratch skip knock stick shuffle prefer mind recall invent act drive travel catch ignore risk beat cost pretend
 `);
 
 /** Verbs that hand something over, so that any of them can answer a request made with another. */
