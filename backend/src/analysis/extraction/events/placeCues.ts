@@ -6,7 +6,7 @@ import { compilePhrases, compileSuffixes, joinPhrases } from '../text/phrases.js
  * - `meeting`: "meet me at", "come to", or the reply to "where?".
  * - `time`: it follows the time: "Friday at two in".
  * - `position`: "it's at", "we're on".
- * - `preposition`: any other "at", "in" or "on".
+ * - `preposition`: every other "at", "in" or "on".
  * - `mention`: "it's", "still", or the start of a sentence.
  */
 export type PlaceCue = 'meeting' | 'time' | 'position' | 'preposition' | 'mention' | 'none';

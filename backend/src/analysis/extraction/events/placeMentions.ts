@@ -6,7 +6,7 @@ import { capitalize, formatTokens } from '../text/spelling.js';
 import { joinTokens, type Token } from '../text/tokens.js';
 import { isCalendarWord, isFunctionWord } from '../text/vocabulary.js';
 import { findPlaceCue, opensWhereAnswer, type PlaceCue } from './placeCues.js';
-import { readPlace, type Place, type PlaceKind } from './places.js';
+import { readPlace, startsWithRoom, type Place, type PlaceKind } from './places.js';
 
 /** A phrase that can name a place, in its clause. */
 export interface PlaceMention extends Place {
@@ -30,6 +30,11 @@ const MAX_PLACE_TOKENS = 18;
 
 const PLACE_OPENING = compilePrefixes('the, our, my, your, their, his, her, one, first, \\d+');
 
+/** A phrase after these words is an object or a quantity. */
+const NON_PLACE_INTRODUCTION = compilePrefixes(
+  'of, with, have, has, got, get, need, do, does, take, send, email, make, all, me, than, if',
+);
+
 /** A name without a capital letter or a determiner follows one of these words. */
 const NAME_INTRODUCTION = compilePrefixes(`
   at, in, on, to, from, by, into, over, via, outside, inside, is, be, still, use, say, said, about,
@@ -46,7 +51,8 @@ const KIND_PRECEDENCE: PlaceKind[] = ['address', 'shortAddress', 'street'];
 function canStartPlace(tokens: Token[], index: number, timeTokens: Set<Token>): boolean {
   const [previous, token] = [tokens[index - 1], tokens[index]];
   if (!token || timeTokens.has(token) || previous?.punctuation === '-') return false;
-  if (PLACE_OPENING.test(token.text)) return true;
+  if (PLACE_OPENING.test(token.text))
+    return previous?.punctuation !== '' || !NON_PLACE_INTRODUCTION.test(previous.text);
   if (isFunctionWord(token.text) || isCalendarWord(token.text)) return false;
   return (
     previous?.punctuation !== '' ||
@@ -86,7 +92,9 @@ function readFullPlace(tokens: Token[], isCased: boolean): Place | undefined {
   if (!first || !/^,?$/.test(first.tokens.at(-1)?.punctuation ?? '')) return first;
   const following = tokens.slice(first.tokens.length);
   const preposition = following.slice(0, 1).filter(({ text }) => /^(?:on|in|at)$/.test(text));
-  const second = readPlace(following.slice(preposition.length), isCased);
+  const canHaveSecond =
+    preposition.length > 0 || first.kind === 'room' || startsWithRoom(following);
+  const second = canHaveSecond && readPlace(following.slice(preposition.length), isCased);
   if (!second) return first;
   const isOnePlace =
     preposition.length > 0 ? canContain(second, first) : isRoomAndBuilding(first, second);

@@ -24,7 +24,7 @@ import { formatSpokenNumber, readAddress, takeNumber } from './addresses.js';
 /**
  * - `address`: "12 Bridge Street"; `shortAddress`: "420 Pecan"; `street`: "Bridge Street".
  * - `namedVenue`: "the Leeds office"; `describedVenue`: "the village hall"; `venue`: "the office".
- * - `room`: "room 114"; `service`: "Zoom"; `name`: any other name; `noun`: any other thing, such as "the paddock".
+ * - `room`: "room 114"; `service`: "Zoom"; `name`: "Leeds"; `noun`: "the paddock".
  */
 export type PlaceKind =
   | 'address'
@@ -85,8 +85,14 @@ const IDIOM_NOUNS = createWordSet(`
 
 const MAX_NAME_WORDS = 5;
 
-function readRoom([label, ...rest]: Token[], isCased: boolean): Place | undefined {
-  if (!label || !ROOM_LABELS.has(label.text) || label.punctuation !== '') return undefined;
+export function startsWithRoom([label]: Token[]): boolean {
+  return label?.punctuation === '' && ROOM_LABELS.has(label.text);
+}
+
+function readRoom(tokens: Token[], isCased: boolean): Place | undefined {
+  const [label] = tokens;
+  if (!label || !startsWithRoom(tokens)) return undefined;
+  const rest = tokens.slice(1);
   const letter = rest.slice(0, 1).filter(({ text }) => /^[b-h]$/.test(text));
   const numberTokens = rest.slice(letter.length);
   // In an unpunctuated "flat 2 14 mill lane", only the first number is the flat's.

@@ -33,7 +33,7 @@ const NEED_INTRODUCTION = compileSuffixes(`
   (?:can|could) i (?:get|have), without, out of, lost, mislaid, (?:have|did) you(?: got| \\w+)?
 `);
 const PLACE_INTRODUCTION = compileSuffixes(
-  '(?<!waiting |out )(?:in|on|at|to|from|through|with|for|by|into|under|off)',
+  '(?<!waiting |out |look )(?:in|on|at|to|from|through|with|for|by|into|under|off)',
 );
 
 /** A noun without a determiner can follow these. */

@@ -93,7 +93,9 @@ export function isSpecific(task: Task): boolean {
 /** A task with what is known of its call. */
 type TaskInCall = Task & { call: Call; hasAppointment: boolean };
 
-function getVerbScore(verb: string): number {
+function getVerbScore(task: Task): number {
+  const verb = getVerb(task);
+  if (task.phrase.hasImpliedVerb) return 0;
   if (CASUAL_VERBS.has(verb)) return 2;
   if (ERRAND_VERBS.has(verb)) return 4;
   return LIGHT_VERBS.has(verb) ? 1 : 0;
@@ -114,7 +116,7 @@ function isReasonForCall({ phrase: { clause }, call }: TaskInCall): boolean {
 const FORCE_SCORES: Record<TaskForce, number> = {
   promise: 2,
   request: 1,
-  imperative: 0,
+  imperative: 1,
   obligation: -2,
   offer: -3,
 };
@@ -130,13 +132,13 @@ const SIGNS: Sign<TaskInCall>[] = [
   [-3, isReasonForCall],
   [-3, (task) => isReasonForCall(task) && task.phrase.hasImpliedVerb === true],
   [-5, ({ titleTokens }) => HOSPITALITY.test(joinTokens(titleTokens))],
-  [-4, ({ phrase }) => phrase.hasImpliedVerb === true],
 ];
 
 export function isLikelyTask(task: TaskInCall): boolean {
   const { force } = task.phrase;
-  if (task.isCallback) return force !== 'offer' || task.isAgreed || !task.hasAppointment;
-  return getVerbScore(getVerb(task)) + FORCE_SCORES[force] + sumSigns(SIGNS, task) >= MIN_SCORE;
+  if (task.isCallback)
+    return force !== 'offer' || task.isAgreed || EXPLICIT_CALLBACK.test(task.phrase.clause.text);
+  return getVerbScore(task) + FORCE_SCORES[force] + sumSigns(SIGNS, task) >= MIN_SCORE;
 }
 
 /** Misheard speech is full of accidental verb phrases, but rarely of typical errands. */

@@ -4,12 +4,13 @@ import { findBaseVerb, isParticiple } from '../text/partsOfSpeech.js';
 import { compilePhrases, compilePrefixes, findMatches, type PhraseMatch } from '../text/phrases.js';
 import { joinTokens, type Token } from '../text/tokens.js';
 import { DETERMINERS, ERRAND_VERBS } from '../text/vocabulary.js';
-import { createWord, type TaskPhrase } from './task.js';
+import { createWord, type TaskForce, type TaskPhrase } from './task.js';
 import { DEADLINE, DELIVERABLE, PAYMENT } from './taskVocabulary.js';
 
 type Reading = Pick<TaskPhrase, 'force' | 'tokens' | 'hasImpliedVerb'>;
 
 const BOUNDED_DEADLINE = compilePhrases('(?:by|before|no later than|back) \\w+');
+const PRONOUN = /^(?:it|them|that|those)$/;
 const LEADING_WORDS = /^(?:and|but|so|then|also|yes|okay|well|oh|now|just)$/;
 
 /** In the present tense, these verbs give the reason for the call or an excuse. */
@@ -22,30 +23,40 @@ const NON_TASK_PARTICIPLE = compilePrefixes(
   'booked, scheduled, moved, delivered, looked, included, confirmed, involved, closed, based, used',
 );
 
-/** Makes "send the form" or "pay the deposit" from the thing that is needed. */
-function implyVerb(object: Token[], force: TaskPhrase['force']): Reading | undefined {
-  const [first] = object;
-  if (!first) return undefined;
-  const head = object.slice(0, findObjectEnd(object)).at(-1);
-  const verb = force === 'request' && PAYMENT.test(head?.text ?? '') ? 'pay' : 'send';
-  return { force, tokens: [createWord(verb, first), ...object], hasImpliedVerb: true };
-}
-
 /** Returns the index after the noun phrase or pronoun that `tokens` start with. */
 function findObjectEnd(tokens: Token[]): number {
+  const [first, second] = tokens;
+  if (first && PRONOUN.test(first.text) && (!second || isParticiple(second.text))) return 1;
   const start = tokens.findIndex(
-    ({ text }) => !DETERMINERS.has(text) && !/^(?:it|them|last)$/.test(text),
+    ({ text }) => !DETERMINERS.has(text) && !PRONOUN.test(text) && text !== 'last',
   );
-  if (start < 0) return tokens.length;
-  const end =
-    isParticiple(tokens[start]?.text ?? '') &&
-    start > 0 &&
-    !/^(?:the|an?|my|your|our)$/.test(tokens[start - 1]?.text ?? '')
-      ? start
-      : findNominalEnd(tokens, start);
-  return end > 0 && tokens[end]?.text === 'of'
-    ? end + 1 + findObjectEnd(tokens.slice(end + 1))
-    : end;
+  const end = start < 0 ? tokens.length : findNominalEnd(tokens, start);
+  const hasComplement = end > 0 && tokens[end]?.text === 'of';
+  return hasComplement ? end + 1 + findObjectEnd(tokens.slice(end + 1)) : end;
+}
+
+function selectNeedVerb(phrase: Token[]): string {
+  const objectEnd = findObjectEnd(phrase);
+  const nextWord = phrase[objectEnd]?.text ?? '';
+  if (PAYMENT.test(phrase[objectEnd - 1]?.text ?? '')) return 'pay';
+  if (nextWord === 'back' || DELIVERABLE.test(joinTokens(phrase.slice(0, objectEnd))))
+    return 'send';
+  return /^(?:out|off|up|down|ready)$/.test(nextWord) ? 'get' : 'provide';
+}
+
+/** Makes "send the form" or "pay the deposit" from the thing that is needed or promised. */
+function implyVerb(phrase: Token[], force: TaskForce): Reading | undefined {
+  const [first] = phrase;
+  if (!first) return undefined;
+  const verb = force === 'promise' ? 'send' : selectNeedVerb(phrase);
+  return { force, tokens: [createWord(verb, first), ...phrase], hasImpliedVerb: true };
+}
+
+/** Turns "cleared" into "clear", if that can be a task. */
+function findTaskVerb(participle: Token): Token | undefined {
+  const { text } = participle;
+  const verb = isParticiple(text) && !NON_TASK_PARTICIPLE.test(text) && findBaseVerb(text);
+  return verb ? createWord(verb === 'do' ? 'finish' : verb, participle) : undefined;
 }
 
 /** Reads "the garage cleared out by Friday" as "clear the garage out by Friday". */
@@ -53,15 +64,8 @@ export function readCausative(tokens: Token[]): Token[] | undefined {
   const objectEnd = findObjectEnd(tokens);
   const participle = tokens[objectEnd];
   if (objectEnd === 0 || !participle || tokens[objectEnd - 1]?.punctuation !== '') return undefined;
-  const isAction = isParticiple(participle.text) && !NON_TASK_PARTICIPLE.test(participle.text);
-  const verb = isAction ? (findBaseVerb(participle.text) ?? participle.text) : '';
-  if (verb === '' || verb.endsWith('ed')) return undefined;
-  const object = tokens.slice(0, objectEnd);
-  return [
-    createWord(verb === 'do' ? 'finish' : verb, participle),
-    ...object,
-    ...tokens.slice(objectEnd + 1),
-  ];
+  const verb = findTaskVerb(participle);
+  return verb && [verb, ...tokens.toSpliced(objectEnd, 1)];
 }
 
 function readNeed({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
@@ -74,7 +78,8 @@ function readNeed({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
   if (causative) return DEADLINE.test(text) ? { force: 'request', tokens: causative } : undefined;
   const objectText = joinTokens(object.slice(0, findObjectEnd(object)));
   const isDeliverable = DELIVERABLE.test(objectText);
-  if (/^(?:it|them|that|those|)$/.test(objectText) && !/^\w+ back/.test(text)) return undefined;
+  // "I need it by Friday" only gives an earlier task its deadline.
+  if ((objectText === '' || PRONOUN.test(objectText)) && !/^\w+ back/.test(text)) return undefined;
   const isNeeded =
     BOUNDED_DEADLINE.test(text) ||
     (isDeliverable && (isEmphatic || DEADLINE.test(text))) ||
@@ -86,20 +91,14 @@ function getSubject({ tokens }: Clause, { start }: PhraseMatch): Token[] {
   const precedingTokens = tokens.slice(0, start);
   const phraseStart = precedingTokens.findLastIndex(({ punctuation }) => punctuation === ',') + 1;
   const subject = precedingTokens.slice(phraseStart);
-  return subject.slice(
-    Math.max(
-      subject.findIndex(({ text }) => !LEADING_WORDS.test(text)),
-      0,
-    ),
-  );
+  const subjectStart = subject.findIndex(({ text }) => !LEADING_WORDS.test(text));
+  return subjectStart < 0 ? [] : subject.slice(subjectStart);
 }
 
 function readPassive(clause: Clause, match: PhraseMatch): Reading | undefined {
   const [participle, ...rest] = clause.tokens.slice(match.end);
-  const verb = participle && isParticiple(participle.text) && findBaseVerb(participle.text);
-  if (!verb || NON_TASK_PARTICIPLE.test(participle.text)) return undefined;
-  const tokens = [createWord(verb, participle), ...getSubject(clause, match), ...rest];
-  return { force: 'obligation', tokens };
+  const verb = participle && findTaskVerb(participle);
+  return verb && { force: 'obligation', tokens: [verb, ...getSubject(clause, match), ...rest] };
 }
 
 function readDue(clause: Clause, match: PhraseMatch): Reading | undefined {
@@ -109,21 +108,15 @@ function readDue(clause: Clause, match: PhraseMatch): Reading | undefined {
   return isOwed ? implyVerb([...subject, ...rest], 'request') : undefined;
 }
 
-function readProgressive({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
-  const [gerund, ...rest] = tokens.slice(match.end);
-  const verb = gerund && findBaseVerb(gerund.text);
-  const isErrand = verb && [verb, verb.replace(/^re/, '')].some((word) => ERRAND_VERBS.has(word));
-
+/** Reads "I'm ordering it today" and "I order it today". */
+function readPlan({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
+  const [word, ...rest] = tokens.slice(match.end);
+  if (!word) return undefined;
+  const verb = word.text.endsWith('ing') ? (findBaseVerb(word.text) ?? word.text) : word.text;
+  const isErrand = ERRAND_VERBS.has(verb) || ERRAND_VERBS.has(verb.replace(/^re/, ''));
   return isErrand && !OTHER_BUSINESS.test(verb) && DEADLINE.test(joinTokens(rest))
-    ? { force: 'promise', tokens: [createWord(verb, gerund), ...rest] }
+    ? { force: 'promise', tokens: [createWord(verb, word), ...rest] }
     : undefined;
-}
-
-function readPresent({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
-  const phrase = tokens.slice(match.end);
-  const isErrand =
-    ERRAND_VERBS.has(phrase[0]?.text ?? '') && !OTHER_BUSINESS.test(phrase[0]?.text ?? '');
-  return isErrand ? { force: 'promise', tokens: phrase } : undefined;
 }
 
 function readDelivery({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
@@ -135,7 +128,10 @@ function readDelivery({ tokens }: Clause, match: PhraseMatch): Reading | undefin
 }
 
 function readDispatch(clause: Clause, match: PhraseMatch): Reading | undefined {
-  return implyVerb(getSubject(clause, match), 'promise');
+  const object = getSubject(clause, match).map((token) =>
+    token.text === 'they' ? createWord('them', token) : token,
+  );
+  return implyVerb(object, 'promise');
 }
 
 /** Statements that set a task without asking for it or promising it in so many words. */
@@ -148,8 +144,8 @@ const STATEMENTS: [RegExp, (clause: Clause, match: PhraseMatch) => Reading | und
   ],
   [compilePhrases('(?:has|have|needs?)(?: got)? to be'), readPassive],
   [compilePhrases('(?:is|are) due'), readDue],
-  [compilePhrases('(?:i am|we are)(?: just| also)?(?= \\w+ing )'), readProgressive],
-  [compilePhrases('(?:i|we)(?= .* (?:today|tonight|tomorrow))'), readPresent],
+  [compilePhrases('(?:i am|we are)(?: just| also)?(?= \\w+ing )'), readPlan],
+  [compilePhrases('(?:i|we)(?= .* (?:today|tonight|tomorrow))'), readPlan],
   [compilePhrases('you (?:will|would|should) (?:have|get)'), readDelivery],
   [
     compilePhrases(

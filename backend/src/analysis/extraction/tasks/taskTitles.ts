@@ -20,13 +20,15 @@ const MAX_TITLE_WORDS = 10;
 
 const PARTICIPANTS = createWordSet('you me us ya');
 const DEICTIC_DETERMINERS = createWordSet('my your our that those these this the');
+const VERB_COMPLEMENTS = createWordSet('first together last whether which');
 const PARTICLES = createWordSet('up off out back down');
 
 /** Phrases that end the object of a task: recipients, deadlines and asides. */
 const OBJECT_END = compilePrefixes(`
   (?:over |across |through |out |back |round )?(?:to|for|with|from) (?:you|me|us|ya|both|yourself|everyone),
   (?:in )?with (?:him|her|them), (?:over|across|through|round)$, along, ready, directly, ahead,
-  early, online, yourself, myself, in writing, at the moment, by, before, till, within, after, as soon, first thing, right (?:now|away),
+  early, online, yourself, myself, in writing, at the moment, by, before, till, within, after,
+  as soon, first thing, right (?:now|away),
   no later, end of, in advance, at once, in the (?:morning|afternoon|evening|meantime|next),
   in a (?:bit|minute|moment|few|sec), (?:next|this) time, at (?:some point|the same time),
   at (?:your|the) (?:earliest|latest), (?:on|over|at) the weekend, on (?:the|my|your) (?:way|day),
@@ -39,16 +41,18 @@ const DELIVERY = compilePhrases(`
   ^(?:get|give|drop) (?:you|me|us)(?! from), ^(?:get|have) .*(?:to (?:you|me|us|him|her)|with you|over|across)
 `);
 
+const DISPATCH = compilePrefixes('get .+ out(?! of)');
+
 /** Informal verb phrases, as the user would write them on a list. */
 const REWORDINGS: [RegExp, string][] = [
   [/^(?:flick|shoot|ping|fire)\b(?: over| through| across| off)?/, 'send'],
   [/^(?:put|pop|stick|get|drop) (.+) in (?:the|an) (post|mail|email)$/, '$2 $1'],
+  [/^send (.+) out$/, 'send $1'],
   [/^let know\b/, 'confirm'],
   [/^get on ?to\b/, 'contact'],
   [/^give (.+?) a (?:call|ring|bell|buzz)\b/, 'call $1'],
   [/^(refund|invoice)(?: it| that| them)?\s*$/, 'send the $1'],
   [/^have (.+?)(?: in| ready)?$(?<!look at.*)/, 'prepare $1'],
-  [/^get (.+?) out$/, 'send $1'],
   [/^(?:let have|send (?:over|through|across))\b/, 'send'],
   [/^(email|text|forward) (?:over|through|across)\b/, '$1'],
 ];
@@ -75,31 +79,30 @@ function startsNewPhrase(tokens: Token[], index: number): boolean {
   );
 }
 
+/** True for a word that would end the object, but here modifies it: "the March invoice". */
+function isModifier(tokens: Token[], index: number): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (!previous || !token) return false;
+  if (MONTHS.includes(token.text)) return !PREPOSITIONS.has(previous.text);
+  if (!next) return false;
+  if (index === 1 && VERB_COMPLEMENTS.has(token.text)) return true;
+  if (/^(?:next|last)$/.test(token.text) && isPossessive(next)) return true;
+  return DETERMINERS.has(previous.text) && (isContentWord(next) || token.text === 'last');
+}
+
+/** True when the word after "and" or "or" continues the object, and starts no other action. */
+function continuesList(next: Token | undefined): boolean {
+  if (!next || NON_TASK_VERBS.has(next.text) || /^(?:ask|let)$/.test(next.text)) return false;
+  return isContentWord(next) || DETERMINERS.has(next.text) || MONTHS.includes(next.text);
+}
+
 function endsObject(tokens: Token[], index: number): boolean {
   const [previous, token, next] = tokens.slice(index - 1);
   if (!previous || !token || previous.punctuation === '-') return false;
-  if (/[,:—–]/.test(previous.punctuation)) return true;
-  if (token.text === 'and' || token.text === 'or') {
-    return (
-      !next ||
-      NON_TASK_VERBS.has(next.text) ||
-      next.text === 'ask' ||
-      next.text === 'let' ||
-      !(isContentWord(next) || DETERMINERS.has(next.text) || MONTHS.includes(next.text))
-    );
-  }
-  if (startsNewPhrase(tokens, index)) return true;
-  const isModifier =
-    (DETERMINERS.has(previous.text) &&
-      next !== undefined &&
-      (isContentWord(next) || token.text === 'last')) ||
-    (index === 1 &&
-      next !== undefined &&
-      /^(?:first|together|last|whether|which)$/.test(token.text)) ||
-    (/^(?:next|last)$/.test(token.text) && next !== undefined && isPossessive(next)) ||
-    (MONTHS.includes(token.text) && !PREPOSITIONS.has(previous.text));
+  if (/[,:—–]/.test(previous.punctuation) || startsNewPhrase(tokens, index)) return true;
+  if (token.text === 'and' || token.text === 'or') return !continuesList(next);
   const isLetComplement = tokens[0]?.text === 'let' && /^(?:know|have)$/.test(token.text);
-  if (isModifier || isLetComplement) return false;
+  if (isLetComplement || isModifier(tokens, index)) return false;
   const isClosedClass = [AUXILIARIES, CONJUNCTIONS, DISCOURSE_WORDS].some((words) =>
     words.has(token.text),
   );
@@ -149,12 +152,15 @@ function neutralizeDeterminer(token: Token, index: number, tokens: Token[]): Tok
 
 /** Returns the verb and object of a task phrase, without its recipient, deadline and asides. */
 export function selectTitleTokens(phraseTokens: Token[]): Token[] {
+  // A stutter repeats a word: "the, the contract".
   const [verb, ...complement] = phraseTokens.filter(
     (token, index) => token.text !== phraseTokens[index + 1]?.text,
   );
   if (!verb) return [];
+  const text = joinTokens(phraseTokens);
+  const isDelivery = DELIVERY.test(text) || (DISPATCH.test(text) && DELIVERABLE.test(text));
   const tokens = [
-    DELIVERY.test(joinTokens(phraseTokens)) ? replaceText(verb, 'send') : verb,
+    isDelivery ? replaceText(verb, 'send') : verb,
     ...complement.slice(PARTICIPANTS.has(complement[0]?.text ?? '') ? 1 : 0),
   ];
   return dropDanglingWords(tokens.slice(0, findObjectEnd(tokens))).map(neutralizeDeterminer);

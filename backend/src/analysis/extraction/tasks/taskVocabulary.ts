@@ -1,4 +1,6 @@
+import { canBeVerb } from '../text/partsOfSpeech.js';
 import { compilePhrases, compilePrefixes, createWordSet } from '../text/phrases.js';
+import { ERRAND_VERBS } from '../text/vocabulary.js';
 
 /** Verbs that name a task only in some uses, and so need a promise, a request or a deadline. */
 export const LIGHT_VERBS = createWordSet(`
@@ -7,6 +9,16 @@ export const LIGHT_VERBS = createWordSet(`
   confirm book reserve schedule cancel sort issue raise process follow draw copy bill lock compare
   tell pop choose cover give let speak talk reach circulate mark
 `);
+
+export function isListedVerb(word: string): boolean {
+  return (
+    word === 'have' ||
+    word === 'do' ||
+    ERRAND_VERBS.has(word) ||
+    LIGHT_VERBS.has(word) ||
+    canBeVerb(word)
+  );
+}
 
 /** Verbs that need no article before their object in a dictated list: "buy milk". */
 export const LIST_VERBS = createWordSet(
@@ -28,7 +40,7 @@ export const NON_TASK_VERBS = createWordSet(`
 /** Verbs that hand something over, so that any of them can answer a request made with another. */
 export const TRANSFER_VERBS = createWordSet(`
   send resend email text mail post fax forward flick shoot ping upload scan submit drop get give pay
-  transfer wire share return
+  transfer wire share return provide
 `);
 
 export const DEADLINE = compilePhrases(`

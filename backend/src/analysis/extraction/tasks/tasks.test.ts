@@ -25,6 +25,8 @@ describe('a task', () => {
     ],
     ['a need', 'I need your signed lease by Friday.', 'Send the signed lease'],
     ['a need for money', "We'll need a deposit by Friday.", 'Pay a deposit'],
+    ['a need for information', 'I need your mileage by Friday.', 'Provide the mileage'],
+    ['a need for someone', 'Someone needs to renew the permit.', 'Renew the permit'],
     ['a need for work', 'We need the garage cleared by Friday.', 'Clear the garage'],
     ['a passive obligation', 'The deposit has to be paid by Friday.', 'Pay the deposit'],
     ['a payment that is due', 'The balance is due on Friday.', 'Pay the balance'],
