@@ -4,7 +4,7 @@ import { isKnownWord, isParticiple, isProperNoun } from '../text/partsOfSpeech.j
 import { compilePrefixes, createWordSet } from '../text/phrases.js';
 import { formatName } from '../text/spelling.js';
 import { joinTokens, type Token } from '../text/tokens.js';
-import { STREET_TYPE } from '../text/vocabulary.js';
+import { DETERMINERS, PREPOSITIONS, STREET_TYPE } from '../text/vocabulary.js';
 import type { Place } from './places.js';
 
 const STREET = new RegExp(`^${STREET_TYPE}$`);
@@ -19,7 +19,7 @@ const AMBIGUOUS_STREET_TYPES = createWordSet(
 
 /** These end a street's name only after a house number. */
 const RARE_STREET_TYPES = createWordSet(
-  'rise walk hill green yard view park loop path croft circuit promenade plaza pike ridge run fold approach chase vale bank cottages villas mansions buildings',
+  'rise walk hill green yard view park loop path croft circuit promenade plaza pike ridge run fold approach chase vale canyon end bank cottages villas mansions buildings',
 );
 const DIRECTIONS = createWordSet('north south east west upper lower old new');
 
@@ -77,8 +77,20 @@ function takeUntypedName(words: Token[], isCased: boolean): Token[] {
   if (isCased) return takeLeading(words, ({ text }) => text.length > 2);
   const length = DIRECTIONS.has(words[0]?.text ?? '') ? 2 : 1;
   const name = words[length - 1]?.text ?? '';
-  const isName = isProperNoun(name) || (!isKnownWord(name) && /^\p{L}+[^sy']$/u.test(name));
+  const isName = isProperNoun(name) || (!isKnownWord(name) && /^\p{L}+$(?<!s|ly)/u.test(name));
   return isName ? words.slice(0, length) : [];
+}
+
+/** Before an unambiguous street type, even a function word is a name: "Well Lane", "May Street". */
+function hasFunctionWordName([name, type]: Token[]): boolean {
+  if (
+    name?.punctuation !== '' ||
+    !type ||
+    PREPOSITIONS.has(name.text) ||
+    DETERMINERS.has(name.text)
+  )
+    return false;
+  return STREET.test(type.text) && !AMBIGUOUS_STREET_TYPES.has(type.text) && !isContentWord(name);
 }
 
 function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefined {
@@ -89,7 +101,7 @@ function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefin
     .filter(({ text }) => /^[a-d]$/.test(text));
   const rest = tokens.slice(digits.length + letter.length);
   // A house number and a street type make an address, however the transcript capitalizes it.
-  const anyCaseWords = takeStreetWords(rest, false);
+  const anyCaseWords = hasFunctionWordName(rest) ? rest.slice(0, 2) : takeStreetWords(rest, false);
   const hasType = findTypeIndex(anyCaseWords, (word) => STREET.test(word)) > 0;
   const words = hasType ? anyCaseWords : takeStreetWords(rest, isCased);
   const typeIndex = findTypeIndex(
@@ -121,7 +133,11 @@ function readStreet(tokens: Token[], isCased: boolean): Place | undefined {
       : [];
   const isRoute = routeNumber.length === 1 && typeIndex + 2 === tokens.length;
   const street = [...words.slice(0, typeIndex + 1), ...(isRoute ? routeNumber : [])];
-  return { kind: isCertain ? 'street' : 'name', name: formatName(street), tokens: street };
+  return {
+    kind: isCertain ? 'street' : 'describedVenue',
+    name: formatName(street),
+    tokens: street,
+  };
 }
 
 /** Reads the street address that `tokens` start with, with or without a house number. */

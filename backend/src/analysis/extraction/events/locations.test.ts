@@ -31,6 +31,7 @@ describe('the name of a location', () => {
     ['Meet Friday at two at the Rose and Crown.', 'The Rose and Crown'],
     ['Meet Friday at two p.m. at 31 The Crescent.', '31 The Crescent'],
     ['Meet Friday at two p.m. at 383 mill drive.', '383 Mill Drive'],
+    ['Meet Friday at two p.m. at 11 Well Lane.', '11 Well Lane'],
     ['meet friday at two in tarrington', 'Tarrington'],
   ])('in "%s" is "%s"', (transcript, expected) => {
     expect(extractLocations(transcript)).toEqual([expected]);

@@ -18,8 +18,8 @@ const SCORES: Record<PlaceKind, Partial<Record<PlaceCue, number>>> = {
   address: { meeting: 7, time: 7, position: 6, preposition: 5, mention: 6, none: 5 },
   shortAddress: { meeting: 6, time: 4, position: 4, preposition: 2, mention: 3, none: 1.8 },
   street: { meeting: 5, time: 5, position: 4, preposition: 3.2, mention: 3.2, none: 2.5 },
-  namedVenue: { meeting: 5, time: 4.5, position: 4, preposition: 2.2, mention: 2.5, none: 1.5 },
-  describedVenue: { meeting: 4, time: 3.5, position: 3, preposition: 1.3, mention: 1.8 },
+  namedVenue: { meeting: 5, time: 4.5, position: 4, preposition: 2.2, mention: 2.5, none: 1.9 },
+  describedVenue: { meeting: 4, time: 3.5, position: 3, preposition: 1.5, mention: 2 },
   room: { meeting: 4, time: 3.5, position: 3, preposition: 2, mention: 2.5 },
   service: { meeting: 4, time: 4, position: 4, preposition: 3, mention: 2 },
   name: { meeting: 4.5, time: 3.5, position: 2.5, preposition: 1.2, mention: 2 },
@@ -36,7 +36,7 @@ const MIN_SCORE = { newEvent: 1.5, scheduledEvent: 4 };
 /** The caller's workplace can support another mention of it, but is never chosen alone. */
 const INTRODUCTION_SCORE = -1;
 
-const WEAK_KINDS: PlaceKind[] = ['noun', 'describedVenue'];
+const WEAK_KINDS: PlaceKind[] = ['noun', 'describedVenue', 'name'];
 const REFUSAL = compilePrefixes('no(?! (?:problem|worries|dramas|bother))');
 
 function scoreMention(mention: PlaceMention, clauses: Clause[]): Location[] {

@@ -18,7 +18,7 @@ const OTHER_PLACE_LEAD = compilePhrases(`
   (?:was|were|been) (?:\\w+ )?(?:at|in|on|outside)$, not(?: at| in| on| to)?$,
   (?:instead of|rather than)(?: at| in| on)?$, (?:park|parking) (?:\\w+ )?(?:at|in|on)$,
   (?:i|we) (?:have|need|have got) to (?:be|go|get) (?:back )?(?:at|in|to)$, (?:am|are|is) from$,
-  (?:i|we|he|she|they) works?, (?:next|close) to$, (?:opposite|behind|above|past|near)$
+  (?:i|we|he|she|they) works? (?:\\S+ ){0,4}(?:at|in)$, (?:next|close) to$, (?:opposite|behind|above|past|near)$
 `);
 
 /** Text after a place that shows that the speaker is there for another reason. */
@@ -105,7 +105,8 @@ function isOtherName(mention: PlaceMention): boolean {
 
 const EXCLUSIONS: ((mention: PlaceMention) => boolean)[] = [
   ({ lead }) => OTHER_PLACE_LEAD.test(lead),
-  ({ following }) => OTHER_PLACE_TAIL.test(joinTokens(following)),
+  ({ cue, following }) =>
+    cue !== 'time' && cue !== 'meeting' && OTHER_PLACE_TAIL.test(joinTokens(following)),
   isUnclear,
   isOtherCommitment,
   isVerb,

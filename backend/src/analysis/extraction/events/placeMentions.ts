@@ -42,7 +42,7 @@ const NAME_INTRODUCTION = compilePrefixes(`
 `);
 
 /** These kinds can follow another place and a preposition: "the depot on Mill Lane". */
-const CONTAINER_KINDS: PlaceKind[] = ['street', 'name', 'namedVenue'];
+const CONTAINER_KINDS: PlaceKind[] = ['street', 'name', 'namedVenue', 'describedVenue'];
 
 /** A place of two parts has the first of these kinds that either has, or else is a named venue. */
 const KIND_PRECEDENCE: PlaceKind[] = ['address', 'shortAddress', 'street'];

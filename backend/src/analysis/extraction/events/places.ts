@@ -187,7 +187,7 @@ function readLowerCaseName(opener: Token[], words: Token[]): Place | undefined {
 
 function readNoun(opener: Token[], words: Token[]): Place | undefined {
   const head = words.at(-1);
-  if (!head || !ARTICLES.has(opener[0]?.text ?? '')) return undefined;
+  if (!head || !ARTICLES.has(opener[0]?.text ?? '') || head.text === 'floor') return undefined;
   const tokens = [...opener, ...words];
   if (words.length === 1)
     return isPlaceNoun(head) ? { kind: 'noun', name: formatTokens(words), tokens } : undefined;

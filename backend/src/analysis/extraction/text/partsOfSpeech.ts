@@ -63,7 +63,7 @@ export function isPastTenseVerb(word: string): boolean {
 export function isParticiple(word: string): boolean {
   return isKnownWord(word)
     ? hasTag(word, ['PastTense', 'Past', 'Participle'])
-    : /\w\w[^e]ed$/.test(word);
+    : word.endsWith('ed') && findBaseVerb(word.replace(/^un/, '')) !== undefined;
 }
 
 /** True when the lexicon lists `word` as a common noun, whatever else it can be. */
