@@ -2,6 +2,7 @@ import type { AnalysisItem } from '../../types.js';
 import type { Call } from '../call.js';
 import type { Agreement } from '../conversation/agreements.js';
 import type { Outcome } from '../conversation/outcomes.js';
+import { isContradiction } from '../conversation/proposals.js';
 import { formatInstant } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
@@ -53,6 +54,12 @@ function groupClauses(agreements: Agreement[], clauses: Clause[]): Map<Agreement
   return groups;
 }
 
+/** Returns the clauses that name the agreed day or time, and no other. */
+function selectAgreedClauses(agreement: Agreement): Clause[] {
+  const consistent = agreement.history.filter((mention) => !isContradiction(mention, agreement));
+  return [...agreement.mentions, ...consistent].map(({ clause }) => clause);
+}
+
 function createArrangedItem(
   outcome: Arrangement,
   clauses: Clause[],
@@ -74,7 +81,7 @@ function createArrangedItem(
   const location = selectLocation(
     locations.filter(({ clause }) => clauses.includes(clause)),
     anchors,
-    agreement.mentions.map(({ clause }) => clause),
+    selectAgreedClauses(agreement),
     event !== undefined,
   );
   return [

@@ -31,7 +31,7 @@ const BONUS = { agreedSentence: 1.5, repetition: 0.7, atPreposition: 1 };
 const PENALTY = { perTurn: 0.25, maxDistance: 1.5, otherOffer: 1.5, refusal: 2 };
 
 /** A scheduled event has its place already, so only a clear statement replaces it. */
-const MIN_SCORE = { newEvent: 1.5, scheduledEvent: 4 };
+const MIN_SCORE = { newEvent: 1.5, scheduledEvent: 3.1 };
 
 /** The caller's workplace can support another mention of it, but is never chosen alone. */
 const INTRODUCTION_SCORE = -1;

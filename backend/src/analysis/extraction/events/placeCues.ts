@@ -46,7 +46,7 @@ const CUES: [PlaceCue, RegExp][] = [
   [
     'preposition',
     compileSuffixes(`
-    (?<!(?:look|looked|looking|good|bad) )${LOCATIVE}, (?:go|going|get|over|round|out|moved|us) (?:in)?to, via,
+    (?<!(?:look|looked|looking|good|bad) )${LOCATIVE}, (?:go|going|get|over|round|out|moved|us) (?:in)?to, ^from, via,
     over, visit, view, viewing, see, use, using, book, booking
   `),
   ],
@@ -67,7 +67,7 @@ const WHERE_QUESTION = compilePhrases(`
 const ANSWER_OPENING = /^(?:(?:oh|so|yes|well|it|that|we|i|they|is|are|am|at|in|on|just) ?)*$/;
 
 /** The whole lead of a clause such as "oh, on Mill Lane". */
-const ELLIPTICAL_LEAD = /^(?:\w+ )?(?:at|in|on)$/;
+const ELLIPTICAL_LEAD = /^(?:\w+ )?(?:at|in|on|from)$/;
 
 /** True when a phrase after `lead` answers `previousText`, and that asks where. */
 export function opensWhereAnswer(lead: string, previousText: string): boolean {

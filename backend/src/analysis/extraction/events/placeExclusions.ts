@@ -45,6 +45,7 @@ const PREDICATE = compilePrefixes('is, has, will, was');
 /** A misheard word is far more likely to look like a name than like a venue or a street. */
 const MIN_CONFIDENCE = { name: 0.9, other: 0.6 };
 const MAX_OPENING_TURN = 2;
+const MAX_OPENING_CLAUSE = 5;
 
 function isAddress({ kind }: PlaceMention): boolean {
   return kind === 'address' || kind === 'shortAddress';
@@ -55,9 +56,16 @@ function isUnclear({ kind, tokens }: PlaceMention): boolean {
   return confidence < MIN_CONFIDENCE[kind === 'name' || kind === 'noun' ? 'name' : 'other'];
 }
 
+function hasOtherPlaceTail({ cue, tokens, following }: PlaceMention): boolean {
+  const isClear = cue === 'time' || cue === 'meeting' || tokens.at(-1)?.punctuation !== '';
+  return !isClear && OTHER_PLACE_TAIL.test(joinTokens(following));
+}
+
 /** True for "I'm at the dentist", where only an exact place would be an invitation. */
 function isOtherCommitment({ kind, lead }: PlaceMention): boolean {
-  return (kind === 'noun' || kind === 'venue') && PERSON_POSITION.test(lead);
+  return (
+    (kind === 'noun' || kind === 'venue' || kind === 'describedVenue') && PERSON_POSITION.test(lead)
+  );
 }
 
 /** True for the "disconnect" of an unpunctuated "I'm coming to disconnect it". */
@@ -105,8 +113,7 @@ function isOtherName(mention: PlaceMention): boolean {
 
 const EXCLUSIONS: ((mention: PlaceMention) => boolean)[] = [
   ({ lead }) => OTHER_PLACE_LEAD.test(lead),
-  ({ cue, following }) =>
-    cue !== 'time' && cue !== 'meeting' && OTHER_PLACE_TAIL.test(joinTokens(following)),
+  hasOtherPlaceTail,
   isUnclear,
   isOtherCommitment,
   isVerb,
@@ -126,5 +133,8 @@ export function isIntroduction(mention: PlaceMention): boolean {
   if (clause.turnIndex > MAX_OPENING_TURN || isAddress(mention)) return false;
   const isBareName = (cue === 'mention' || cue === 'none') && !/\d/.test(lead);
   const lastTurnIndex = kind === 'street' ? 0 : 1;
-  return SELF_INTRODUCTION.test(lead) || (isBareName && clause.turnIndex <= lastTurnIndex);
+  return (
+    SELF_INTRODUCTION.test(lead) ||
+    (isBareName && clause.turnIndex <= lastTurnIndex && clause.index <= MAX_OPENING_CLAUSE)
+  );
 }

@@ -65,7 +65,7 @@ function canStartPlace(tokens: Token[], index: number, timeTokens: Set<Token>): 
 /** "The depot on Mill Lane" is one place, but "Tom at Mill Lane" and "a job in Leeds" are not. */
 function canContain(container: Place, { kind, tokens }: Place): boolean {
   const isPerson = kind === 'name' && tokens.some(({ text }) => isPersonName(text));
-  const isVague = kind === 'noun' && container.kind === 'name';
+  const isVague = kind === 'noun' && container.kind === 'name' && container.tokens.length === 1;
   return CONTAINER_KINDS.includes(container.kind) && !isPerson && !isVague;
 }
 
