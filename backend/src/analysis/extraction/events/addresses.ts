@@ -121,6 +121,7 @@ function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefin
 }
 
 function readStreet(tokens: Token[], isCased: boolean): Place | undefined {
+  if (!tokens.slice(1, MAX_NAME_WORDS + 1).some(({ text }) => STREET.test(text))) return undefined;
   const words = takeStreetWords(tokens, isCased);
   const typeIndex = findTypeIndex(words, (word) => STREET.test(word));
   const streetType = words[typeIndex];

@@ -23,23 +23,44 @@ function selectQuotedMention({ mentions }: Agreement): SlotMention | undefined {
   return mentions.toSorted((left, right) => getScore(left) - getScore(right)).at(-1);
 }
 
+const NEARBY_TURN_OFFSETS = [-2, -1, 1];
+
+function indexByTurn<Item extends { turnIndex: number }>(items: Item[]): Map<number, Item[]> {
+  const groups = new Map<number, Item[]>();
+  for (const item of items) {
+    const group = groups.get(item.turnIndex) ?? [];
+    group.push(item);
+    groups.set(item.turnIndex, group);
+  }
+  return groups;
+}
+
 /**
  * Gives each clause to the agreement that is mentioned next in its sentence or turn, or else in the
  * nearest turn that is about one agreement only.
  */
 function groupClauses(agreements: Agreement[], clauses: Clause[]): Map<Agreement, Clause[]> {
   const anchors = agreements
-    .flatMap((agreement) => agreement.history.map(({ clause }) => ({ agreement, ...clause })))
+    .flatMap((agreement) =>
+      agreement.history.map(({ clause: { index, turnIndex, sentenceIndex } }) => ({
+        agreement,
+        index,
+        turnIndex,
+        sentenceIndex,
+      })),
+    )
     .sort((left, right) => left.index - right.index);
+  const anchorsByTurn = indexByTurn(anchors);
   const exclusiveAnchors = anchors.filter(({ turnIndex, agreement }) =>
-    anchors.every((other) => other.turnIndex !== turnIndex || other.agreement === agreement),
+    anchorsByTurn.get(turnIndex)?.every((other) => other.agreement === agreement),
   );
   const groups = new Map(agreements.map((agreement): [Agreement, Clause[]] => [agreement, []]));
+  const exclusiveAnchorsByTurn = indexByTurn(exclusiveAnchors);
   for (const clause of clauses) {
-    const inTurn = anchors.filter(({ turnIndex }) => turnIndex === clause.turnIndex);
+    const inTurn = anchorsByTurn.get(clause.turnIndex) ?? [];
     const inSentence = inTurn.filter(({ sentenceIndex }) => sentenceIndex === clause.sentenceIndex);
-    const inNearbyTurns = exclusiveAnchors.filter(
-      ({ turnIndex }) => turnIndex >= clause.turnIndex - 2 && turnIndex <= clause.turnIndex + 1,
+    const inNearbyTurns = NEARBY_TURN_OFFSETS.flatMap(
+      (offset) => exclusiveAnchorsByTurn.get(clause.turnIndex + offset) ?? [],
     );
     const candidates =
       [inSentence, inTurn, inNearbyTurns, exclusiveAnchors, anchors].find(

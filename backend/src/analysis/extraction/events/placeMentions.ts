@@ -1,12 +1,12 @@
 import { selectTurns, type Clause } from '../text/clauses.js';
-import { isCapitalized } from '../text/nounPhrases.js';
+import { isCapitalized, isContentWord } from '../text/nounPhrases.js';
 import { isPersonName, isPlaceName } from '../text/partsOfSpeech.js';
-import { compilePrefixes } from '../text/phrases.js';
+import { createWordSet } from '../text/phrases.js';
 import { capitalize, formatTokens } from '../text/spelling.js';
 import { joinTokens, type Token } from '../text/tokens.js';
-import { isCalendarWord, isFunctionWord } from '../text/vocabulary.js';
+import { isCalendarWord, OWNERS } from '../text/vocabulary.js';
 import { findPlaceCue, opensWhereAnswer, type PlaceCue } from './placeCues.js';
-import { readPlace, startsWithRoom, type Place, type PlaceKind } from './places.js';
+import { canBeName, readPlace, startsWithRoom, type Place, type PlaceKind } from './places.js';
 
 /** A phrase that can name a place, in its clause. */
 export interface PlaceMention extends Place {
@@ -28,17 +28,12 @@ interface Context {
 const MAX_LEAD_TOKENS = 6;
 const MAX_PLACE_TOKENS = 18;
 
-const PLACE_OPENING = compilePrefixes('the, our, my, your, their, his, her, one, first, \\d+');
+const PLACE_DETERMINERS = new Set(['the', ...OWNERS]);
 
-/** A phrase after these words is an object or a quantity. */
-const NON_PLACE_INTRODUCTION = compilePrefixes(
-  'of, with, have, has, got, get, need, do, does, take, send, email, make, all, me, than, if',
-);
-
-/** A name without a capital letter or a determiner follows one of these words. */
-const NAME_INTRODUCTION = compilePrefixes(`
-  at, in, on, to, from, by, into, over, via, outside, inside, is, be, still, use, say, said, about,
-  an?, and, so, then, yes, okay, good, it, \\w+day
+/** A place without a number or a capital letter follows one of these words. */
+const PLACE_INTRODUCTIONS = createWordSet(`
+  at in on to from by into over via outside inside of is be still use using say said about visit view
+  viewing see book booking a an and so then yes okay good great fine perfect it
 `);
 
 /** These kinds can follow another place and a preposition: "the depot on Mill Lane". */
@@ -48,17 +43,19 @@ const CONTAINER_KINDS: PlaceKind[] = ['street', 'name', 'namedVenue', 'described
 const KIND_PRECEDENCE: PlaceKind[] = ['address', 'shortAddress', 'street'];
 
 /** True at the first word of a phrase: "bed" does not start one in "a two-bed flat". */
-function canStartPlace(tokens: Token[], index: number, timeTokens: Set<Token>): boolean {
-  const [previous, token] = [tokens[index - 1], tokens[index]];
+function canStartPlace(tokens: Token[], index: number, { isCased, timeTokens }: Context): boolean {
+  const [previous, token, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!token || timeTokens.has(token) || previous?.punctuation === '-') return false;
-  if (PLACE_OPENING.test(token.text))
-    return previous?.punctuation !== '' || !NON_PLACE_INTRODUCTION.test(previous.text);
-  if (isFunctionWord(token.text) || isCalendarWord(token.text)) return false;
+  if (/^(?:\d+|one)$/.test(token.text)) return true;
+  const word = PLACE_DETERMINERS.has(token.text) ? next : token;
+  if (!word || (word === token && !isContentWord(word) && word.text !== 'first')) return false;
   return (
     previous?.punctuation !== '' ||
-    isCapitalized(token) ||
+    PLACE_INTRODUCTIONS.has(previous.text) ||
     timeTokens.has(previous) ||
-    NAME_INTRODUCTION.test(previous.text)
+    isCalendarWord(previous.text) ||
+    isCapitalized(word) ||
+    (!isCased && word !== token && canBeName(word.text))
   );
 }
 
@@ -138,7 +135,7 @@ function findClauseMentions(clause: Clause, context: Context): PlaceMention[] {
   const mentions: PlaceMention[] = [];
   for (let start = 0; start < tokens.length; start += 1) {
     const place =
-      canStartPlace(tokens, start, context.timeTokens) &&
+      canStartPlace(tokens, start, context) &&
       readFullPlace(tokens.slice(start, start + MAX_PLACE_TOKENS), context.isCased);
     if (!place) continue;
     mentions.push({

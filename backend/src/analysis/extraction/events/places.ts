@@ -204,6 +204,7 @@ function selectLongest(places: (Place | undefined)[]): Place | undefined {
 
 /** Reads the place that `tokens` start with. `isCased` says whether names have capital letters. */
 export function readPlace(tokens: Token[], isCased: boolean): Place | undefined {
+  if (/^\d/.test(tokens[0]?.text ?? '')) return readAddress(tokens, isCased);
   const opener = tokens
     .slice(0, 1)
     .filter(({ text, punctuation }) => (OWNERS.has(text) || ARTICLES.has(text)) && !punctuation);

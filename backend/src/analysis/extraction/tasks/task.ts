@@ -1,7 +1,7 @@
 import type { LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
-import { getContentStems } from '../text/nounPhrases.js';
+import { getContentStems, isContentWord } from '../text/nounPhrases.js';
 import type { Span } from '../text/phrases.js';
 import { replaceText, type Token } from '../text/tokens.js';
 
@@ -37,7 +37,8 @@ export function getVerb({ titleTokens }: Task): string {
 }
 
 export function getObjectStems({ titleTokens }: Task): string[] {
-  return getContentStems(titleTokens.slice(1));
+  const hasContentVerb = titleTokens.slice(0, 1).some(isContentWord);
+  return getContentStems(titleTokens).slice(Number(hasContentVerb));
 }
 
 export function isAskedFor({ force }: TaskPhrase): boolean {

@@ -147,8 +147,8 @@ export function findEarlierDeadline(
 ): SlotMention | undefined {
   const earlierClauses = selectTurns(clauses, clause, -MAX_TURN_DISTANCE, -1);
   const namesObject = (other: Clause) =>
-    getContentStems(selectTurns(clauses, other, 0, 0).flatMap(({ tokens }) => tokens)).some(
-      (stem) => objectStems.includes(stem),
+    selectTurns(clauses, other, 0, 0).some(({ tokens }) =>
+      getContentStems(tokens).some((stem) => objectStems.includes(stem)),
     );
   return mentions.findLast(
     (mention) =>

@@ -123,7 +123,8 @@ function createPhrase(clause: Clause, force: TaskForce, start: number, end: numb
 
 /** Finds the promises, offers, requests and imperatives of `clause`, in order. */
 export function findTaskPhrases(clause: Clause): TaskPhrase[] {
-  if (HYPOTHESIS.test(clause.text) || HABIT.test(clause.text)) return [];
+  if (clause.tokens.length < 2 || HYPOTHESIS.test(clause.text) || HABIT.test(clause.text))
+    return [];
   const { tokens } = clause;
   const candidates: TaskPhrase[] = [];
   tokens.forEach((verb, start) => {

@@ -3,6 +3,7 @@ import type { Call } from '../call.js';
 import { ALL_DAY_MINUTE, formatInstant } from '../mentions/calendar.js';
 import { resolveMeridiem } from '../mentions/meridiem.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
+import { indexByClause, selectTurns } from '../text/clauses.js';
 import { getContentStems, isContentWord } from '../text/nounPhrases.js';
 import { compilePrefixes } from '../text/phrases.js';
 import { createQuote } from '../text/quotes.js';
@@ -81,11 +82,20 @@ function createTask(phrase: TaskPhrase, mentions: SlotMention[], call: Call): Ta
 
 /** Finds the call's tasks. A request and the promise that answers it are one task. */
 export function findTasks(mentions: SlotMention[], call: Call): Task[] {
+  const getMentions = indexByClause(mentions);
   const tasks: Task[] = [];
   for (const phrase of call.clauses.flatMap(findTaskPhrases)) {
-    const spokenTask = createTask(phrase, mentions, call);
+    const nearbyMentions = selectTurns(call.clauses, phrase.clause, -Infinity, Infinity).flatMap(
+      getMentions,
+    );
+    const spokenTask = createTask(phrase, nearbyMentions, call);
     if (!spokenTask) continue;
-    const task = resolveReference(spokenTask, tasks.findLast(isSpecific), mentions, call.clauses);
+    const task = resolveReference(
+      spokenTask,
+      tasks.findLast(isSpecific),
+      nearbyMentions,
+      call.clauses,
+    );
     const index = tasks.findLastIndex((earlier) => isSameTask(earlier, task));
     const earlier = tasks[index];
     if (earlier) tasks[index] = mergeTasks(earlier, task);

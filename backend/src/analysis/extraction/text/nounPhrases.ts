@@ -203,6 +203,12 @@ export function getStem(word: string): string {
   return word.replace(/'s$/, '').replace(/(?<=\w{3})(?:ing|ed|es|s|e)$/, '');
 }
 
+/** Several stages compare the same clauses and titles many times. */
+const stemsByTokens = new WeakMap<Token[], string[]>();
+
 export function getContentStems(tokens: Token[]): string[] {
-  return tokens.filter(isContentWord).map(({ text }) => getStem(text));
+  const stems =
+    stemsByTokens.get(tokens) ?? tokens.filter(isContentWord).map(({ text }) => getStem(text));
+  stemsByTokens.set(tokens, stems);
+  return stems;
 }

@@ -19,6 +19,7 @@ const tagsByWord = new Map(
 
 const PERSON_TAGS = ['FirstName', 'FemaleName', 'MaleName', 'LastName'];
 const PLACE_TAGS = ['City', 'Country', 'Region', 'Place'];
+const NAME_TAGS = [...PERSON_TAGS, ...PLACE_TAGS, 'ProperNoun'];
 const NOUN_TAGS = ['Noun', 'Singular', 'Plural', 'Uncountable', 'Actor'];
 const MODIFIER_TAGS = ['Adjective', 'Comparative', 'Superlative', 'Adverb', 'Expression'];
 
@@ -48,8 +49,7 @@ export function isRegionName(word: string): boolean {
 
 /** True when `word` is a name and has no other use, unlike "bill" or "mark". */
 export function isProperNoun(word: string): boolean {
-  const nameTags = [...PERSON_TAGS, ...PLACE_TAGS, 'ProperNoun'];
-  return tagsByWord.get(word)?.every((tag) => nameTags.includes(tag)) ?? false;
+  return tagsByWord.get(word)?.every((tag) => NAME_TAGS.includes(tag)) ?? false;
 }
 
 export function canBeVerb(word: string): boolean {
