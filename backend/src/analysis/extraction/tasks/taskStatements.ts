@@ -111,7 +111,7 @@ function readDue(clause: Clause, match: PhraseMatch): Reading | undefined {
 /** Reads "I'm ordering it today" and "I order it today". */
 function readPlan({ tokens }: Clause, match: PhraseMatch): Reading | undefined {
   const [word, ...rest] = tokens.slice(match.end);
-  if (!word) return undefined;
+  if (!word || /^(?:me|us)$/.test(rest[0]?.text ?? '')) return undefined;
   const verb = word.text.endsWith('ing') ? (findBaseVerb(word.text) ?? word.text) : word.text;
   const isErrand = ERRAND_VERBS.has(verb) || ERRAND_VERBS.has(verb.replace(/^re/, ''));
   return isErrand && !OTHER_BUSINESS.test(verb) && DEADLINE.test(joinTokens(rest))

@@ -1,6 +1,7 @@
 import { getShortName } from '../call.js';
 import type { Clause } from '../text/clauses.js';
 import { findNominalEnd, isContentWord, isPlural, isPossessive } from '../text/nounPhrases.js';
+import { isKnownWord } from '../text/partsOfSpeech.js';
 import { compilePhrases, compilePrefixes, createWordSet } from '../text/phrases.js';
 import { capitalize, formatTokens } from '../text/spelling.js';
 import { joinTokens, replaceText, type Token } from '../text/tokens.js';
@@ -74,7 +75,9 @@ function startsNewPhrase(tokens: Token[], index: number): boolean {
   if (DETERMINERS.has(token.text) || token.text === 'same') return !isRecipient(tokens, index - 1);
   return (
     isContentWord(token) &&
-    (isPlural(previous.text) || token.text.endsWith('ing')) &&
+    (isPlural(previous.text)
+      ? isKnownWord(token.text) && !DELIVERABLE.test(token.text)
+      : token.text.endsWith('ing')) &&
     findNominalEnd(tokens, index - 1) === index
   );
 }

@@ -32,6 +32,11 @@ describe('a task', () => {
     ['a payment that is due', 'The balance is due on Friday.', 'Pay the balance'],
     ['a plan in progress', "I'm ordering the part today.", 'Order the part'],
     ['a plan in the present tense', 'I send the scan tonight.', 'Send the scan'],
+    [
+      'a possessive heard as a plural',
+      "i'll email the sellers disclosure",
+      'Email the sellers disclosure',
+    ],
     ['a stutter', "I'll email the, the contract.", 'Email the contract'],
     ['a second verb', "I'll book you in and send the forms.", 'Send the forms'],
     ['work to be arranged', "I'll get the permit renewed.", 'Renew the permit'],
