@@ -3,6 +3,7 @@ import type { CallContext, TranscriptSegment } from '../src/analysis/types.js';
 
 export interface StartLabel {
   startAt: string;
+  allDay?: boolean;
   location?: string | null;
   existingEventId?: string;
 }
@@ -20,18 +21,19 @@ export interface LabelledCall extends Omit<CallContext, 'callId' | 'contactName'
   summaryKeywords?: string[];
 }
 
-const CALLS_DIRECTORY = new URL('calls/', import.meta.url);
+export function readCalls(path: string | URL): LabelledCall[] {
+  const lines = readFileSync(path, 'utf8').trim().split('\n');
+  return lines.map((line) => JSON.parse(line) as LabelledCall);
+}
 
-/** Returns the calls of each file in calls/, by the file's name without its extension. */
-export function readCallSets(): Map<string, LabelledCall[]> {
+/** Returns the calls of each file of one part of calls/, by the file's name without its extension. */
+export function readCallSets(part: 'training' | 'held-out'): Map<string, LabelledCall[]> {
+  const directory = new URL(`calls/${part}/`, import.meta.url);
   return new Map(
-    readdirSync(CALLS_DIRECTORY).map((fileName) => {
-      const lines = readFileSync(new URL(fileName, CALLS_DIRECTORY), 'utf8').trim().split('\n');
-      return [
-        fileName.replace('.jsonl', ''),
-        lines.map((line) => JSON.parse(line) as LabelledCall),
-      ];
-    }),
+    readdirSync(directory).map((fileName) => [
+      fileName.replace('.jsonl', ''),
+      readCalls(new URL(fileName, directory)),
+    ]),
   );
 }
 

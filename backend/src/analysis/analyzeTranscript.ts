@@ -1,28 +1,38 @@
 import { isIntelligible, parseCall, type Call } from './extraction/call.js';
-import { findAgreements } from './extraction/conversation/agreements.js';
-import { classifyMentions } from './extraction/conversation/mentionRoles.js';
-import { trackNegotiations } from './extraction/conversation/negotiations.js';
-import { findOutcomes } from './extraction/conversation/outcomes.js';
+import {
+  classifyMentions,
+  type ClassifiedMention,
+} from './extraction/conversation/mentionRoles.js';
+import { findOutcomes, type Outcome } from './extraction/conversation/outcomes.js';
 import {
   applyRecognitionDoubt,
   electAgreement,
   removeMisrecognitions,
 } from './extraction/conversation/recognition.js';
 import { createEventItems } from './extraction/events/events.js';
-import { findSlotMentions, type SlotMention } from './extraction/mentions/slotMentions.js';
+import { findSlotMentions } from './extraction/mentions/slotMentions.js';
+import { findDiscussions } from './extraction/scoring/discussions.js';
+import { selectOutcomes } from './extraction/scoring/selectOutcomes.js';
+import { TRAINED_WEIGHTS } from './extraction/scoring/weights.js';
 import { createTaskItem, findTasks } from './extraction/tasks/tasks.js';
 import { summarizeCall, UNINTELLIGIBLE_SUMMARY } from './summary/summarizeCall.js';
-import type { Analysis, AnalysisItem, CallContext, TranscriptSegment } from './types.js';
+import type { Analysis, CallContext, TranscriptSegment } from './types.js';
 
-function extractEvents(slots: SlotMention[], call: Call): AnalysisItem[] {
-  const mentions = removeMisrecognitions(classifyMentions(slots, call));
-  const agreements = call.isClear
-    ? findAgreements(trackNegotiations(call.clauses, mentions), mentions, call)
-    : electAgreement(mentions, call);
-  const checkedAgreements = agreements.map((agreement) =>
-    applyRecognitionDoubt(agreement, mentions, call),
-  );
-  return createEventItems(findOutcomes(checkedAgreements, mentions, call), call);
+/** Finds the call's tasks, and its other days and times with their roles. */
+export function findTasksAndMentions(call: Call) {
+  const slots = findSlotMentions(call.clauses, call.start.date, call.scheduledEvents);
+  const tasks = findTasks(slots, call);
+  const deadlines = new Set(tasks.flatMap((task) => task.deadlines));
+  const otherSlots = slots.filter((slot) => !deadlines.has(slot));
+  const mentions = removeMisrecognitions(classifyMentions(otherSlots, call));
+  return { tasks, deadlines: [...deadlines], mentions };
+}
+
+/** A repeat leaves the calendar as it is, so it may be misheard without harm. */
+function checkRecognition(outcome: Outcome, mentions: ClassifiedMention[], call: Call): Outcome {
+  if (outcome.kind === 'cancellation' || outcome.kind === 'repeat') return outcome;
+  const { isDoubtful } = applyRecognitionDoubt(outcome.agreement, mentions, call);
+  return { ...outcome, isDoubtful: outcome.isDoubtful || isDoubtful };
 }
 
 /** Finds the appointments, changes and tasks of an English call, and summarizes it. */
@@ -31,12 +41,13 @@ export function analyzeTranscript(segments: TranscriptSegment[], context: CallCo
   const call = parseCall(segments, context);
   if (!isIntelligible(call)) return { callId, summary: UNINTELLIGIBLE_SUMMARY, items: [] };
 
-  const slots = findSlotMentions(call.clauses, call.start.date, call.scheduledEvents);
-  const tasks = findTasks(slots, call);
-  const deadlines = new Set(tasks.flatMap((task) => task.deadlines));
+  const { tasks, deadlines, mentions } = findTasksAndMentions(call);
+  const outcomes = call.isClear
+    ? selectOutcomes(findDiscussions(mentions, deadlines, call), TRAINED_WEIGHTS)
+    : findOutcomes(electAgreement(mentions, call), mentions, call);
   const items = [
-    ...extractEvents(
-      slots.filter((slot) => !deadlines.has(slot)),
+    ...createEventItems(
+      outcomes.map((outcome) => checkRecognition(outcome, mentions, call)),
       call,
     ),
     ...tasks.map((task) => createTaskItem(task, call)),

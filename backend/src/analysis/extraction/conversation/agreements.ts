@@ -67,7 +67,7 @@ function lacksMeetingIntent({ proposal, call }: Candidate): boolean {
   );
 }
 
-function isDeferred({ proposal, call }: Candidate): boolean {
+export function isDeferred({ proposal, call }: Pick<Candidate, 'proposal' | 'call'>): boolean {
   const laterClauses = selectTurns(call.clauses, proposal.lastClause, 0, 2);
   return (
     proposal.status === 'open' && DEFERRAL.test(laterClauses.map(({ text }) => text).join(' '))
@@ -75,7 +75,10 @@ function isDeferred({ proposal, call }: Candidate): boolean {
 }
 
 /** The reply has no word of acceptance, and a negative one: "We only do weekdays, sorry". */
-function isDeclinedIndirectly({ proposal, call }: Candidate): boolean {
+export function isDeclinedIndirectly({
+  proposal,
+  call,
+}: Pick<Candidate, 'proposal' | 'call'>): boolean {
   return (
     proposal.status === 'open' &&
     containsPhrase(selectTurns(call.clauses, proposal.lastClause, 1, 1), NEGATIVE_REPLY)

@@ -42,6 +42,20 @@ const EXPLICIT_PROPOSAL = compilePhrases(`
   \\w+day (?:the|at), ring you, call you
 `);
 
+const BOUNDARY_CUES = {
+  correction: CORRECTION,
+  addition: ADDITION,
+  sequence: SEQUENCE,
+  move: MOVE_VERB,
+};
+
+/** Names the kinds of phrase in `clause` that revise an appointment or add one. */
+export function listBoundaryCues({ text }: Clause): string[] {
+  return Object.entries(BOUNDARY_CUES).flatMap(([name, pattern]) =>
+    pattern.test(text) ? name : [],
+  );
+}
+
 interface Transition {
   previous: Proposal;
   mention: ClassifiedMention;

@@ -22,15 +22,26 @@ const APPOINTMENT_REFERENCE = compilePhrases(
   'appointment, meeting, booking, reservation, visit, it, reschedule, rebook, postpone',
 );
 
-/** Returns the event whose day, time and title `clauses` name most, and its lead over the next. */
+const stemsByClause = new WeakMap<Clause, string[]>();
+
+/** Each clause is compared with event titles many times, so its stems are cached. */
+export function getClauseStems(clause: Clause): string[] {
+  const stems = stemsByClause.get(clause) ?? getContentStems(clause.tokens);
+  stemsByClause.set(clause, stems);
+  return stems;
+}
+
+/** Returns the event whose day, time and title the adjacent `clauses` name most, and its lead. */
 export function rankEvents(
   events: ScheduledEvent[],
   clauses: Clause[],
   mentions: ClassifiedMention[],
 ): { event: ScheduledEvent; lead: number } | undefined {
-  const spokenStems = new Set(clauses.flatMap(({ tokens }) => getContentStems(tokens)));
-  const clauseSet = new Set(clauses);
-  const spokenSlots = mentions.filter(({ clause }) => clauseSet.has(clause));
+  const spokenStems = new Set(clauses.flatMap(getClauseStems));
+  const [firstIndex = 0, lastIndex = -1] = [clauses[0]?.index, clauses.at(-1)?.index];
+  const spokenSlots = mentions.filter(
+    ({ clause }) => clause.index >= firstIndex && clause.index <= lastIndex,
+  );
   const countReferences = (event: ScheduledEvent) =>
     spokenSlots.filter((slot) => refersToEvent(slot, event)).length +
     event.titleStems.filter((stem) => spokenStems.has(stem)).length;

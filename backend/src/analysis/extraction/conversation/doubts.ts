@@ -125,6 +125,7 @@ const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
   lacksSpokenTime,
   ({ negotiation }) => negotiation.isPossiblyRevised,
   ({ proposal }) => proposal.alternatives.length > 0,
+  ({ proposal }) => (proposal.time?.minuteOfHalfDay ?? 0) % 5 !== 0,
   ({ proposal }) => proposal.isRevived === true,
   ({ proposal }) => proposal.day?.isAmbiguous === true,
   ({ proposal, negotiation }) => proposal !== getCurrentProposal(negotiation),

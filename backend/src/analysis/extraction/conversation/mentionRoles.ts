@@ -16,12 +16,26 @@ import * as cues from './mentionCues.js';
  * - `arrival`: the latest time to turn up, as in "drop it off by 8:30".
  * - `ending`: the time at which the appointment ends.
  * - `incidental`: a past event, a deadline, opening hours or small talk.
+ * - `deadline`: the due date of a task.
+ * - `numeric`: a number that has the form of a time, but that the rules take for something else.
  */
 export type MentionRole =
-  'proposed' | 'neutral' | 'refused' | 'superseded' | 'arrival' | 'ending' | 'incidental';
+  | 'proposed'
+  | 'neutral'
+  | 'refused'
+  | 'superseded'
+  | 'arrival'
+  | 'ending'
+  | 'incidental'
+  | 'deadline'
+  | 'numeric';
 
 export interface ClassifiedMention extends SlotMention {
   role: MentionRole;
+}
+
+export function isOffered({ role }: ClassifiedMention): boolean {
+  return role === 'proposed' || role === 'neutral' || role === 'arrival';
 }
 
 interface MentionContext {

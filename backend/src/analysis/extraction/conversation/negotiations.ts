@@ -92,7 +92,7 @@ class ConversationTracker {
       this.proposal && mentions.length === 0
         ? findChosenOption(this.options, this.proposal, clause)
         : undefined;
-    if (option) this.acceptOption(option);
+    if (option) this.acceptOption({ ...option, isChosen: true });
     mentions.forEach((mention) => this.applyMention(mention));
     if (act && !isRefusal) this.applyAct(act, clause);
   }
@@ -122,7 +122,7 @@ class ConversationTracker {
       case 'ending':
         if (this.proposal) this.proposal.endTime = mention.time;
         return;
-      case 'incidental':
+      default:
         return;
     }
   }

@@ -1,5 +1,5 @@
 import { refersToEvent, type Call, type ScheduledEvent } from '../call.js';
-import { containsPhrase } from '../text/clauses.js';
+import { containsPhrase, type Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { Agreement } from './agreements.js';
 import { rankEvents, findChangeRequests, isKept, type ChangeRequest } from './changes.js';
@@ -9,7 +9,7 @@ import type { ClassifiedMention } from './mentionRoles.js';
 export type Outcome =
   | { kind: 'booking'; agreement: Agreement; isDoubtful: boolean }
   | { kind: 'repeat' | 'move'; agreement: Agreement; event: ScheduledEvent; isDoubtful: boolean }
-  | { kind: 'cancellation'; request: ChangeRequest; event: ScheduledEvent; isDoubtful: boolean };
+  | { kind: 'cancellation'; clause: Clause; event: ScheduledEvent; isDoubtful: boolean };
 
 const SEPARATE_APPOINTMENT = compilePhrases(`
   (?:different|another|separate|similar|second|extra|additional|new) (?!time|day|date|week|slot|go|look|offer)\\w+,
@@ -122,7 +122,7 @@ function findCancellation(
   if (!request || !lastRequest || isKept(event, lastRequest.clause.index + 1, mentions, call))
     return undefined;
   const isDoubtful = request.kind === 'absence' || ownRequests.every((other) => other.isDoubtful);
-  return { kind: 'cancellation', request, event, isDoubtful };
+  return { kind: 'cancellation', clause: request.clause, event, isDoubtful };
 }
 
 /** Ties each agreement to the scheduled event that it repeats or moves, and adds cancellations. */

@@ -10,6 +10,8 @@ export interface Proposal extends Pick<ClassifiedMention, 'day' | 'time' | 'endT
   status: ProposalStatus;
   /** The proposal was refused, and then a booking was reported without naming a time. */
   isRevived?: boolean;
+  /** The proposal was picked from several by a reference such as "the first one". */
+  isChosen?: boolean;
   mentions: ClassifiedMention[];
   /** The clause of the latest mention. */
   lastClause: Clause;

@@ -3,6 +3,7 @@ import type { Agreement } from '../conversation/agreements.js';
 import {
   ALL_DAY_MINUTE,
   MINUTES_PER_HOUR,
+  NIGHT_END,
   NOON,
   shiftDate,
   type LocalDateTime,
@@ -18,9 +19,6 @@ export interface EventStart extends LocalDateTime {
 }
 
 const MAX_USUAL_MOVE = 3 * MINUTES_PER_HOUR;
-
-/** Before this time, "Friday night" is on Saturday, and "tomorrow" can mean the coming day. */
-const NIGHT_END = 4 * MINUTES_PER_HOUR;
 
 /** Returns the reading of `time` that is close to the old time of `event`, if there is one. */
 function findNearbyMeridiem(

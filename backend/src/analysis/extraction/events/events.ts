@@ -120,10 +120,7 @@ function createArrangedItem(
   ];
 }
 
-function createCancelItem(
-  { event, request: { clause }, isDoubtful }: Cancellation,
-  call: Call,
-): AnalysisItem {
+function createCancelItem({ event, clause, isDoubtful }: Cancellation, call: Call): AnalysisItem {
   return {
     kind: 'event_cancel',
     title: event.title,

@@ -75,7 +75,7 @@ const APPROVAL = compilePrefixes(
 );
 const RANGE_END = compilePrefixes('(?:to|till) (?:[1-9]|1[0-2])(?:$| [ap]m)');
 const ARTICLE = compileSuffixes('the, an?');
-const HOURLESS_DIRECTION = compilePrefixes('(?:to|past)(?:$| is| then| would)');
+const HOURLESS_DIRECTION = compilePrefixes('past, to(?:$| is| then| would)');
 const DIGIT_GROUP = compileSuffixes('\\d\\S*, one, hundred, thousand, point');
 const EARLIER_TIME = compilePhrases('\\S*\\d\\S*, [ap]m, noon');
 const TIME_ALTERNATIVE = compileSuffixes("(?:[ap]m|o'clock|\\d+:\\d+) (?:or|and|to)");
@@ -115,6 +115,7 @@ const BARE_NUMBER_RULES: [isTime: boolean, applies: (number: BareNumber) => bool
   [false, ({ after }) => QUANTITY_CONTINUATION.test(after)],
   [false, ({ after }) => HOURLESS_DIRECTION.test(after)],
   [false, isFollowedByNoun],
+  [true, ({ after, expectsTime }) => expectsTime && RANGE_END.test(after)],
   [false, ({ text, before }) => text === 'one' && /(?:morning|afternoon|evening)$/.test(before)],
   [true, isIntroduced],
   // The party size of "7 pm for 2".
@@ -122,7 +123,6 @@ const BARE_NUMBER_RULES: [isTime: boolean, applies: (number: BareNumber) => bool
     false,
     ({ before, hasMinutes }) => before.endsWith(' for') && !hasMinutes && EARLIER_TIME.test(before),
   ],
-  [true, ({ after, expectsTime }) => expectsTime && RANGE_END.test(after)],
   [false, ({ text, before }) => text === 'one' && !ONE_INTRODUCTION.test(before)],
   [true, ({ precedesDay, isKnown, text }) => precedesDay || (isKnown && text !== 'one')],
   [true, ({ after, isRound, expectsTime }) => isRound && expectsTime && APPROVAL.test(after)],
@@ -152,4 +152,20 @@ export function isBareNumberTime(
   };
   const [isTime] = BARE_NUMBER_RULES.find(([, applies]) => applies(number)) ?? [false];
   return isTime;
+}
+
+const UNIT = compilePrefixes(`
+  dollars, pounds, quid, bucks, hundred, thousand, point, percent, people, minutes?, hours?, days?,
+  weeks?, months?, years?
+`);
+const PRONOUN_INTRODUCTION = compileSuffixes(
+  'the(?: \\w+)?, that, this, which, no, an?(?: \\w+)?, another, every, each',
+);
+
+/** True when the number is certainly not a time: it has a unit, or is the pronoun "one". */
+export function isQuantity({ start, end }: Span, { tokens }: Clause): boolean {
+  const isPronoun =
+    joinTokens(tokens.slice(start, end)) === 'one' &&
+    PRONOUN_INTRODUCTION.test(joinTokens(tokens.slice(0, start)));
+  return isPronoun || (tokens[end - 1]?.punctuation === '' && UNIT.test(tokens[end]?.text ?? ''));
 }

@@ -4,7 +4,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date in the call's time zone, as yyyy-MM-dd. */
 export type LocalDate = string;
@@ -20,6 +19,14 @@ export const MINUTES_PER_HOUR = 60;
 export const NOON = 12 * MINUTES_PER_HOUR;
 export const ALL_DAY_MINUTE = 9 * MINUTES_PER_HOUR;
 
+/** Before this time, "Friday night" is on Saturday, and "tomorrow" can mean the coming day. */
+export const NIGHT_END = 4 * MINUTES_PER_HOUR;
+
+/** Without an offset, a date and time is read in the zone that date-fns computes in. */
+function parseLocalDate(date: LocalDate): Date {
+  return new Date(`${date}T00:00`);
+}
+
 function formatLocalDate(date: Date): LocalDate {
   return formatISO(date, { representation: 'date' });
 }
@@ -34,23 +41,23 @@ export function toLocalDateTime(instant: string, timeZone: string): LocalDateTim
 
 /** Returns ISO 8601 with the offset that `timeZone` has at that wall-clock time. */
 export function formatInstant({ date, minuteOfDay }: LocalDateTime, timeZone: string): string {
-  const day = parseISO(date);
+  const day = parseLocalDate(date);
   return formatISO(
     new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), 0, minuteOfDay, timeZone),
   );
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return formatLocalDate(addDays(parseISO(date), dayCount));
+  return formatLocalDate(addDays(parseLocalDate(date), dayCount));
 }
 
 export function countDaysBetween(earlier: LocalDate, later: LocalDate): number {
-  return differenceInCalendarDays(parseISO(later), parseISO(earlier));
+  return differenceInCalendarDays(parseLocalDate(later), parseLocalDate(earlier));
 }
 
 /** Returns 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: LocalDate): number {
-  return getISODay(parseISO(date));
+  return getISODay(parseLocalDate(date));
 }
 
 /** Returns the first `weekday` strictly after `date`. */
@@ -64,7 +71,7 @@ export function findWeekdayInWeek(date: LocalDate, weekday: number, weekOffset: 
 }
 
 export function findEndOfMonth(date: LocalDate): LocalDate {
-  return formatLocalDate(lastDayOfMonth(parseISO(date)));
+  return formatLocalDate(lastDayOfMonth(parseLocalDate(date)));
 }
 
 /** Returns the first date from `date` on with `dayOfMonth`, and with `monthIndex` when given. */
@@ -73,7 +80,7 @@ export function findDayOfMonth(
   dayOfMonth: number,
   monthIndex?: number,
 ): LocalDate | undefined {
-  const start = parseISO(date);
+  const start = parseLocalDate(date);
   return Array.from(
     { length: 13 },
     (_, offset) => new Date(start.getFullYear(), start.getMonth() + offset, dayOfMonth),

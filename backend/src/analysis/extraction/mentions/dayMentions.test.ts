@@ -65,6 +65,28 @@ test('resolves a weekday to the date that was already named for it', () => {
   ]);
 });
 
+test('does not resolve a weekday to a date that was named in passing', () => {
+  const context = { knownDates: ['2027-02-05'], passingDates: new Set(['2027-02-05']) };
+
+  expect(findDays('Friday', context)).toMatchObject([{ date: '2027-01-15' }]);
+});
+
+test.each([
+  ['Tuesday', '2027-02-02'],
+  ['the 20th', '2027-02-20'],
+])('keeps a second reading of "%s", near the last date named', (text, otherDate) => {
+  const [day] = findDays(text, { knownDates: ['2027-02-05'] });
+
+  expect(day.otherDates).toContain(otherDate);
+});
+
+test.each([
+  ['next morning', '2027-01-23'],
+  ['the day in between', '2027-01-21'],
+])('resolves "%s" from the last dates named', (text, date) => {
+  expect(findDays(text, { knownDates: ['2027-01-20', '2027-01-22'] })).toMatchObject([{ date }]);
+});
+
 test('resolves a weekday within the week under discussion', () => {
   expect(findDays('Friday', { focus: { date: '2027-01-18' } })).toMatchObject([
     { date: '2027-01-22' },

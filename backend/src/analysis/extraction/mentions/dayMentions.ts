@@ -26,6 +26,8 @@ export interface DayValue {
   isAmbiguous?: boolean;
   /** The day is counted from the call's date, as "tomorrow" is. */
   isRelative?: boolean;
+  /** Less likely readings of the words. */
+  otherDates?: LocalDate[];
 }
 
 export type DayMention = DayValue & Span;
@@ -34,6 +36,8 @@ export interface DayContext {
   today: LocalDate;
   /** Dates that a bare weekday or ordinal can refer back to, the most recent last. */
   knownDates: LocalDate[];
+  /** The known dates that were named only in passing, as a deadline or a birthday is. */
+  passingDates?: ReadonlySet<LocalDate>;
   /** A day in the week under discussion, after a phrase such as "next week". */
   focus?: DayValue;
   /** The clause makes a new offer, so its weekday need not refer back to a known date. */
@@ -56,7 +60,7 @@ const OPTIONAL_WEEKDAY = `(?:(?:this |next )?${WEEKDAY} )?`;
 const COUNTED_NOUN = `(?:one(?! (?:o'clock|[ap]m|\\d))|floor|street|st|avenue|ave|time|birthday|anniversary|grade|place|year|day|week|month|door|house|left|right|exit|party|item|question|attempt|century|edition|round|hole)`;
 
 /** "The first" and "the second" are dates only before these words. */
-const DATE_CONTINUATION = `(?:$| (?:at|in the|then|would|works|please|instead|around|morning|afternoon|\\d\\S*)(?: |$))`;
+const DATE_CONTINUATION = `(?: (?:at|in the|then|anyway|would|works|please|instead|around|morning|afternoon|\\d\\S*)(?: |$))`;
 
 /** A month and day more than this far ahead is taken to be in the past. */
 const MAX_DAYS_AHEAD = 270;
@@ -93,25 +97,58 @@ const resolveDayOfMonth: DayRule['resolve'] = ({ day = '', month, weekday }, con
   if (countDaysBetween(context.today, date) > MAX_DAYS_AHEAD) {
     return { date: shiftDate(date, -365) };
   }
+  if (!month && !weekday) {
+    // After "September 8th", "the 14th" can be in September.
+    const monthStarts = context.knownDates.slice(-1).map((other) => `${other.slice(0, -2)}01`);
+    const readings = monthStarts.map((monthStart) => findDayOfMonth(monthStart, dayOfMonth));
+    return addReadings(
+      { date },
+      readings.filter((other) => other && other > date),
+    );
+  }
   if (hasWeekday(date)) return { date };
   const laterDate = month ? undefined : findDayOfMonth(shiftDate(date, 1), dayOfMonth);
   return laterDate && hasWeekday(laterDate) ? { date: laterDate } : { date, isAmbiguous: true };
 };
 
-const resolveWeekday: DayRule['resolve'] = (groups, { today, knownDates, focus, isOffer }) => {
-  const weekday = parseWeekday(groups.weekday);
+function findLikelyWeekday(weekday: number, context: DayContext): DayValue {
+  const { today, knownDates, passingDates, focus, isOffer } = context;
   const date = findNextWeekday(today, weekday);
   if (focus) {
     const focusedDate = findWeekdayInWeek(focus.date, weekday, 0);
     return { date: focusedDate, isAmbiguous: focus.isAmbiguous && focusedDate !== date };
   }
-  const knownDate = knownDates.findLast((other) => getWeekday(other) === weekday);
+  const knownDate = knownDates.findLast(
+    (other) => getWeekday(other) === weekday && !passingDates?.has(other),
+  );
   if (knownDate)
     return isOffer && knownDate > date ? { date, isAmbiguous: true } : { date: knownDate };
   // On a Tuesday, "Not Tuesday. Wednesday?" would have been "tomorrow" if it meant this week.
   const followsNextWeeksDay =
     date === shiftDate(today, 1) && knownDates.at(-1) === shiftDate(today, 7);
   return followsNextWeeksDay ? { date: shiftDate(date, 7), isAmbiguous: true } : { date };
+}
+
+function addReadings(value: DayValue, dates: (LocalDate | undefined)[]): DayValue {
+  const otherDates = [...new Set(dates)].filter((date) => date !== undefined);
+  return { ...value, otherDates: otherDates.filter((date) => date !== value.date) };
+}
+
+/** A bare weekday is the next one, one that was named, or the one in the week of a recent date. */
+const resolveWeekday: DayRule['resolve'] = (groups, context) => {
+  const weekday = parseWeekday(groups.weekday);
+  const { today, knownDates } = context;
+  const nextDate = findNextWeekday(today, weekday);
+  const readings = [
+    ...knownDates.slice(-1).map((date) => findNextWeekday(date, weekday)),
+    knownDates.findLast((date) => getWeekday(date) === weekday),
+    ...knownDates.slice(-2).map((date) => findWeekdayInWeek(date, weekday, 0)),
+  ];
+  return addReadings(findLikelyWeekday(weekday, context), [
+    nextDate,
+    ...readings.filter((date) => date && date > nextDate),
+    getWeekday(today) === weekday ? today : undefined,
+  ]);
 };
 
 /** In priority order: a rule's match hides the overlapping matches of later rules. */
@@ -170,9 +207,13 @@ const DAY_RULES: DayRule[] = [
     pattern: compilePhrases(
       `the (?=following|\\w+ after(?:$| that| then| at))(?:following )?${WEEKDAY}(?: after(?: that)?)?`,
     ),
-    resolve: ({ weekday }, { today, knownDates }) => ({
-      date: findWeekdayInWeek(knownDates.at(-1) ?? today, parseWeekday(weekday), 1),
-    }),
+    resolve: ({ weekday }, { today, knownDates }) => {
+      const getDateAfter = (date = today) => findWeekdayInWeek(date, parseWeekday(weekday), 1);
+      return addReadings({ date: getDateAfter(knownDates.at(-1)) }, [
+        getDateAfter(knownDates.findLast((date) => getWeekday(date) === parseWeekday(weekday))),
+        findNextWeekday(knownDates.at(-1) ?? today, parseWeekday(weekday)),
+      ]);
+    },
   },
   {
     pattern: compilePhrases(`the ${WEEKDAY} before(?: that)?(?=$| then| at)`),
@@ -202,8 +243,9 @@ const DAY_RULES: DayRule[] = [
     resolve: (groups, { today, knownDates }) => {
       const weekday = parseWeekday(groups.weekday);
       const date = findWeekdayInWeek(today, weekday, 1);
-      const isAmbiguous = date !== findNextWeekday(today, weekday) && !knownDates.includes(date);
-      return { date, isAmbiguous };
+      const nextDate = findNextWeekday(today, weekday);
+      const isAmbiguous = date !== nextDate && !knownDates.includes(date);
+      return addReadings({ date, isAmbiguous }, [nextDate]);
     },
   },
   {
@@ -248,21 +290,35 @@ const DAY_RULES: DayRule[] = [
   },
   {
     pattern: compilePhrases(`
-      (?:the |^)(?:next|following) (?:day|morning|evening|night),
-      (?:the |^)(?:day|morning|evening|night) (?:after|(?<before>before))(?! (?:the|my|your|his|her|our|i|you|we|it)(?: |$))
+      (?:the )?(?:next|following) (?:day|morning|afternoon|evening|night)(?! delivery),
+      (?<!(?:an?|every|same|all|one) )(?:the )?(?:day|morning|evening|night) (?:after|(?<before>before))(?! (?:the|my|your|his|her|our|i|you|we|it|work|school|\\w+ day)(?: |$))
     `),
     resolve: ({ before }, { knownDates }) => {
-      const lastDate = knownDates.at(-1);
-      return lastDate ? { date: shiftDate(lastDate, before ? -1 : 1) } : undefined;
+      const [date, ...otherDates] = knownDates
+        .slice(-2)
+        .reverse()
+        .map((other) => shiftDate(other, before ? -1 : 1));
+      return date ? { date, otherDates } : undefined;
     },
   },
   {
-    pattern: compilePhrases(`(?:the |^)(?<day>\\d\\d?(?:st|nd|rd|th))(?! ${COUNTED_NOUN}(?: |$))`),
+    pattern: compilePhrases('the day (?:in )?between'),
+    resolve: (_, { knownDates }) => {
+      const [earlier, later] = knownDates.slice(-2).sort();
+      return earlier && later
+        ? { date: shiftDate(earlier, 1), isAmbiguous: countDaysBetween(earlier, later) > 2 }
+        : undefined;
+    },
+  },
+  {
+    pattern: compilePhrases(
+      `(?:the |(?<!(?:an?|my|your|his|her|our|their|every|on|and|${MONTHS.join('|')}|\\w+'s) ))(?<day>\\d\\d?(?:st|nd|rd|th))(?! ${COUNTED_NOUN}(?: |$))`,
+    ),
     resolve: resolveDayOfMonth,
   },
   {
     pattern: compilePhrases(
-      `(?<=(?:on|by|for|about|till|do|is|say|got|have) )the (?<day>first|second)(?=${DATE_CONTINUATION})`,
+      `(?<=^|(?:on|by|for|about|till|do|is|say|got|have|or|so|right|okay) )the (?<day>first|second)(?=$(?<!^the \\w+|(?:or|is) the \\w+)|${DATE_CONTINUATION})`,
     ),
     resolve: resolveDayOfMonth,
   },

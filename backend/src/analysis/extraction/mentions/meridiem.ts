@@ -14,7 +14,7 @@ const MORNING_CUE = compilePhrases(`
   drop off, sunrise, dawn, \\d+ am
 `);
 const EVENING_CUE = compilePhrases(`
-  (?<!good )evening, tonight, (?<!last |good |that )night, dinner, supper, drinks,
+  (?<!good )evening, tonight, (?<!last |good |that )night(?! before), dinner, supper, drinks,
   after (?:work|school), table, restaurant, pub, movie, film, concert, party
 `);
 const DAY_WORD = compilePhrases('\\w+day, tomorrow, tonight, this (?:morning|afternoon|evening)');

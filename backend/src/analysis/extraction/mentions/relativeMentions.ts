@@ -23,7 +23,12 @@ const DAY_SHIFT = {
 
 /** "Quarter past" without an hour, which belongs to the hour under discussion. */
 const HOURLESS_TIME = compilePhrases(`
-  (?<!\\d )(?:a )?(?<offset>quarter|half|5|10|20|25) (?<direction>past|to|after)(?=$| (?:then|to be|is|would|if|yes|okay|please|instead|so|and))
+  (?:a )?(?<offset>quarter|half|5|10|20|25) (?<direction>past|(?:to|after)(?=$| (?:then|to be|is|would|if|yes|okay|please|instead|so|and)))
+`);
+
+/** The same weekday, a week on: "not this Thursday, the one after". */
+const WEEK_LATER = compilePhrases(`
+  the (?:one|week) after(?: that)?(?! next| the| \\w+day), the following week, (?:same )?(?:time|day|slot|again) next week
 `);
 
 const EARLIER = compilePhrases('forward, earlier, sooner, before, (?:move|bump) (?:\\w+ ){1,2}up');
@@ -48,13 +53,15 @@ function parseShift(
 
 /** Resolves "two days earlier", and in a request to move, a bare "a week", against `date`. */
 export function findRelativeDays(text: string, date: LocalDate, isMove: boolean): DayMention[] {
-  return findMatches(text, isMove ? DAY_SHIFT.moved : DAY_SHIFT.compared).map(
-    ({ start, end, groups }) => ({
-      start,
-      end,
-      date: shiftDate(date, parseShift(text, groups)),
-    }),
+  const shifts = findMatches(text, isMove ? DAY_SHIFT.moved : DAY_SHIFT.compared).map(
+    ({ start, end, groups }) => ({ start, end, date: shiftDate(date, parseShift(text, groups)) }),
   );
+  const repeats = findMatches(text, WEEK_LATER).map(({ start, end }) => ({
+    start,
+    end,
+    date: shiftDate(date, 7),
+  }));
+  return [...shifts, ...repeats];
 }
 
 function shiftTime({ minuteOfHalfDay, meridiem }: ClockTime, minuteCount: number): ClockTime {

@@ -1,10 +1,15 @@
-import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
+import { containsPhrase, indexByClause, selectTurns, type Clause } from '../text/clauses.js';
 import { compilePhrases, hasOverlap, type Span } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens, sliceTokens } from '../text/tokens.js';
 import { findRelativeDays, findRelativeTimes } from './relativeMentions.js';
 import { NOON, shiftDate, type LocalDate, type LocalDateTime } from './calendar.js';
 import { findDayMentions, type DayContext, type DayMention, type DayValue } from './dayMentions.js';
-import { findTimeMentions, type ClockTime, type TimeMention } from './timeMentions.js';
+import {
+  findTimeForms,
+  findTimeMentions,
+  type ClockTime,
+  type TimeMention,
+} from './timeMentions.js';
 
 export type Recognized<Mention> = Mention & { confidence: number };
 
@@ -26,11 +31,12 @@ const TIME_QUESTION = compilePhrases(`
 const QUANTITY_QUESTION = compilePhrases(`
   how (?:much|many|old|long|bad|big|far), (?:what|which|phone|your|account|card) number, prices?,
   costs?, rates?, fee, charge, pay(?:ing)?, dollars, pounds, quid, percent, gap, salary, address,
-  size, (?:what|which) (?:year|model|floor), date of birth, code
+  (?:that|it) run, size, (?:what|which) (?:year|model|floor), date of birth, code
 `);
 
 const NEXT_WEEK = compilePhrases('next week');
 const WEEK_AFTER = compilePhrases('(?:the )?week after(?: next| that)?, the following week');
+const WEEK_OF = compilePhrases('week (?:of|beginning|commencing|starting)');
 const THIS_WEEK = compilePhrases('this week, this \\w+day, tomorrow, sooner, earlier, by \\w+day');
 const WEEK_EXCLUSION = compilePhrases(`
   not, away, off, holiday, vacation, busy, full, booked up, starts?, due, before, by, till, leave,
@@ -41,6 +47,7 @@ const WEEK_OFFER = compilePhrases(`
   can, could, would, let's, about, have to be, free, available, availability, better, book,
   schedule, come, meet, move, anything, looking at, some ?time, early, later
 `);
+const WEEKDAY_NAME = compilePhrases('\\w+day');
 const OFFER = compilePhrases('(?:can|could) do, (?:how|what) about, free');
 const MAX_ELLIPTICAL_TOKENS = 5;
 
@@ -139,7 +146,8 @@ function findFocus(
   const isAmbiguous =
     !isQuestion && tokens.length > MAX_ELLIPTICAL_TOKENS && !WEEK_OFFER.test(text);
   if (text.includes('week after next')) return { date: shiftDate(today, 14), isAmbiguous };
-  if (WEEK_AFTER.test(text)) return { date: shiftDate(knownDates.at(-1) ?? today, 7), isAmbiguous };
+  if (WEEK_AFTER.test(text))
+    return { date: shiftDate(knownDates.at(-1) ?? shiftDate(today, 7), 7), isAmbiguous };
   return NEXT_WEEK.test(text) ? { date: shiftDate(today, 7), isAmbiguous } : undefined;
 }
 
@@ -181,6 +189,7 @@ export function findSlotMentions(
   let knownDates = scheduledStarts
     .map(({ date }) => date)
     .filter((date) => date <= shiftDate(today, 7));
+  const passingDates = new Set<LocalDate>();
   const initialAnchor = getInitialAnchor(scheduledStarts);
   let anchor = initialAnchor;
   let focus: (DayValue & { turnIndex: number }) | undefined;
@@ -192,7 +201,7 @@ export function findSlotMentions(
     if (newFocus) focus = { ...newFocus, turnIndex: clause.turnIndex };
 
     const isOffer = OFFER.test(clause.text);
-    const days = findDayMentions(clause.text, { today, knownDates, focus, isOffer });
+    const days = findDayMentions(clause.text, { today, knownDates, passingDates, focus, isOffer });
     const times = findTimeMentions(clause, {
       dayMentions: days,
       expectsTime: () => expectsTime(clauses, clause, mentions.at(-1)),
@@ -205,6 +214,8 @@ export function findSlotMentions(
       (left, right) => left.start - right.start,
     );
     mentions.push(...allSlots);
+    const weekStart = WEEK_OF.test(clause.text) ? days.at(-1) : undefined;
+    if (weekStart) focus = { date: weekStart.date, turnIndex: clause.turnIndex };
     anchor = {
       date: days.findLast(({ date }) => date > today)?.date ?? anchor.date,
       time: allSlots.findLast(({ time }) => time)?.time ?? anchor.time,
@@ -213,8 +224,22 @@ export function findSlotMentions(
     const futureDates = allSlots
       .flatMap(({ day }) => day?.date ?? [])
       .filter((date) => date > today);
+    for (const { day, time } of allSlots) {
+      if (!day) continue;
+      const isPassing = !time && !WEEKDAY_NAME.test(joinTokens(sliceTokens(clause.tokens, day)));
+      if (!isPassing) passingDates.delete(day.date);
+      else if (!knownDates.includes(day.date)) passingDates.add(day.date);
+    }
     knownDates = [...knownDates.filter((date) => !futureDates.includes(date)), ...futureDates];
     times.forEach((time) => knownTimes.add(time.minuteOfHalfDay));
   }
   return mentions;
+}
+
+/** Finds the numbers outside `mentions` that have the form of a time. */
+export function findNumericMentions(clauses: Clause[], mentions: SlotMention[]): SlotMention[] {
+  const getMentions = indexByClause(mentions);
+  return clauses.flatMap((clause) =>
+    findTimeForms(clause, getMentions(clause)).flatMap((time) => groupMentions(clause, [], [time])),
+  );
 }

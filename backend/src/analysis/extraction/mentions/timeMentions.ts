@@ -7,7 +7,7 @@ import {
   type PhraseMatch,
   type Span,
 } from '../text/phrases.js';
-import { isBareNumberTime, type TimeContext } from './bareNumbers.js';
+import { isBareNumberTime, isQuantity, type TimeContext } from './bareNumbers.js';
 import { MINUTES_PER_HOUR, NOON } from './calendar.js';
 
 export type Meridiem = 'am' | 'pm';
@@ -96,11 +96,16 @@ function parseClockTime(groups: PhraseMatch['groups']): ClockTime {
 /** Every time phrase contains one of these, so most clauses skip the rules. */
 const TIME_HINT = /\d|one|noon|mid/;
 
-/** Finds the clock times of `clause`, in order. */
-export function findTimeMentions(clause: Clause, context: TimeContext): TimeMention[] {
+interface TimeMatch {
+  time: TimeMention;
+  /** The words themselves say that this is a time. */
+  isMarked: boolean;
+}
+
+function matchTimeRules(clause: Clause, otherSpans: Span[]): TimeMatch[] {
   if (!TIME_HINT.test(clause.text)) return [];
-  const claimedSpans = [...context.dayMentions];
-  const mentions: TimeMention[] = [];
+  const claimedSpans = [...otherSpans];
+  const matches: TimeMatch[] = [];
   for (const { pattern, isAmbiguous } of TIME_RULES) {
     for (const { start, end, groups } of findMatches(clause.text, pattern)) {
       const span = { start, end };
@@ -108,11 +113,26 @@ export function findTimeMentions(clause: Clause, context: TimeContext): TimeMent
       claimedSpans.push(span);
       const isPeriodUnclear = (clause.tokens[end - 1]?.confidence ?? 1) < MIN_PERIOD_CONFIDENCE;
       const time = parseClockTime(isPeriodUnclear ? { ...groups, period: undefined } : groups);
-      const isMarked = !isAmbiguous || groups.marker || groups.period;
-      if (isMarked || isBareNumberTime(span, time.minuteOfHalfDay, clause, context)) {
-        mentions.push({ ...time, ...span });
-      }
+      const isMarked = !isAmbiguous || Boolean(groups.marker ?? groups.period);
+      matches.push({ time: { ...time, ...span }, isMarked });
     }
   }
-  return mentions.sort((left, right) => left.start - right.start);
+  return matches.sort((left, right) => left.time.start - right.time.start);
+}
+
+/** Finds the clock times of `clause`, in order. */
+export function findTimeMentions(clause: Clause, context: TimeContext): TimeMention[] {
+  return matchTimeRules(clause, context.dayMentions)
+    .filter(
+      ({ time, isMarked }) =>
+        isMarked || isBareNumberTime(time, time.minuteOfHalfDay, clause, context),
+    )
+    .map(({ time }) => time);
+}
+
+/** Finds what could be an appointment's time outside `otherSpans`, whatever its neighbors say. */
+export function findTimeForms(clause: Clause, otherSpans: Span[]): TimeMention[] {
+  return matchTimeRules(clause, otherSpans)
+    .map(({ time }) => time)
+    .filter((time) => time.minuteOfHalfDay % 5 === 0 && !isQuantity(time, clause));
 }

@@ -1,0 +1,57 @@
+/**
+ * A feature is a fact about a candidate: a name, such as "time lastRole", and a value, such as
+ * "refused". The model has one weight for each.
+ */
+export interface FeatureGroup {
+  name: string;
+  values: string[];
+}
+
+export type FeatureList = FeatureGroup[];
+
+type FeatureValue = string | number | boolean | undefined;
+
+/** Maps each name to its value, or to several. `false` and `undefined` mean that it has none. */
+export type FeatureTable<Input> = Record<string, (input: Input) => FeatureValue | FeatureValue[]>;
+
+export function listFeatures<Input>(table: FeatureTable<Input>, input: Input): FeatureList {
+  const features: FeatureList = [];
+  for (const name in table) {
+    const result = table[name]?.(input);
+    const values: string[] = [];
+    for (const value of Array.isArray(result) ? new Set(result) : [result]) {
+      if (value !== false && value !== undefined) values.push(String(value));
+    }
+    if (values.length > 0) features.push({ name, values });
+  }
+  return features;
+}
+
+/** True when the values of the feature `name` are spoken words. */
+export function isWordFeature(name: string): boolean {
+  return name.endsWith('Words');
+}
+
+/** Gives the same facts weights of their own. */
+export function addPrefix(prefix: string, features: FeatureList): FeatureList {
+  return features.map(({ name, values }) => ({ name: `${prefix} ${name}`, values }));
+}
+
+/** Lists each word, and each pair of adjacent words. */
+export function listNgrams(words: string[]): string[] {
+  return [...words, ...words.slice(1).map((word, index) => `${words[index]} ${word}`)];
+}
+
+/** Larger counts and distances share one feature. */
+export function capCount(count: number, maximum = 3): number {
+  return Math.min(count, maximum);
+}
+
+export function describeShape({ day, time }: { day?: unknown; time?: unknown }): string {
+  if (day && time) return 'dayAndTime';
+  return day ? 'dayOnly' : 'timeOnly';
+}
+
+export function describeMention(mention: { role: string; day?: unknown; time?: unknown }): string {
+  return `${mention.role},${describeShape(mention)}`;
+}

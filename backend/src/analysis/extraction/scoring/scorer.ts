@@ -1,0 +1,49 @@
+import type { Candidate } from './candidates.js';
+import type { Discussion } from './discussions.js';
+import type { FeatureList } from './features.js';
+import { listPairFeatures } from './pairFeatures.js';
+import { sumWeights, type Weights } from './weights.js';
+
+/** Anything that features speak for or against: a day, a time, a slot or a candidate. */
+export interface Evidenced {
+  /** Many candidates share the list of one day, time or event. */
+  featureLists: FeatureList[];
+}
+
+/** Narrows `items` to at most `count`. */
+export type Selector = <Item extends Evidenced>(items: Item[], count: number) => Item[];
+
+/** Scores within one discussion, computing each shared list and each pair only once. */
+export class Scorer {
+  private readonly scores = new Map<FeatureList, number>();
+  private readonly pairs = new Map<Candidate, Map<Candidate, FeatureList>>();
+
+  constructor(
+    private readonly discussion: Discussion,
+    private readonly weights: Weights,
+  ) {}
+
+  getScore({ featureLists }: Evidenced): number {
+    let sum = 0;
+    for (const features of featureLists) {
+      const score = this.scores.get(features) ?? sumWeights(features, this.weights);
+      this.scores.set(features, score);
+      sum += score;
+    }
+    return sum;
+  }
+
+  getPairFeatures(left: Candidate, right: Candidate): FeatureList {
+    const lists = this.pairs.get(left) ?? new Map<Candidate, FeatureList>();
+    const features = lists.get(right) ?? listPairFeatures(left, right, this.discussion);
+    this.pairs.set(left, lists.set(right, features));
+    return features;
+  }
+
+  readonly selectBest: Selector = (items, count) =>
+    items
+      .map((item) => ({ item, score: this.getScore(item) }))
+      .sort((left, right) => right.score - left.score)
+      .slice(0, count)
+      .map(({ item }) => item);
+}

@@ -1,0 +1,45 @@
+import type { Outcome } from '../conversation/outcomes.js';
+import { createOutcome } from './createOutcome.js';
+import type { Discussion } from './discussions.js';
+import { areCompatible } from './pairFeatures.js';
+import { findLikelyCandidates, getStartKey, type ScoredCandidate } from './scoreCandidates.js';
+import type { Weights } from './weights.js';
+
+interface Selection {
+  candidate: ScoredCandidate;
+  discussion: Discussion;
+}
+
+function isRedundant({ candidate, discussion }: Selection, other: Selection): boolean {
+  return (
+    getStartKey(candidate, discussion) === getStartKey(other.candidate, other.discussion) ||
+    !areCompatible(candidate, other.candidate)
+  );
+}
+
+/** Returns the likely candidates, without those that repeat or contradict a likelier one. */
+export function selectCandidates(discussions: Discussion[], weights: Weights): Selection[] {
+  const options = discussions
+    .flatMap((discussion) =>
+      findLikelyCandidates(discussion, weights).map((candidate) => ({ candidate, discussion })),
+    )
+    .sort((left, right) => right.candidate.probability - left.candidate.probability);
+  const selections: Selection[] = [];
+  for (const option of options) {
+    if (!selections.some((other) => isRedundant(option, other))) selections.push(option);
+  }
+  return selections;
+}
+
+function getClauseIndex(outcome: Outcome): number {
+  const clause =
+    outcome.kind === 'cancellation' ? outcome.clause : outcome.agreement.mentions[0]?.clause;
+  return clause?.index ?? 0;
+}
+
+/** Decides what the call means for the calendar. The outcomes are in the order of the call. */
+export function selectOutcomes(discussions: Discussion[], weights: Weights): Outcome[] {
+  return selectCandidates(discussions, weights)
+    .flatMap(({ candidate, discussion }) => createOutcome(candidate, discussion) ?? [])
+    .sort((left, right) => getClauseIndex(left) - getClauseIndex(right));
+}

@@ -1,0 +1,94 @@
+import { NIGHT_END, NOON } from '../mentions/calendar.js';
+import type { Discussion } from './discussions.js';
+import type { FeatureList } from './features.js';
+import { listMeridiemFeatures } from './meridiemFeatures.js';
+import type { Evidenced, Selector } from './scorer.js';
+import { listSlotFeatures, type Slot } from './slotFeatures.js';
+import { listValueFeatures } from './valueFeatures.js';
+import { findSpokenValues, listMeridiems, type Field, type SpokenValue } from './values.js';
+import { listClosingFeatures, listWordingFeatures } from './wordingFeatures.js';
+
+export interface EvidencedSlot extends Evidenced {
+  slot: Slot;
+}
+
+interface EvidencedValue extends Evidenced {
+  value: SpokenValue;
+  closingFeatures: FeatureList;
+}
+
+const MAX_VALUE_COUNT = 5;
+const MAX_SLOT_COUNT = 12;
+
+function findValues(field: Field, discussion: Discussion, select: Selector): EvidencedValue[] {
+  const values = findSpokenValues(field, discussion).map((value) => ({
+    value,
+    featureLists: [listValueFeatures(value, discussion), listWordingFeatures(value, discussion)],
+  }));
+  return select(values, MAX_VALUE_COUNT).map((item) => ({
+    ...item,
+    closingFeatures: listClosingFeatures(item.value, discussion),
+  }));
+}
+
+function combineValues(
+  day: EvidencedValue | undefined,
+  time: EvidencedValue | undefined,
+  discussion: Discussion,
+): EvidencedSlot {
+  const parts = [day, time].filter((part) => part !== undefined);
+  const mentions = discussion.mentions.filter((mention) =>
+    parts.some(({ value }) => value.mentions.includes(mention)),
+  );
+  const slot = { day: day?.value, time: time?.value, mentions };
+  const lastPart = parts.find(({ value }) => value.last === mentions.at(-1));
+  return {
+    slot,
+    featureLists: [
+      ...parts.flatMap(({ featureLists }) => featureLists),
+      lastPart?.closingFeatures ?? [],
+      listSlotFeatures(slot, discussion),
+    ],
+  };
+}
+
+/** Pairs `time`, in each half of the day that it can be in, with every day and with none. */
+function findTimedSlots(
+  time: EvidencedValue,
+  days: EvidencedValue[],
+  discussion: Discussion,
+): EvidencedSlot[] {
+  const combinations = [...days, undefined].map((day) => combineValues(day, time, discussion));
+  const meridiems = listMeridiems(time.value);
+  return meridiems.flatMap((meridiem) => {
+    const minuteOfDay = Number(time.value.value) + (meridiem === 'pm' ? NOON : 0);
+    const features =
+      meridiems.length > 1 ? listMeridiemFeatures(time.value, meridiem, discussion) : [];
+    return combinations.map(({ slot, featureLists }) => ({
+      slot: { ...slot, minuteOfDay },
+      featureLists: [...featureLists, features],
+    }));
+  });
+}
+
+/** "Tonight at half past midnight" has not passed, although it is on the call's date. */
+function hasPassed(
+  { day, minuteOfDay = Infinity }: Slot,
+  { call: { start } }: Discussion,
+): boolean {
+  return day?.value === start.date && minuteOfDay >= NIGHT_END && minuteOfDay < start.minuteOfDay;
+}
+
+export function findSlots(discussion: Discussion, select: Selector): EvidencedSlot[] {
+  const days = findValues('day', discussion, select);
+  const slots = [
+    ...findValues('time', discussion, select).flatMap((time) =>
+      findTimedSlots(time, days, discussion),
+    ),
+    ...days.map((day) => combineValues(day, undefined, discussion)),
+  ];
+  return select(
+    slots.filter(({ slot }) => !hasPassed(slot, discussion)),
+    MAX_SLOT_COUNT,
+  );
+}

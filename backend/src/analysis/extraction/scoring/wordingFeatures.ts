@@ -1,0 +1,72 @@
+import type { ClassifiedMention } from '../conversation/mentionRoles.js';
+import type { Discussion } from './discussions.js';
+import {
+  addPrefix,
+  listFeatures,
+  listNgrams,
+  type FeatureList,
+  type FeatureTable,
+} from './features.js';
+import {
+  getClauseWords,
+  getSurroundings,
+  getTurnWords,
+  type MaskedText,
+  type Surroundings,
+} from './maskedText.js';
+import type { SpokenValue } from './values.js';
+
+type MentionInText = { mention: ClassifiedMention; text: MaskedText };
+
+const WORD_COUNTS = { nearby: 6, turn: 8, closing: 30, farewell: 15 };
+const PHRASE_LENGTHS = [1, 2, 3];
+
+const SURROUNDING_FEATURES: FeatureTable<Surroundings[]> = {
+  precedingWords: (list) =>
+    list.flatMap(({ before }) => PHRASE_LENGTHS.map((length) => before.slice(-length).join(' '))),
+  followingWords: (list) =>
+    list.flatMap(({ after }) => PHRASE_LENGTHS.map((length) => after.slice(0, length).join(' '))),
+  enclosingWords: (list) => list.map(({ before, after }) => `${before.at(-1)} _ ${after[0]}`),
+  earlierWords: (list) => list.flatMap(({ before }) => before),
+  laterWords: (list) => list.flatMap(({ after }) => after),
+};
+
+/** The opening of the turn that answers `mention`. */
+export function listReplyNgrams({ mention, text }: MentionInText): string[] {
+  return listNgrams([
+    '^',
+    ...getTurnWords(text, mention.clause.turnIndex + 1).slice(0, WORD_COUNTS.turn),
+  ]);
+}
+
+const TURN_FEATURES: FeatureTable<MentionInText> = {
+  replyWords: listReplyNgrams,
+  promptWords: ({ mention, text }) =>
+    listNgrams([...getTurnWords(text, mention.clause.turnIndex - 1).slice(-WORD_COUNTS.turn), '$']),
+};
+
+const CLOSING_FEATURES: FeatureTable<string[]> = {
+  closingWords: (words) => listNgrams(words.slice(0, WORD_COUNTS.closing)),
+  farewellWords: (words) => listNgrams(words.slice(-WORD_COUNTS.farewell)),
+};
+
+/** The words around a day or time. Each has one weight for days and times together, and one for its field. */
+export function listWordingFeatures(
+  { field, mentions, last }: SpokenValue,
+  { text }: Discussion,
+): FeatureList {
+  const surroundings = mentions.map((mention) =>
+    getSurroundings(text, mention.clause, mention[field] ?? mention, WORD_COUNTS.nearby),
+  );
+  const features = [
+    ...addPrefix('any', listFeatures(SURROUNDING_FEATURES, surroundings)),
+    ...addPrefix('last', listFeatures(SURROUNDING_FEATURES, surroundings.slice(-1))),
+    ...listFeatures(TURN_FEATURES, { mention: last, text }),
+  ];
+  return [...features, ...addPrefix(field, features)];
+}
+
+/** The words of the rest of the discussion, after the last mention of a slot. */
+export function listClosingFeatures({ last }: SpokenValue, { text }: Discussion): FeatureList {
+  return listFeatures(CLOSING_FEATURES, getClauseWords(text, last.clause.index + 1));
+}
