@@ -7,8 +7,10 @@ import { findOutcomes, type Outcome } from './extraction/conversation/outcomes.j
 import {
   applyRecognitionDoubt,
   electAgreement,
+  isDecidedByVote,
   removeMisrecognitions,
 } from './extraction/conversation/recognition.js';
+import { replaceSoundAlikes } from './extraction/conversation/soundAlikes.js';
 import { createEventItems } from './extraction/events/events.js';
 import { findSlotMentions } from './extraction/mentions/slotMentions.js';
 import { findDiscussions } from './extraction/scoring/discussions.js';
@@ -24,7 +26,9 @@ export function findTasksAndMentions(call: Call) {
   const tasks = findTasks(slots, call);
   const deadlines = new Set(tasks.flatMap((task) => task.deadlines));
   const otherSlots = slots.filter((slot) => !deadlines.has(slot));
-  const mentions = removeMisrecognitions(classifyMentions(otherSlots, call));
+  const mentions = removeMisrecognitions(
+    replaceSoundAlikes(classifyMentions(otherSlots, call), call),
+  );
   return { tasks, deadlines: [...deadlines], mentions };
 }
 
@@ -42,9 +46,9 @@ export function analyzeTranscript(segments: TranscriptSegment[], context: CallCo
   if (!isIntelligible(call)) return { callId, summary: UNINTELLIGIBLE_SUMMARY, items: [] };
 
   const { tasks, deadlines, mentions } = findTasksAndMentions(call);
-  const outcomes = call.isClear
-    ? selectOutcomes(findDiscussions(mentions, deadlines, call), TRAINED_WEIGHTS)
-    : findOutcomes(electAgreement(mentions, call), mentions, call);
+  const outcomes = isDecidedByVote(mentions, call)
+    ? findOutcomes(electAgreement(mentions, call), mentions, call)
+    : selectOutcomes(findDiscussions(mentions, deadlines, call), TRAINED_WEIGHTS);
   const items = [
     ...createEventItems(
       outcomes.map((outcome) => checkRecognition(outcome, mentions, call)),

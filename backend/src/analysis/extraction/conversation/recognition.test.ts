@@ -35,6 +35,14 @@ describe('in a clear call', () => {
   });
 });
 
+test('a booking with word errors and one day and time needs no read-back', () => {
+  const events = extractEvents(
+    'i would like to schedule an appointment | friday | and~0.2 rain~0.2 over~0.2 plane~0.2 | two p m',
+  );
+
+  expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO, needsConfirmation: false }]);
+});
+
 describe('in an unclear call', () => {
   const opening = `${GARBLED_TURN} | an appointment | ${GARBLED_TURN}`;
 

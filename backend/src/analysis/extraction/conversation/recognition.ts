@@ -25,10 +25,8 @@ const MAX_RIVAL_SHARE = 0.5;
 /** Among mentions of one time, prefers one that says "am" or "pm". */
 const MERIDIEM_TIE_BREAK = 0.01;
 
-const APPOINTMENT = compilePhrases(`
-  appointments?, (?:re)?schedul\\w+, book\\w*, reserv\\w+, meet\\w*, see you, come, visit, viewing,
-  move, what (?:day|time)
-`);
+const BOOKING = compilePhrases('appointments?, (?:re)?schedul\\w+, book\\w*, reserv\\w+');
+const MEETING = compilePhrases('meet\\w*, see you, come, visit, viewing, move, what (?:day|time)');
 
 /** In a vote, a full read-back counts for more, and a mention of something else for less. */
 function getVoteWeight({ role, day, time }: ClassifiedMention): number {
@@ -100,6 +98,21 @@ function isCandidate({ role, day, time }: ClassifiedMention, call: Call): boolea
   return role !== 'superseded' && !isPast && !isGreeting;
 }
 
+/**
+ * A vote replaces following the conversation where its cue phrases are unreliable: in an unclear
+ * call, and in one with word errors that books an appointment and has one day and one time.
+ */
+export function isDecidedByVote(mentions: ClassifiedMention[], call: Call): boolean {
+  if (!call.isClear) return true;
+  const isNewBooking = call.scheduledEvents.length === 0 && containsPhrase(call.clauses, BOOKING);
+  if (!call.hasWordErrors || !isNewBooking) return false;
+  const candidates = mentions.filter((mention) => isCandidate(mention, call));
+  return FIELDS.every((field) => {
+    const { mention, hasRival } = electValue(field, candidates);
+    return mention !== undefined && !hasRival;
+  });
+}
+
 /** Finds the appointment of an unclear call: the day and the time with the most support. */
 export function electAgreement(mentions: ClassifiedMention[], call: Call): Agreement[] {
   const candidates = mentions.filter((mention) => isCandidate(mention, call));
@@ -111,7 +124,7 @@ export function electAgreement(mentions: ClassifiedMention[], call: Call): Agree
   const winners = candidates.filter(
     (mention) => hasSameDay(mention, slot) || hasSameTime(mention, slot),
   );
-  const hasIntent = containsPhrase(call.clauses, APPOINTMENT);
+  const hasIntent = [BOOKING, MEETING].some((phrases) => containsPhrase(call.clauses, phrases));
   const isProposed = winners.some(({ role }) => role === 'proposed');
   if (!hasIntent && !isProposed) return [];
   const isRefused = winners.at(-1)?.role === 'refused';

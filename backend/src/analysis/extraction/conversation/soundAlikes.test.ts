@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { extractEvents, extractStarts } from '../testing/transcripts.js';
+
+const MISHEARD_OPENING = 'the~0.2 rain~0.2 in~0.2 over~0.2 plane~0.2 | book an appointment';
+
+test('an unlikely minute becomes the common one that sounds like it, and needs confirmation', () => {
+  expect(extractEvents(`${MISHEARD_OPENING} | friday at three thirty five p m`)).toMatchObject([
+    { startAt: '2027-01-15T15:45:00-05:00', needsConfirmation: true },
+  ]);
+});
+
+test('an unlikely minute stays in a call without word errors', () => {
+  const starts = extractStarts('can we meet friday at three thirty five p m | yes that works');
+
+  expect(starts).toEqual(['01-15 15:35']);
+});
+
+test("an unlikely minute stays in a speech server's punctuated text", () => {
+  expect(extractStarts(`${MISHEARD_OPENING} | Friday at 3:35 pm.`)).toEqual(['01-15 15:35']);
+});
+
+test('"today" in the read-back of a Tuesday is that Tuesday', () => {
+  const starts = extractStarts(`${MISHEARD_OPENING} | tuesday | booked for today at two p m`);
+
+  expect(starts).toEqual(['01-12 14:00']);
+});
+
+test('"today" stays when nobody proposed Tuesday', () => {
+  expect(extractStarts(`${MISHEARD_OPENING} | booked for today at two p m`)).toEqual([
+    '01-11 14:00',
+  ]);
+});
