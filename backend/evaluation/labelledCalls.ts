@@ -48,3 +48,12 @@ export function removePunctuation(call: LabelledCall): LabelledCall {
   }));
   return { ...call, turns };
 }
+
+/** Makes each sentence a segment, as a speech server does, whoever spoke it. */
+export function splitSentences(call: LabelledCall): LabelledCall {
+  const segmenter = new Intl.Segmenter('en', { granularity: 'sentence' });
+  const turns = call.turns.flatMap(({ text }) =>
+    [...segmenter.segment(text)].map(({ segment }) => ({ text: segment.trim() })),
+  );
+  return { ...call, turns };
+}

@@ -8,7 +8,7 @@ const SETS = [
     minimums: [
       ['startF1', 0.94],
       ['automaticPrecision', 0.97],
-      ['automaticRecall', 0.7],
+      ['automaticRecall', 0.8],
       ['changeF1', 0.9],
       ['taskF1', 0.85],
       ['locationRecall', 0.75],

@@ -97,7 +97,7 @@ export function scoreCalls(calls: LabelledCall[]): Record<Metric, number> {
   const scores = calls.map(scoreCall);
   const entries = METRICS.map((metric) => {
     const getTotal = (index: 0 | 1) => scores.reduce((sum, score) => sum + score[metric][index], 0);
-    return [metric, Number((getTotal(0) / getTotal(1)).toFixed(2))];
+    return [metric, Number((getTotal(0) / getTotal(1)).toFixed(3))];
   });
   return Object.fromEntries(entries) as Record<Metric, number>;
 }

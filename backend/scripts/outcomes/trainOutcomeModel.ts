@@ -5,6 +5,7 @@ import {
   readCalls,
   readCallSets,
   removePunctuation,
+  splitSentences,
   type LabelledCall,
 } from '../../evaluation/labelledCalls.js';
 import { WEIGHTS_PATH, type Weights } from '../../src/analysis/extraction/scoring/weights.js';
@@ -16,7 +17,9 @@ import { buildVocabulary } from './vocabulary.js';
 const MIN_WEIGHT = 0.04;
 
 function createAllExamples(calls: LabelledCall[]): Example[] {
-  return [...calls, ...calls.map(removePunctuation)].flatMap(createExamples);
+  return calls
+    .flatMap((call) => [call, removePunctuation(call), splitSentences(call)])
+    .flatMap(createExamples);
 }
 
 function formatLines(weights: Weights): string[] {

@@ -12,7 +12,7 @@ import { addWeight, type Weights } from '../../src/analysis/extraction/scoring/w
 import type { Example } from './examples.js';
 
 /** Few epochs keep the probabilities honest: more make them extreme, without finding more. */
-const EPOCH_COUNT = 4;
+const EPOCH_COUNT = 3;
 
 /** Words are many and each is rare, so their weights move more slowly. */
 const LEARNING_RATES = { words: 0.04, other: 0.1 };

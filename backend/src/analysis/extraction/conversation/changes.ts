@@ -95,12 +95,22 @@ function classifyChange(
 export function findChangeRequests(mentions: ClassifiedMention[], call: Call): ChangeRequest[] {
   if (call.scheduledEvents.length === 0) return [];
   const getMentions = indexByClause(mentions);
+  const lastTurnIndex = call.clauses.at(-1)?.turnIndex;
   return call.clauses.flatMap((clause) => {
     const kind = classifyChange(clause, getMentions(clause), call);
     const target = kind && findTarget(clause, mentions, call);
     const isUnclear = getMeanConfidence(clause.tokens) < MIN_CONFIDENCE && kind === 'cancel';
+    const isUnanswered =
+      kind === 'cancel' && clause.isQuestion && clause.turnIndex === lastTurnIndex;
     return kind && target
-      ? [{ kind, clause, event: target.event, isDoubtful: target.isDoubtful || isUnclear }]
+      ? [
+          {
+            kind,
+            clause,
+            event: target.event,
+            isDoubtful: target.isDoubtful || isUnclear || isUnanswered,
+          },
+        ]
       : [];
   });
 }

@@ -1,5 +1,5 @@
 import type { Call } from '../call.js';
-import { containsPhrase, selectTurns } from '../text/clauses.js';
+import { containsPhrase, selectTurns, type Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 import {
@@ -45,8 +45,8 @@ export function isUnanswered({
   return status === 'open' && (!isLastTurn || mentions.some(({ clause }) => clause.isQuestion));
 }
 
-function isHedged({ proposal, call }: Candidate): boolean {
-  return containsPhrase(selectTurns(call.clauses, proposal.lastClause, 0, 1), HEDGE);
+function isHedged(clause: Clause, call: Call): boolean {
+  return containsPhrase(selectTurns(call.clauses, clause, 0, 1), HEDGE);
 }
 
 /** Both the day and the time were said in two different turns, or the booking was read back. */
@@ -60,11 +60,13 @@ function isReadBack({ proposal: { mentions, status } }: Candidate): boolean {
   );
 }
 
-function hasUnresolvedReference({ proposal, call }: Candidate): boolean {
-  return containsPhrase(
-    selectTurns(call.clauses, proposal.lastClause, -2, 2),
-    UNRESOLVED_REFERENCE,
-  );
+function hasUnresolvedReference(clause: Clause, call: Call): boolean {
+  return containsPhrase(selectTurns(call.clauses, clause, -2, 2), UNRESOLVED_REFERENCE);
+}
+
+/** True when the speakers hedge around `clause`, or refer to a time that no rule resolves. */
+export function hasStatedDoubt(clause: Clause, call: Call): boolean {
+  return isHedged(clause, call) || hasUnresolvedReference(clause, call);
 }
 
 /** A different time came up afterwards, and no rule could tell what it was for. */
@@ -120,7 +122,7 @@ function hasUnproposedPart({ proposal, mentions }: Candidate): boolean {
 /** Any of these means that the user should confirm the appointment. */
 const DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
   isUnanswered,
-  isHedged,
+  ({ proposal, call }) => isHedged(proposal.lastClause, call),
   isContradictedLater,
   lacksSpokenTime,
   ({ negotiation }) => negotiation.isPossiblyRevised,
@@ -138,7 +140,7 @@ const ASSEMBLY_DOUBT_RULES: ((candidate: Candidate) => boolean)[] = [
   hasUncertainTime,
   hasInterveningDay,
   hasUnproposedPart,
-  hasUnresolvedReference,
+  ({ proposal, call }) => hasUnresolvedReference(proposal.lastClause, call),
 ];
 
 export function isDoubtful(candidate: Candidate): boolean {

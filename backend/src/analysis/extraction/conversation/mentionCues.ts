@@ -64,7 +64,7 @@ export const CONTINGENCY = compilePrefixes(
 /** Questions that a day or time answers without proposing it. */
 export const FACT_QUESTION = compilePhrases(`
   cut off, deadline, by when, (?:your|the) (?:\\w+ )?hours, when (?:did|was), what time (?:did|was),
-  date of birth,
+  date of birth, ^did (?:the|it|they|he|she),
   (?:when|what time) (?:do|does|are|is) (?:\\w+ ){1,2}(?:open|close|shut|due|expire|back),
   when do you need (?!me|us|to|the app)\\w+
 `);

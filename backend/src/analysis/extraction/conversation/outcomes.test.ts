@@ -14,6 +14,8 @@ describe('a move', () => {
     ['Can we reschedule to Thursday? | Sure.', '2027-01-14T14:00:00-05:00'],
     ['Can we push it back an hour? | Sure.', '2027-01-15T15:00:00-05:00'],
     ['Can we bring it forward half an hour? | Sure.', '2027-01-15T13:30:00-05:00'],
+    ["I'm pushing our two o'clock back an hour.", '2027-01-15T15:00:00-05:00'],
+    ["Let's move the house viewing up an hour.", '2027-01-15T13:00:00-05:00'],
     ['Can we bump the viewing a week? | Sure.', '2027-01-22T14:00:00-05:00'],
     ["I can't make Friday. | Saturday at ten? | Yes.", '2027-01-16T10:00:00-05:00'],
     ['I need to cancel Friday. | How about Saturday at ten? | Yes.', '2027-01-16T10:00:00-05:00'],
@@ -61,14 +63,15 @@ describe('a cancellation', () => {
     ]);
   });
 
-  test.each(["I can't make Friday.", 'We need to postpone the viewing.'])(
-    'needs confirmation after "%s"',
-    (transcript) => {
-      expect(extractEvents(transcript, { existingEvents })).toMatchObject([
-        { kind: 'event_cancel', needsConfirmation: true },
-      ]);
-    },
-  );
+  test.each([
+    "I can't make Friday.",
+    'We need to postpone the viewing.',
+    'Should we cancel Friday?',
+  ])('needs confirmation after "%s"', (transcript) => {
+    expect(extractEvents(transcript, { existingEvents })).toMatchObject([
+      { kind: 'event_cancel', needsConfirmation: true },
+    ]);
+  });
 
   test.each([
     'If you need to cancel, call us.',

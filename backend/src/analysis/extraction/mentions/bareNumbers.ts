@@ -155,7 +155,8 @@ export function isBareNumberTime(
 }
 
 const UNIT = compilePrefixes(`
-  dollars, pounds, quid, bucks, hundred, thousand, point, percent, people, minutes?, hours?, days?,
+  dollars, pounds, quid, bucks, hundred, thousand, point, percent, people, persons?, guests?,
+  adults?, minutes?, hours?, days?,
   weeks?, months?, years?
 `);
 const PRONOUN_INTRODUCTION = compileSuffixes(

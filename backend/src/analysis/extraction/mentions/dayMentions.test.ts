@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { joinTokens, tokenizeSegment } from '../text/tokens.js';
-import { findDayMentions, type DayContext } from './dayMentions.js';
+import { findDayMentions } from './dayMentions.js';
+import type { DayContext } from './dayResolution.js';
 
 const MONDAY = '2027-01-11';
 

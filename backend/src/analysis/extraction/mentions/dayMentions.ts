@@ -1,11 +1,5 @@
 import { parseNumber } from '../text/numberWords.js';
-import {
-  compilePhrases,
-  findMatches,
-  hasOverlap,
-  type PhraseMatch,
-  type Span,
-} from '../text/phrases.js';
+import { compilePhrases, findMatches, hasOverlap, type Span } from '../text/phrases.js';
 import { MONTHS, WEEKDAYS } from '../text/vocabulary.js';
 import {
   countDaysBetween,
@@ -16,37 +10,24 @@ import {
   FRIDAY,
   getWeekday,
   shiftDate,
-  type LocalDate,
 } from './calendar.js';
+import {
+  addReadings,
+  parseMonth,
+  parseWeekday,
+  resolveDayOfMonth,
+  resolveWeekday,
+  type DayContext,
+  type DayResolver,
+  type DayValue,
+} from './dayResolution.js';
 import { findNamedDays } from './namedDays.js';
-
-export interface DayValue {
-  date: LocalDate;
-  /** The words have a second reading, as "next Friday" has on a Monday. */
-  isAmbiguous?: boolean;
-  /** The day is counted from the call's date, as "tomorrow" is. */
-  isRelative?: boolean;
-  /** Less likely readings of the words. */
-  otherDates?: LocalDate[];
-}
 
 export type DayMention = DayValue & Span;
 
-export interface DayContext {
-  today: LocalDate;
-  /** Dates that a bare weekday or ordinal can refer back to, the most recent last. */
-  knownDates: LocalDate[];
-  /** The known dates that were named only in passing, as a deadline or a birthday is. */
-  passingDates?: ReadonlySet<LocalDate>;
-  /** A day in the week under discussion, after a phrase such as "next week". */
-  focus?: DayValue;
-  /** The clause makes a new offer, so its weekday need not refer back to a known date. */
-  isOffer?: boolean;
-}
-
 interface DayRule {
   pattern: RegExp;
-  resolve: (groups: PhraseMatch['groups'], context: DayContext) => DayValue | undefined;
+  resolve: DayResolver;
 }
 
 const WEEKDAY = `(?<weekday>${WEEKDAYS.join('|')})`;
@@ -62,17 +43,6 @@ const COUNTED_NOUN = `(?:one(?! (?:o'clock|[ap]m|\\d))|floor|street|st|avenue|av
 /** "The first" and "the second" are dates only before these words. */
 const DATE_CONTINUATION = `(?: (?:at|in the|then|anyway|would|works|please|instead|around|morning|afternoon|\\d\\S*)(?: |$))`;
 
-/** A month and day more than this far ahead is taken to be in the past. */
-const MAX_DAYS_AHEAD = 270;
-
-function parseWeekday(name = ''): number {
-  return WEEKDAYS.indexOf(name) + 1;
-}
-
-function parseMonth(name: string): number {
-  return MONTHS.findIndex((month) => month.startsWith(name));
-}
-
 function countDays(count = 'a', unit = 'week'): number {
   const unitDays = unit.startsWith('day') ? 1 : unit.startsWith('week') ? 7 : 14;
   return unitDays * (count === 'a' ? 1 : count === 'a couple of' ? 2 : parseNumber(count));
@@ -84,72 +54,6 @@ function createOffsetRule(phraseList: string, dayCount: number): DayRule {
     resolve: (_, { today }) => ({ date: shiftDate(today, dayCount), isRelative: dayCount > 0 }),
   };
 }
-
-const resolveDayOfMonth: DayRule['resolve'] = ({ day = '', month, weekday }, context) => {
-  const dayOfMonth = parseNumber(day);
-  const monthIndex = month ? parseMonth(month) : undefined;
-  const hasWeekday = (date: LocalDate) => !weekday || getWeekday(date) === parseWeekday(weekday);
-  const knownDate = month
-    ? undefined
-    : context.knownDates.findLast((date) => Number(date.slice(-2)) === dayOfMonth);
-  const date = knownDate ?? findDayOfMonth(context.today, dayOfMonth, monthIndex);
-  if (!date) return undefined;
-  if (countDaysBetween(context.today, date) > MAX_DAYS_AHEAD) {
-    return { date: shiftDate(date, -365) };
-  }
-  if (!month && !weekday) {
-    // After "September 8th", "the 14th" can be in September.
-    const monthStarts = context.knownDates.slice(-1).map((other) => `${other.slice(0, -2)}01`);
-    const readings = monthStarts.map((monthStart) => findDayOfMonth(monthStart, dayOfMonth));
-    return addReadings(
-      { date },
-      readings.filter((other) => other && other > date),
-    );
-  }
-  if (hasWeekday(date)) return { date };
-  const laterDate = month ? undefined : findDayOfMonth(shiftDate(date, 1), dayOfMonth);
-  return laterDate && hasWeekday(laterDate) ? { date: laterDate } : { date, isAmbiguous: true };
-};
-
-function findLikelyWeekday(weekday: number, context: DayContext): DayValue {
-  const { today, knownDates, passingDates, focus, isOffer } = context;
-  const date = findNextWeekday(today, weekday);
-  if (focus) {
-    const focusedDate = findWeekdayInWeek(focus.date, weekday, 0);
-    return { date: focusedDate, isAmbiguous: focus.isAmbiguous && focusedDate !== date };
-  }
-  const knownDate = knownDates.findLast(
-    (other) => getWeekday(other) === weekday && !passingDates?.has(other),
-  );
-  if (knownDate)
-    return isOffer && knownDate > date ? { date, isAmbiguous: true } : { date: knownDate };
-  // On a Tuesday, "Not Tuesday. Wednesday?" would have been "tomorrow" if it meant this week.
-  const followsNextWeeksDay =
-    date === shiftDate(today, 1) && knownDates.at(-1) === shiftDate(today, 7);
-  return followsNextWeeksDay ? { date: shiftDate(date, 7), isAmbiguous: true } : { date };
-}
-
-function addReadings(value: DayValue, dates: (LocalDate | undefined)[]): DayValue {
-  const otherDates = [...new Set(dates)].filter((date) => date !== undefined);
-  return { ...value, otherDates: otherDates.filter((date) => date !== value.date) };
-}
-
-/** A bare weekday is the next one, one that was named, or the one in the week of a recent date. */
-const resolveWeekday: DayRule['resolve'] = (groups, context) => {
-  const weekday = parseWeekday(groups.weekday);
-  const { today, knownDates } = context;
-  const nextDate = findNextWeekday(today, weekday);
-  const readings = [
-    ...knownDates.slice(-1).map((date) => findNextWeekday(date, weekday)),
-    knownDates.findLast((date) => getWeekday(date) === weekday),
-    ...knownDates.slice(-2).map((date) => findWeekdayInWeek(date, weekday, 0)),
-  ];
-  return addReadings(findLikelyWeekday(weekday, context), [
-    nextDate,
-    ...readings.filter((date) => date && date > nextDate),
-    getWeekday(today) === weekday ? today : undefined,
-  ]);
-};
 
 /** In priority order: a rule's match hides the overlapping matches of later rules. */
 const DAY_RULES: DayRule[] = [

@@ -31,7 +31,9 @@ const WEEK_LATER = compilePhrases(`
   the (?:one|week) after(?: that)?(?! next| the| \\w+day), the following week, (?:same )?(?:time|day|slot|again) next week
 `);
 
-const EARLIER = compilePhrases('forward, earlier, sooner, before, (?:move|bump) (?:\\w+ ){1,2}up');
+const EARLIER = compilePhrases(
+  'forward, earlier, sooner, before, (?:mov|bump)\\w* (?:\\w+ ){1,4}up',
+);
 
 const UNIT_SIZES = new Map([
   ['minute', 1],

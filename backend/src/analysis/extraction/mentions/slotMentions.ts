@@ -3,7 +3,8 @@ import { compilePhrases, hasOverlap, type Span } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens, sliceTokens } from '../text/tokens.js';
 import { findRelativeDays, findRelativeTimes } from './relativeMentions.js';
 import { NOON, shiftDate, type LocalDate, type LocalDateTime } from './calendar.js';
-import { findDayMentions, type DayContext, type DayMention, type DayValue } from './dayMentions.js';
+import { findDayMentions, type DayMention } from './dayMentions.js';
+import type { DayContext, DayValue } from './dayResolution.js';
 import {
   findTimeForms,
   findTimeMentions,
@@ -165,9 +166,11 @@ function findRelativeSlots(
   const { text } = clause;
   const isMove = MOVE_VERB.test(text);
   const hasOtherDay = slots.some(({ day }) => day && day.date !== date);
-  const hasTime = slots.some((slot) => slot.time);
+  const hasOtherTime = slots.some(
+    (slot) => slot.time && slot.time.minuteOfHalfDay !== time?.minuteOfHalfDay,
+  );
   const days = date && !hasOtherDay ? findRelativeDays(text, date, isMove) : [];
-  const times = time && !(hasTime && isMove) ? findRelativeTimes(text, time, isMove) : [];
+  const times = time && !(hasOtherTime && isMove) ? findRelativeTimes(text, time, isMove) : [];
   const isUnclaimed = (span: Span) => slots.every((slot) => !hasOverlap(slot, span));
   return groupMentions(clause, days.filter(isUnclaimed), times.filter(isUnclaimed));
 }

@@ -1,44 +1,13 @@
 import { refersToEvent, type ScheduledEvent } from '../call.js';
 import type { Agreement } from '../conversation/agreements.js';
-import { isOffered, type ClassifiedMention } from '../conversation/mentionRoles.js';
+import type { ClassifiedMention } from '../conversation/mentionRoles.js';
 import type { Outcome } from '../conversation/outcomes.js';
 import { NOON } from '../mentions/calendar.js';
 import type { Clause } from '../text/clauses.js';
-import { isShort, type Discussion } from './discussions.js';
+import { needsConfirmation } from './confirmation.js';
+import type { Discussion } from './discussions.js';
 import type { ScoredCandidate } from './scoreCandidates.js';
 import type { Slot } from './slotFeatures.js';
-import { hasEvenMeridiems } from './values.js';
-
-/** The probability from which an outcome that the rules are certain of needs no confirmation. */
-const MIN_AUTOMATIC_PROBABILITY = { contested: 0.95, uncontested: 0.9, uncontestedAndShort: 0.6 };
-
-/**
- * An outcome is contested when the speakers also offered a day or a time that is not its own,
- * or left its half of the day open.
- */
-function isContested({ slot, event }: ScoredCandidate, { mentions }: Discussion): boolean {
-  if (slot?.time && hasEvenMeridiems(slot.time)) return true;
-  return mentions.some(
-    (mention) =>
-      isOffered(mention) &&
-      !slot?.mentions.includes(mention) &&
-      !(event && refersToEvent(mention, event)),
-  );
-}
-
-function getMinProbability(candidate: ScoredCandidate, discussion: Discussion): number {
-  const { contested, uncontested, uncontestedAndShort } = MIN_AUTOMATIC_PROBABILITY;
-  if (isContested(candidate, discussion)) return contested;
-  return isShort(discussion) ? uncontestedAndShort : uncontested;
-}
-
-/** The rules and the model make different mistakes, so both must be sure. */
-function needsConfirmation(candidate: ScoredCandidate, discussion: Discussion): boolean {
-  const { ruleOutcome, probability } = candidate;
-  return (
-    !ruleOutcome || ruleOutcome.isDoubtful || probability < getMinProbability(candidate, discussion)
-  );
-}
 
 function createAgreement(
   { day, time, minuteOfDay = 0, mentions }: Slot,

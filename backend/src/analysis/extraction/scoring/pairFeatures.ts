@@ -11,7 +11,7 @@ import {
   type FeatureTable,
 } from './features.js';
 import { getClauseWords } from './maskedText.js';
-import type { Slot } from './slotFeatures.js';
+import { findVerdict, type Slot } from './slotFeatures.js';
 import { listReplyNgrams } from './wordingFeatures.js';
 
 /** Two slots, in the order in which they were complete. */
@@ -48,6 +48,8 @@ const SLOT_PAIR_FEATURES: FeatureTable<SlotPair> = {
       (mention) =>
         !later.mentions.includes(mention) && mention.clause.index > laterMention.clause.index,
     ),
+  verdicts: ({ earlier, later, discussion }) =>
+    [earlier, later].map((slot) => findVerdict(slot, discussion)).join(),
   negotiationCount: ({ discussion }) => capCount(discussion.negotiations.length, 2),
   cue: (pair) =>
     pair.discussion.cues.filter(({ clause }) => isInTransition(clause, pair)).map(({ cue }) => cue),

@@ -1,4 +1,5 @@
 import { isDeclinedIndirectly, isDeferred, type Agreement } from '../conversation/agreements.js';
+import type { DialogueAct } from '../conversation/dialogueActs.js';
 import { isOffered, type ClassifiedMention } from '../conversation/mentionRoles.js';
 import { listLaterActs, type Discussion } from './discussions.js';
 import {
@@ -111,9 +112,34 @@ function describeReliability(context: SlotContext): string[] {
   ];
 }
 
+const DECISIVE_ACTS = new Set<DialogueAct>(['fail', 'withdraw', 'book', 'confirm']);
+
+/** The last booking or failure that is reported after the slot, before another one is offered. */
+export function findVerdict({ mentions }: Slot, discussion: Discussion): DialogueAct | 'none' {
+  const firstIndex =
+    mentions.findLast(({ time }) => time)?.clause.index ?? mentions.at(-1)?.clause.index ?? 0;
+  const rival = discussion.mentions.find(
+    (mention) =>
+      mention.clause.index > firstIndex &&
+      mention.role === 'proposed' &&
+      mention.time &&
+      !mentions.includes(mention),
+  );
+  const endIndex = rival?.clause.index ?? Infinity;
+  const verdict = discussion.acts.findLast(
+    ({ act, clause }) =>
+      DECISIVE_ACTS.has(act) && clause.index >= firstIndex && clause.index < endIndex,
+  );
+  return verdict?.act ?? 'none';
+}
+
 const SLOT_FEATURES: FeatureTable<SlotContext> = {
   reliability: describeReliability,
   shape: ({ shape }) => shape,
+  verdict: (context) => {
+    const verdict = findVerdict(context, context.discussion);
+    return [verdict, `${verdict},of${capCount(context.agreements.length, 1)}`];
+  },
   agreement: describeAgreement,
   proposal: describeProposal,
   omitted: describeOmissions,
