@@ -6,6 +6,7 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
 import { createServices } from './src/services/createServices';
+import { logError } from './src/utils/logError';
 
 const platform = createNativePlatform();
 let servicesPromise;
@@ -25,7 +26,7 @@ async function runBackgroundSync() {
     const services = await loadServices();
     await services.runBackgroundSync();
   } catch (error) {
-    console.error('The background sync could not start', error);
+    logError('The background sync could not start', error, 'error');
   }
 }
 

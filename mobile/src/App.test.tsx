@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { App } from './App';
+import { captureConsole } from '../testing/captureConsole';
 import { buildEvent, buildTask } from '../testing/recordBuilders';
 import { fillField, pressButton, renderApp } from '../testing/renderApp';
 import { createTestApp } from '../testing/testApp';
@@ -67,6 +68,18 @@ describe('recovery', () => {
     await pressButton('Restart Ringnote');
 
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('a failed start is logged without the error message', async () => {
+    const { platform } = await createTestApp();
+    const getLog = captureConsole();
+    const loadServices = () => Promise.reject(new Error('Cannot parse secret-token'));
+
+    render(<App platform={platform} loadServices={loadServices} />);
+    await screen.findByRole('button', { name: 'Restart Ringnote' });
+
+    expect(getLog()).toContain('The app could not start');
+    expect(getLog()).not.toContain('secret-token');
   });
 
   test('a restart after a crash opens Today, not the link that crashed', async () => {

@@ -13,6 +13,7 @@ import { RecoveryScreen } from './screens/Recovery/RecoveryScreen';
 import type { Services } from './services/types';
 import { connectStores, createStores } from './store/createStores';
 import { ThemeProvider, useTheme } from './theme';
+import { logError } from './utils/logError';
 
 interface AppProps {
   platform: Platform;
@@ -43,7 +44,7 @@ function AppLoader({ platform, loadServices }: AppProps) {
   useEffect(() => {
     if (hasFailed) return;
     loadAppContext({ platform, loadServices }).then(setContext, (error) => {
-      console.error(error);
+      logError('The app could not start', error, 'error');
       setHasFailed(true);
     });
   }, [platform, loadServices, hasFailed]);

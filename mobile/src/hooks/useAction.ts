@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { showToast } from '../components/ui/Toast';
 import { UserFacingError } from '../domain/userFacingError';
+import { logError } from '../utils/logError';
 
 interface ActionOptions {
   /** With `inline`, the caller renders `errorMessage` and no toast appears. */
@@ -9,7 +10,7 @@ interface ActionOptions {
 
 function getErrorMessage(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
-  console.error(error);
+  logError('Action failed', error, 'error');
   return 'Something went wrong. Please try again.';
 }
 

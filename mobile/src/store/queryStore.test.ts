@@ -1,6 +1,9 @@
+import { captureConsole } from '../../testing/captureConsole';
 import { createQueryStore } from './queryStore';
 
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
+
+afterEach(() => jest.restoreAllMocks());
 
 function createDeferred() {
   let resolve;
@@ -49,6 +52,18 @@ test('a failed load stores its error', async () => {
   await flushPromises();
 
   expect(store.getState().results.tasks).toEqual({ error });
+});
+
+test('a failed load is logged without its key or error message', async () => {
+  const store = createQueryStore();
+  const getLog = captureConsole();
+  const error = new Error('Cannot search for Dana');
+
+  store.getState().watch('["callGroups","Dana"]', ['calls'], () => Promise.reject(error));
+  await flushPromises();
+
+  expect(getLog()).toContain('Query on calls failed');
+  expect(getLog()).not.toContain('Dana');
 });
 
 test('a result is kept while another watcher remains', async () => {

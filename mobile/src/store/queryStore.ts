@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { Unsubscribe } from '../platform';
 import type { ChangeTopic } from '../services/types';
+import { logError } from '../utils/logError';
 
 export interface QueryResult<Data = unknown> {
   data?: Data;
@@ -55,7 +56,8 @@ export function createQueryStore() {
       const result = await query.load().then(
         (data): QueryResult => ({ data }),
         (error): QueryResult => {
-          console.warn(`Query ${key} failed`, error);
+          // `key` is not logged, because it can hold search text or a phone number.
+          logError(`Query on ${query.topics.join(', ')} failed`, error);
           return { error };
         },
       );

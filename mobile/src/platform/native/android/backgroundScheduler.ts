@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import type { BackgroundScheduler } from '../..';
+import { logError } from '../../../utils/logError';
 import { NativeBackgroundWork } from '../specs/NativeBackgroundWork';
 
 /**
@@ -29,7 +30,7 @@ export const backgroundScheduler: BackgroundScheduler = {
     // process alive instead. The task does not wait for the service, so a refusal cannot block it.
     if (AppState.currentState === 'active' && !BackgroundService.isRunning()) {
       startUploadService(completion).catch((error: unknown) =>
-        console.warn('The upload foreground service did not start', error),
+        logError('The upload foreground service did not start', error),
       );
     }
     return completion;
