@@ -13,7 +13,7 @@ import {
   type TaskForce,
   type TaskPhrase,
 } from './task.js';
-import { DELIVERABLE, LIGHT_VERBS, SELF_CONTAINED } from './taskVocabulary.js';
+import { DELIVERABLE, LIGHT_VERBS, SCHEDULING_VERBS, SELF_CONTAINED } from './taskVocabulary.js';
 
 const REQUEST_REFUSAL = compilePrefixes(`
   (?:(?:oh|ah|well|sorry) )?(?:no(?! (?:problem|worries|dramas|bother|rush))|sorry$|(?:i am )?afraid|already),
@@ -113,6 +113,17 @@ function isReasonForCall({ phrase: { clause }, call }: TaskInCall): boolean {
   return clause.turnIndex <= 1 && (call.clauses.at(-1)?.turnIndex ?? 0) > MAX_VOICEMAIL_TURNS;
 }
 
+/** "I'm going to cancel our review" changes the calendar, and leaves nothing to do. */
+function changesScheduledEvent(task: TaskInCall): boolean {
+  const stems = getObjectStems(task);
+  return (
+    SCHEDULING_VERBS.has(getVerb(task)) &&
+    task.call.scheduledEvents.some(({ titleStems }) =>
+      titleStems.some((stem) => stems.includes(stem)),
+    )
+  );
+}
+
 const FORCE_SCORES: Record<TaskForce, number> = {
   promise: 2,
   request: 1,
@@ -136,6 +147,7 @@ const SIGNS: Sign<TaskInCall>[] = [
 
 export function isLikelyTask(task: TaskInCall): boolean {
   const { force } = task.phrase;
+  if (changesScheduledEvent(task)) return false;
   if (task.isCallback)
     return force !== 'offer' || task.isAgreed || EXPLICIT_CALLBACK.test(task.phrase.clause.text);
   return getVerbScore(task) + FORCE_SCORES[force] + sumSigns(SIGNS, task) >= MIN_SCORE;

@@ -175,3 +175,15 @@ test('a task that was heard twice needs no confirmation', () => {
     { needsConfirmation: false },
   ]);
 });
+
+test('cancelling a scheduled event is no task', () => {
+  const existingEvents = [
+    { id: 'review', title: 'Budget review', startAt: '2027-01-14T14:00:00-05:00' },
+  ];
+
+  const tasks = extractTasks("I'm going to cancel our budget review on Thursday. | Okay.", {
+    existingEvents,
+  });
+
+  expect(tasks).toEqual([]);
+});
