@@ -31,20 +31,29 @@ export function getClauseStems(clause: Clause): string[] {
   return stems;
 }
 
+function selectMentions(
+  mentions: ClassifiedMention[],
+  adjacentClauses: Clause[],
+): ClassifiedMention[] {
+  const [firstIndex = 0, lastIndex = -1] = [
+    adjacentClauses[0]?.index,
+    adjacentClauses.at(-1)?.index,
+  ];
+  return mentions.filter(({ clause }) => clause.index >= firstIndex && clause.index <= lastIndex);
+}
+
 /** Returns the event whose day, time and title the adjacent `clauses` name most, and its lead. */
 export function rankEvents(
   events: ScheduledEvent[],
   clauses: Clause[],
   mentions: ClassifiedMention[],
 ): { event: ScheduledEvent; lead: number } | undefined {
-  const spokenStems = new Set(clauses.flatMap(getClauseStems));
-  const [firstIndex = 0, lastIndex = -1] = [clauses[0]?.index, clauses.at(-1)?.index];
-  const spokenSlots = mentions.filter(
-    ({ clause }) => clause.index >= firstIndex && clause.index <= lastIndex,
-  );
+  const isSpoken = (stem: string) =>
+    clauses.some((clause) => getClauseStems(clause).includes(stem));
+  const spokenSlots = selectMentions(mentions, clauses);
   const countReferences = (event: ScheduledEvent) =>
     spokenSlots.filter((slot) => refersToEvent(slot, event)).length +
-    event.titleStems.filter((stem) => spokenStems.has(stem)).length;
+    event.titleStems.filter(isSpoken).length;
   const [best, second] = events
     .map((event) => ({ event, count: countReferences(event) }))
     .sort((left, right) => right.count - left.count);
@@ -58,15 +67,17 @@ function findTarget(
   call: Call,
 ): Pick<ChangeRequest, 'event' | 'isDoubtful'> | undefined {
   const upToClause = (clauses: Clause[]) => clauses.filter(({ index }) => index <= clause.index);
+  const nearbyClauses = selectTurns(call.clauses, clause, -Infinity, Infinity);
+  const nearbyMentions = selectMentions(mentions, nearbyClauses);
   const contexts = [
     [clause],
     upToClause(selectTurns(call.clauses, clause, 0, 0)),
     selectTurns(call.clauses, clause, 0, 0),
     ...[1, 2, 4].map((turnCount) => upToClause(selectTurns(call.clauses, clause, -turnCount, 0))),
-    selectTurns(call.clauses, clause, -Infinity, Infinity),
+    nearbyClauses,
   ];
   for (const clauses of contexts) {
-    const best = rankEvents(call.scheduledEvents, clauses, mentions);
+    const best = rankEvents(call.scheduledEvents, clauses, nearbyMentions);
     if (best && best.lead > 0) return { event: best.event, isDoubtful: false };
   }
   const [event] = call.scheduledEvents;

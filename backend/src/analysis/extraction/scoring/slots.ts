@@ -17,8 +17,8 @@ interface EvidencedValue extends Evidenced {
   closingFeatures: FeatureList;
 }
 
-const MAX_VALUE_COUNT = 5;
-const MAX_SLOT_COUNT = 12;
+const MAX_VALUE_COUNT = 4;
+const MAX_SLOT_COUNT = 8;
 
 function findValues(field: Field, discussion: Discussion, select: Selector): EvidencedValue[] {
   const values = findSpokenValues(field, discussion).map((value) => ({

@@ -21,7 +21,8 @@ export function sumWeights(features: FeatureList, weights: Weights): number {
   let sum = 0;
   for (const { name, values } of features) {
     const valueWeights = weights.get(name);
-    for (const value of values) sum += valueWeights?.get(value) ?? 0;
+    if (!valueWeights) continue;
+    for (const value of values) sum += valueWeights.get(value) ?? 0;
   }
   return sum;
 }

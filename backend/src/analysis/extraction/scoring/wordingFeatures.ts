@@ -58,9 +58,12 @@ export function listWordingFeatures(
   const surroundings = mentions.map((mention) =>
     getSurroundings(text, mention.clause, mention[field] ?? mention, WORD_COUNTS.nearby),
   );
+  const lastFeatures = listFeatures(SURROUNDING_FEATURES, surroundings.slice(-1));
+  const allFeatures =
+    mentions.length > 1 ? listFeatures(SURROUNDING_FEATURES, surroundings) : lastFeatures;
   const features = [
-    ...addPrefix('any', listFeatures(SURROUNDING_FEATURES, surroundings)),
-    ...addPrefix('last', listFeatures(SURROUNDING_FEATURES, surroundings.slice(-1))),
+    ...addPrefix('any', allFeatures),
+    ...addPrefix('last', lastFeatures),
     ...listFeatures(TURN_FEATURES, { mention: last, text }),
   ];
   return [...features, ...addPrefix(field, features)];

@@ -46,6 +46,9 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/^@$/, 'at'],
 ];
 
+/** Most words need no rule, and one pattern tells that faster than the whole table. */
+const ANY_SPELLING_RULE = new RegExp(SPELLING_RULES.map(([{ source }]) => source).join('|'));
+
 /** A period after these does not end a sentence. */
 const ABBREVIATIONS = createWordSet('mr mrs ms dr prof st mt apt approx');
 
@@ -60,7 +63,8 @@ function normalizeSpelling(source: string): string {
     .replace(/^([ap])\.m$/, '$1m');
   const stem = text.replace(/'s$/, '');
   if (stem !== text && findNumberWord(stem)) return `${stem} is`;
-  const rule = SPELLING_RULES.find(([pattern]) => pattern.test(text));
+  const rule =
+    ANY_SPELLING_RULE.test(text) && SPELLING_RULES.find(([pattern]) => pattern.test(text));
   return rule ? text.replace(...rule) : text;
 }
 
@@ -69,7 +73,7 @@ function splitWord({ text, confidence }: TranscriptWord): Token[] {
   return [...spokenText.matchAll(WORD_PATTERN)].flatMap(({ groups }) => {
     const { source = '', punctuation = '' } = groups ?? {};
     const parts = normalizeSpelling(source).split(' ');
-    const isAbbreviation = ABBREVIATIONS.has(source.toLowerCase());
+    const isAbbreviation = punctuation !== '' && ABBREVIATIONS.has(source.toLowerCase());
     return parts.map((part, index) => ({
       text: part,
       source: index === 0 ? source : '',
