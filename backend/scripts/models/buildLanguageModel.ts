@@ -20,13 +20,16 @@ import { generateBusinessText, generateDialogueText } from './language/trainingT
 import { trainKneserNey } from './language/trainKneserNey.js';
 import { getHeadword, readLines, writeDictionary } from './textFiles.js';
 
-const MIXTURE_WEIGHTS = { stock: 0.35, dialogues: 0.25, business: 0.4 };
+const MIXTURE_WEIGHTS = { stock: 0.3, dialogues: 0.4, business: 0.3 };
 const DIALOGUE_VARIANT_COUNT = 8;
 const BUSINESS_VARIANT_COUNT = 200;
-const VOCABULARY_SIZE = 12_000;
+const VOCABULARY_SIZE = 9000;
 const PRUNING_THRESHOLD = 3e-8;
 /** These sound like "p m" and "okay", and would take part of their confidence. */
 const REDUNDANT_SPELLINGS = ['pm', 'ok'];
+
+/** The same for "a m". */
+const REDUNDANT_PRONUNCIATION = 'am(2) EY EH M';
 
 const [dialogueTextPath, outputDirectory] = process.argv.slice(2);
 if (!dialogueTextPath || !outputDirectory) {
@@ -36,7 +39,7 @@ if (!dialogueTextPath || !outputDirectory) {
 const dictionaryLines = [
   ...readLines(MODEL_PATHS.stockDictionary),
   ...readLines(new URL('language/pronunciations.dict', import.meta.url)),
-];
+].filter((line) => line !== REDUNDANT_PRONUNCIATION);
 const dialogueText = generateDialogueText(readLines(dialogueTextPath), DIALOGUE_VARIANT_COUNT);
 const businessText = generateBusinessText(BUSINESS_VARIANT_COUNT);
 const components: WeightedModel[] = [

@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import numberToWords from 'number-to-words';
-import seedrandom from 'seedrandom';
+import { getRandomIndex, getRandomNumber } from '../random.js';
 import { readLines } from '../textFiles.js';
 
 const PHRASES_DIRECTORY = new URL('phrases/', import.meta.url);
@@ -9,7 +9,6 @@ const SLOTS_FILE = new URL('slots.txt', import.meta.url);
 /** An utterance between two pauses often holds several sentences. */
 const SENTENCE_CONTINUATION_PROBABILITY = 0.4;
 
-const getRandomNumber = seedrandom('ringnote');
 const slots = readSlots();
 
 function readSlots(): Map<string, string[]> {
@@ -22,7 +21,7 @@ function readSlots(): Map<string, string[]> {
 }
 
 function pickRandom(values: string[]): string {
-  return values[Math.floor(getRandomNumber() * values.length)]!;
+  return values[getRandomIndex(values.length)]!;
 }
 
 /** Replaces each `{slot}` with one of its values, recursively. */

@@ -15,7 +15,7 @@ const SILENCE_POWER = 0.1;
 const MIN_WIDEBAND_DB = -30;
 
 /** Frame indexes; `endFrame` is exclusive. */
-interface FrameRange {
+export interface FrameRange {
   startFrame: number;
   endFrame: number;
 }

@@ -2,9 +2,11 @@ import type { Bandwidth } from '../../audio/findUtterances.js';
 import { MODEL_PATHS } from './modelPaths.js';
 
 /** Options of `pocketsphinx_batch`. docs/speech.md has their measured accuracy. */
-type DecoderOptions = Record<string, string | number>;
+export type DecoderOptions = Record<string, string | number>;
 
 const COMMON_OPTIONS: DecoderOptions = {
+  // The telephone model replaces only this model's scores, and shares its triphones.
+  hmm: MODEL_PATHS.stockAcousticModel,
   lm: MODEL_PATHS.languageModel,
   // findUtterances has already removed the pauses.
   remove_silence: 'no',
@@ -25,24 +27,21 @@ const COMMON_OPTIONS: DecoderOptions = {
 export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
   narrowband: {
     ...COMMON_OPTIONS,
-    hmm: MODEL_PATHS.narrowbandAcousticModel,
-    lw: 7.5,
-    fwdflatlw: 11,
-    bestpathlw: 12,
+    lw: 7,
+    fwdflatlw: 8.5,
+    bestpathlw: 9,
     wip: 0.6,
-    wbeam: 1e-24,
-    lpbeam: 1e-36,
-    lponlybeam: 1e-24,
-    pl_weight: 4,
-    maxhmmpf: 3500,
+    wbeam: 1e-23,
+    lpbeam: 1e-34,
+    lponlybeam: 1e-22,
+    maxhmmpf: 5000,
     maxwpf: 10,
     // Telephone audio has more noises and pauses than the defaults assume.
-    fillprob: 0.01,
-    silprob: 0.1,
+    fillprob: 0.03,
+    silprob: 0.15,
   },
   wideband: {
     ...COMMON_OPTIONS,
-    hmm: MODEL_PATHS.stockAcousticModel,
     lw: 6.5,
     fwdflatlw: 10,
     bestpathlw: 11,

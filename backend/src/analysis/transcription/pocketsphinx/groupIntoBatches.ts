@@ -3,7 +3,7 @@ import { FRAMES_PER_SEC } from '../../audio/measureFrames.js';
 import type { Batch } from './recognizeBatch.js';
 
 /** Long enough to amortize a process start, and short enough for calls to take quick turns. */
-const TARGET_BATCH_FRAMES = 15 * FRAMES_PER_SEC;
+const TARGET_BATCH_FRAMES = 20 * FRAMES_PER_SEC;
 
 /** A batch has one bandwidth, because a recognizer process loads one acoustic model. */
 export function groupIntoBatches(utterances: Utterance[]): Batch[] {

@@ -8,7 +8,7 @@ const MODELS_DIRECTORY = fileURLToPath(new URL('../../../../models', import.meta
 const STOCK_MODEL_DIRECTORY = '/usr/share/pocketsphinx/model/en-us';
 
 export const MODEL_PATHS = {
-  narrowbandAcousticModel: join(MODELS_DIRECTORY, 'telephone-model'),
+  telephoneNetwork: join(MODELS_DIRECTORY, 'telephone-network.bin'),
   languageModel: join(MODELS_DIRECTORY, 'scheduling.lm.bin'),
   dictionary: join(MODELS_DIRECTORY, 'scheduling.dict'),
   stockAcousticModel: join(STOCK_MODEL_DIRECTORY, 'en-us'),

@@ -1,11 +1,11 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { join, parse } from 'node:path';
+import { dirname, join } from 'node:path';
 import { execa, ExecaError } from 'execa';
-import { WAV_HEADER_BYTES } from '../../audio/decodeAudio.js';
 import type { Bandwidth, Utterance } from '../../audio/findUtterances.js';
 import type { TranscriptWord } from '../../types.js';
 import { TranscriberUnavailableError } from '../transcriber.js';
-import { DECODER_OPTIONS } from './decoderOptions.js';
+import { prepareAudioInput, prepareScoreInput } from './decoderInput.js';
+import { DECODER_OPTIONS, type DecoderOptions } from './decoderOptions.js';
 import { parseLattice, sumPosteriors } from './lattice.js';
 
 const TIMEOUT_MS = 2 * 60_000;
@@ -32,23 +32,20 @@ export async function recognizeBatch(
   { wavPath, dictionaryPath }: { wavPath: string; dictionaryPath: string },
   signal: AbortSignal,
 ): Promise<RecognizedUtterance[]> {
-  const wavFile = parse(wavPath);
-  const batchDirectory = await mkdtemp(join(wavFile.dir, 'batch-'));
+  const batchDirectory = await mkdtemp(join(dirname(wavPath), 'batch-'));
   const controlPath = join(batchDirectory, 'utterances.ctl');
   const ctmPath = join(batchDirectory, 'words.ctm');
-  const controlLines = utterances.map(
-    ({ startFrame, endFrame }, index) => `${wavFile.name} ${startFrame} ${endFrame} ${index}\n`,
-  );
-  await writeFile(controlPath, controlLines.join(''));
+  const input =
+    bandwidth === 'narrowband'
+      ? await prepareScoreInput(wavPath, utterances, batchDirectory, signal)
+      : prepareAudioInput(wavPath, utterances);
+  await writeFile(controlPath, input.controlLines.map((line) => `${line}\n`).join(''));
 
   await runRecognizer(
     {
       ...DECODER_OPTIONS[bandwidth],
+      ...input.options,
       dict: dictionaryPath,
-      adcin: 'yes',
-      adchdr: WAV_HEADER_BYTES,
-      cepdir: wavFile.dir,
-      cepext: wavFile.ext,
       ctl: controlPath,
       ctm: ctmPath,
       outlatdir: batchDirectory,
@@ -69,7 +66,7 @@ export async function recognizeBatch(
   return results;
 }
 
-async function runRecognizer(options: Record<string, string | number>, signal: AbortSignal) {
+async function runRecognizer(options: DecoderOptions, signal: AbortSignal) {
   signal.throwIfAborted();
   const args = Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
   try {

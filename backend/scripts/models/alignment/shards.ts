@@ -1,6 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { TrainingUtterance } from './prepareCorpus.js';
+import type { TrainingUtterance } from '../corpus/utterances.js';
 
 /** Fixed, so that the order of summation, and with it the model, is the same on every machine. */
 const SHARD_COUNT = 16;

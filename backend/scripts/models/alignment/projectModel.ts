@@ -1,6 +1,8 @@
-import { CEPSTRUM_LENGTH, type AcousticModel } from './sphinxFiles.js';
+import { convertToMel } from '../../../src/analysis/transcription/telephoneModel/bandPowers.js';
+import { CEPSTRUM_LENGTH, STREAM_COUNT, type GaussianModel } from './sphinxFiles.js';
 
 const LIFTER = 22;
+const VARIANCE_FLOOR_RATIO = 0.05;
 
 export interface FilterBank {
   lowerHz: number;
@@ -13,21 +15,35 @@ export interface FilterBank {
  * spectrum, so evaluating that spectrum at the new filters' centers is a linear map.
  */
 export function projectModel(
-  model: AcousticModel,
+  model: GaussianModel,
   source: FilterBank,
   target: FilterBank,
-): AcousticModel {
+): GaussianModel {
   const matrix = createProjectionMatrix(source, target);
   const squaredMatrix = matrix.map((row) => row.map((value) => value ** 2));
+  const variances = floorVariances(model);
   return {
     ...model,
     means: multiplyVectors(matrix, model.means),
     // A narrower bank resolves detail that the source cepstra do not describe, so the projected
     // variances of its highest coefficients are close to zero.
-    variances: multiplyVectors(squaredMatrix, model.variances).map((variance, index) =>
-      Math.max(variance, model.variances[index]!),
+    variances: multiplyVectors(squaredMatrix, variances).map((variance, index) =>
+      Math.max(variance, variances[index]!),
     ),
   };
+}
+
+/** Raises each variance to a fraction of the median of its feature dimension. */
+function floorVariances({ variances, densityCount }: GaussianModel): Float32Array {
+  const getDimension = (index: number) => {
+    const stream = Math.floor(index / (CEPSTRUM_LENGTH * densityCount)) % STREAM_COUNT;
+    return stream * CEPSTRUM_LENGTH + (index % CEPSTRUM_LENGTH);
+  };
+  const floors = Array.from({ length: STREAM_COUNT * CEPSTRUM_LENGTH }, (_, dimension) => {
+    const sorted = variances.filter((_, index) => getDimension(index) === dimension).sort();
+    return VARIANCE_FLOOR_RATIO * sorted[Math.floor(sorted.length / 2)]!;
+  });
+  return variances.map((variance, index) => Math.max(variance, floors[getDimension(index)]!));
 }
 
 function createProjectionMatrix(source: FilterBank, target: FilterBank): number[][] {
@@ -76,8 +92,4 @@ function getLifterGain(coefficient: number): number {
 
 function getMelSpacing({ lowerHz, upperHz, filterCount }: FilterBank): number {
   return (convertToMel(upperHz) - convertToMel(lowerHz)) / (filterCount + 1);
-}
-
-function convertToMel(frequencyHz: number): number {
-  return 2595 * Math.log10(1 + frequencyHz / 700);
 }

@@ -1,8 +1,8 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { z } from 'zod';
-import { BYTES_PER_SAMPLE, SAMPLE_RATE } from '../../../src/analysis/audio/decodeAudio.js';
+import { SAMPLE_RATE } from '../../../src/analysis/audio/decodeAudio.js';
+import { decodeSamples, writeSamples, type TrainingUtterance } from './utterances.js';
 
 /** These speakers, and every call that books an appointment, are the test set. */
 const TEST_SPEAKER_IDS = [6, 17, 19, 22, 28, 29, 38, 40, 44, 46, 53, 56, 57, 59];
@@ -29,16 +29,11 @@ const transcriptSchema = z.array(
   }),
 );
 
-export interface TrainingUtterance {
-  id: string;
-  words: string[];
-}
-
 /**
- * Cuts the training part of the Harper Valley corpus into `outputDirectory/ID.raw`, and returns the
+ * Cuts the training part of the Harper Valley corpus into `outputDirectory`, and returns the
  * utterances. Those with a word outside `vocabulary` are left out, since they cannot be aligned.
  */
-export function prepareCorpus(
+export function cutCorpusUtterances(
   corpusDirectory: string,
   vocabulary: Set<string>,
   outputDirectory: string,
@@ -55,17 +50,17 @@ export function prepareCorpus(
 
     for (const role of ['agent', 'caller'] as const) {
       if (TEST_SPEAKER_IDS.includes(metadata[role].speaker_id)) continue;
-      const samples = readSamples(join(corpusDirectory, 'data', 'audio', role, `${callId}.wav`));
+      const samples = decodeSamples(join(corpusDirectory, 'data', 'audio', role, `${callId}.wav`));
       for (const turn of turns.filter(({ speaker_role }) => speaker_role === role)) {
         const words = turn.human_transcript.split(' ').map((word) => FILLERS[word] ?? word);
         if (!words.every((word) => word === '[NOISE]' || vocabulary.has(word))) continue;
         const audio = samples.subarray(
-          getByteOffset(Math.max(0, turn.start_ms - PADDING_MS)),
-          getByteOffset(turn.start_ms + turn.duration_ms + PADDING_MS),
+          getSampleIndex(Math.max(0, turn.start_ms - PADDING_MS)),
+          getSampleIndex(turn.start_ms + turn.duration_ms + PADDING_MS),
         );
-        if (audio.length < getByteOffset(2 * PADDING_MS)) continue;
+        if (audio.length < getSampleIndex(2 * PADDING_MS)) continue;
         const id = `${callId}-${role}-${turn.start_ms}`;
-        writeFileSync(join(outputDirectory, `${id}.raw`), audio);
+        writeSamples(outputDirectory, id, audio);
         utterances.push({ id, words });
       }
     }
@@ -73,24 +68,6 @@ export function prepareCorpus(
   return utterances;
 }
 
-function readSamples(wavPath: string): Buffer {
-  const args = [
-    '-R',
-    '-V1',
-    wavPath,
-    '-r',
-    String(SAMPLE_RATE),
-    '-b',
-    '16',
-    '-e',
-    'signed',
-    '-t',
-    'raw',
-    '-',
-  ];
-  return execFileSync('sox', args, { maxBuffer: Infinity });
-}
-
-function getByteOffset(timeMs: number): number {
-  return Math.round((timeMs * SAMPLE_RATE) / 1000) * BYTES_PER_SAMPLE;
+function getSampleIndex(timeMs: number): number {
+  return Math.round((timeMs * SAMPLE_RATE) / 1000);
 }

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { TrainingUtterance } from './prepareCorpus.js';
+import type { TrainingUtterance } from '../corpus/utterances.js';
 import { runTool } from './runTool.js';
 import { writeShards, type Shard } from './shards.js';
 
@@ -9,7 +9,7 @@ import { writeShards, type Shard } from './shards.js';
  * each utterance against a grammar of its own words. Drops the utterances that do not match theirs.
  * `directory` holds the model, the features and train.dict.
  */
-export async function alignUtterances(
+export async function alignWords(
   utterances: TrainingUtterance[],
   directory: string,
 ): Promise<TrainingUtterance[]> {
