@@ -16,6 +16,10 @@ beforeEach(async () => {
   await screen.findByLabelText('6-digit code');
 });
 
+test('shows the address that the code was sent to', () => {
+  expect(screen.getByLabelText(TEST_EMAIL)).toBeOnTheScreen();
+});
+
 test('the sixth digit signs a new member in and opens Setup', async () => {
   await userEvent.type(screen.getByLabelText('6-digit code'), getMailedCode());
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { EmailAddress } from '../../components/EmailAddress';
 import {
   Button,
   FieldError,
@@ -33,9 +34,7 @@ function CodeEntryHeading({ email }: { email: string }) {
         <Text variant="paragraph" color="textSecondary" align="center">
           Enter the 6-digit code we sent to
         </Text>
-        <Text variant="paragraph" weight="semibold" align="center">
-          {email}
-        </Text>
+        <EmailAddress email={email} align="center" />
       </View>
     </View>
   );

@@ -102,6 +102,12 @@ describe('preferences', () => {
   });
 });
 
+test('shows the address of the account', async () => {
+  await renderSettings();
+
+  expect(await screen.findByLabelText(TEST_EMAIL)).toBeOnTheScreen();
+});
+
 describe('signing out', () => {
   test('returns to Welcome', async () => {
     await renderSettings();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import {
   CardList,
   dividerInsets,
-  Icon,
   IconTile,
   ListItem,
   ScrollScreen,
@@ -17,6 +16,7 @@ import { useSetupStatus, type SetupProgress } from '../../hooks/useSetupStatus';
 import { useTheme } from '../../theme';
 import { formatCount } from '../../domain/formatCount';
 import { IosNotice } from '../Setup/IosNotice';
+import { AccountEmailItem } from './AccountEmailItem';
 import { AppearanceCard } from './AppearanceCard';
 import { DefaultReminderItem } from './DefaultReminderItem';
 import { DeleteAccountItem } from './DeleteAccountItem';
@@ -93,19 +93,15 @@ function PrivacySection() {
 export function SettingsScreen() {
   const { telephony } = usePlatform();
   const session = useSession();
+  const dividerInset = useDividerInset(dividerInsets.icon);
   return (
     <ScrollScreen variant="tab" title="Settings">
       <AppearanceCard />
       <ReminderAndCallSection />
       {telephony ? <PrivacySection /> : <IosNotice />}
       <Section title="Account">
-        <CardList dividerInset={dividerInsets.icon}>
-          {session.status === 'signedIn' && (
-            <ListItem
-              leading={<Icon name="email-outline" color="primaryText" />}
-              title={session.user.email}
-            />
-          )}
+        <CardList dividerInset={dividerInset}>
+          {session.status === 'signedIn' && <AccountEmailItem email={session.user.email} />}
           <SignOutItem />
           <DeleteAccountItem />
         </CardList>

@@ -10,7 +10,7 @@ test('mails a code to an address typed with capitals and spaces', async () => {
   await fillField('Your email', ' Alex@Example.com ');
   await pressButton('Email me a code');
 
-  expect(await screen.findByText('alex@example.com')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('alex@example.com')).toBeOnTheScreen();
   expect(app.server.getCode('alex@example.com')).toMatch(/^\d{6}$/);
 });
 
