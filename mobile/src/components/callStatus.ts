@@ -1,5 +1,6 @@
 import { describeAnalysis } from '../domain/analysisNotice';
 import { isSuggestionPending } from '../domain/merge/suggestions';
+import type { PauseReason } from '../domain/pauseReason';
 import { TOO_LONG_REASON } from '../domain/recordingLimits';
 import type { Call, CallItem } from '../domain/records';
 import type { Tone } from '../theme';
@@ -15,6 +16,27 @@ export interface CallStatusAppearance {
 }
 
 type CallState = Pick<Call, 'status' | 'failReason' | 'localFileUri' | 'items'>;
+
+export const pausedAppearances: Record<PauseReason, CallStatusAppearance> = {
+  noStorageAccess: {
+    label: 'Paused',
+    detailedLabel: 'Paused, needs access',
+    tone: 'warning',
+    icon: 'pause',
+  },
+  offline: {
+    label: 'Waiting for connection',
+    detailedLabel: 'Waiting for connection',
+    tone: 'neutral',
+    icon: 'cloud-off-outline',
+  },
+  retryScheduled: {
+    label: 'Upload delayed',
+    detailedLabel: 'Upload delayed',
+    tone: 'warning',
+    icon: 'cloud-alert-outline',
+  },
+};
 
 function describeFailure({ failReason, localFileUri }: CallState): string {
   if (failReason === TOO_LONG_REASON) return 'Failed, too long';

@@ -8,8 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { useSetupStatus } from '../../hooks/useSetupStatus';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useUploadConditions } from '../../hooks/useUploadConditions';
 import type { RootScreenProps } from '../../navigation/routes';
 import { CallActions } from './CallActions';
 import { CallHeading } from './CallHeading';
@@ -31,9 +30,8 @@ export function CallDetailScreen({ route }: RootScreenProps<'CallDetail'>) {
 
 function CallDetail({ call }: { call: WithContact<Call> }) {
   const { calls } = useServices();
-  const { isOnline } = useSyncStatus();
+  const uploadConditions = useUploadConditions();
   const { excludedNumbers } = useSettings();
-  const { data: setupStatus } = useSetupStatus();
   const contactName = useContactName(call.contact);
   const { data: hasRecording } = useQuery({
     key: ['hasRecording', call.id],
@@ -45,9 +43,8 @@ function CallDetail({ call }: { call: WithContact<Call> }) {
   const { contact } = call;
   const isNumberExcluded = contact !== null && excludedNumbers.includes(contact.phoneE164);
   const notice = getCallNotice(call, {
-    isOnline,
+    ...uploadConditions,
     isNumberExcluded,
-    canReadRecordings: setupStatus?.permissions.recordings ?? true,
     hasRecording: hasRecording ?? call.localFileUri !== null,
   });
   const canRerun = call.status === 'done' && hasRecording === true && !isNumberExcluded;

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/ui';
-import { requiresStorageAccess } from '../../domain/callIntake';
+import { getPauseReason, type PauseReason, type UploadConditions } from '../../domain/pauseReason';
 import { MIN_CALL_DURATION_SEC, TOO_LONG_REASON } from '../../domain/recordingLimits';
 import type { Call } from '../../domain/records';
 import type { Tone } from '../../theme';
@@ -14,57 +14,41 @@ export interface CallNotice {
   actions: ('retry' | 'setup' | 'import' | 'exclusions')[];
 }
 
-export interface CallCircumstances {
-  isOnline: boolean;
+export interface CallCircumstances extends UploadConditions {
   /** The recording exists on this phone. */
   hasRecording: boolean;
   isNumberExcluded: boolean;
-  canReadRecordings: boolean;
 }
 
 type CallState = Pick<Call, 'status' | 'failReason' | 'attempts' | 'localFileUri'>;
 
-const PAUSED_NOTICE: CallNotice = {
-  title: 'Analysis is paused',
-  message: 'Allow Ringnote to read your recordings, and this call will be analyzed.',
-  tone: 'warning',
-  icon: 'pause',
-  actions: ['setup'],
-};
-
-function needsStorageToProceed(call: CallState): boolean {
-  const isQueued = call.status === 'uploading' || call.status === 'analyzing';
-  return call.status === 'pending' || (isQueued && requiresStorageAccess(call));
-}
-
-function describeUpload(
-  call: CallState,
-  { isOnline, hasRecording }: CallCircumstances,
-): CallNotice {
-  if (!isOnline) {
-    return {
-      title: 'Waiting for a connection',
-      message: 'The recording will upload by itself when you are back online.',
-      tone: 'neutral',
-      icon: 'cloud-off-outline',
-      actions: [],
-    };
+function describePause(reason: PauseReason, { hasRecording }: CallCircumstances): CallNotice {
+  switch (reason) {
+    case 'noStorageAccess':
+      return {
+        title: 'Analysis is paused',
+        message: 'Allow Ringnote to read your recordings, and this call will be analyzed.',
+        tone: 'warning',
+        icon: 'pause',
+        actions: ['setup'],
+      };
+    case 'offline':
+      return {
+        title: 'Waiting for a connection',
+        message: 'The recording will upload by itself when you are back online.',
+        tone: 'neutral',
+        icon: 'cloud-off-outline',
+        actions: [],
+      };
+    case 'retryScheduled':
+      return {
+        title: 'Upload delayed',
+        message: 'The server could not take the recording. Ringnote will try again by itself.',
+        tone: 'warning',
+        icon: 'cloud-alert-outline',
+        actions: hasRecording ? ['retry'] : [],
+      };
   }
-  if (call.attempts > 0) {
-    return {
-      title: 'Upload delayed',
-      message: 'The server could not take the recording. Ringnote will try again by itself.',
-      tone: 'warning',
-      icon: 'cloud-alert-outline',
-      actions: hasRecording ? ['retry'] : [],
-    };
-  }
-  return {
-    title: 'Uploading',
-    message: 'The recording is on its way. You can leave this screen.',
-    tone: 'primary',
-    actions: [],
-  };
 }
 
 function describeFailure(call: CallState, { hasRecording }: CallCircumstances): CallNotice {
@@ -118,7 +102,8 @@ export function getCallNotice(
   call: CallState,
   circumstances: CallCircumstances,
 ): CallNotice | null {
-  if (!circumstances.canReadRecordings && needsStorageToProceed(call)) return PAUSED_NOTICE;
+  const pauseReason = getPauseReason(call, circumstances);
+  if (pauseReason) return describePause(pauseReason, circumstances);
 
   switch (call.status) {
     case 'pending':
@@ -129,7 +114,12 @@ export function getCallNotice(
         actions: [],
       };
     case 'uploading':
-      return describeUpload(call, circumstances);
+      return {
+        title: 'Uploading',
+        message: 'The recording is on its way. You can leave this screen.',
+        tone: 'primary',
+        actions: [],
+      };
     case 'analyzing':
       return {
         title: 'Analyzing',

@@ -74,9 +74,7 @@ function CallRow({ call, showsSummary }: { call: Call; showsSummary: boolean }) 
           <Text>{time}</Text>
           <CallDurationText call={call} namesDirection />
         </View>
-        <View>
-          <CallStatusBadge call={call} />
-        </View>
+        <CallStatusBadge call={call} />
       </View>
       {showsSummary && call.summary !== null && (
         <Text weight="regular" color="textSecondary" numberOfLines={3}>

@@ -28,6 +28,7 @@ async function openCalls(calls: Call[]) {
   const app = await createTestApp();
   await app.seedRecords({ contacts: [dana, tomas], calls });
   await renderApp(app, { tab: 'Calls' });
+  return app;
 }
 
 test('says what to do when there are no calls', async () => {
@@ -86,4 +87,32 @@ test('opens a call', async () => {
   await pressButton(/Yesterday, 4:05 PM/);
 
   expect(await screen.findByText('Wants a garden.')).toBeOnTheScreen();
+});
+
+describe('an unfinished call', () => {
+  const findRow = (status: RegExp) => screen.findByRole('button', { name: status });
+
+  test('changes from processing to waiting when the connection is lost', async () => {
+    const app = await openCalls([{ ...danaCall, status: 'uploading' }]);
+    await findRow(/Processing/);
+
+    app.phone.setAirplaneMode(true);
+
+    expect(await findRow(/Waiting for connection/)).toBeOnTheScreen();
+  });
+
+  test('is delayed after a failed attempt', async () => {
+    await openCalls([{ ...danaCall, status: 'uploading', attempts: 1 }]);
+
+    expect(await findRow(/Upload delayed/)).toBeOnTheScreen();
+  });
+
+  test('is paused without access to recordings', async () => {
+    const app = await openCalls([]);
+    app.phone.setPermission('recordings', false);
+
+    await app.completeCall();
+
+    expect(await findRow(/Paused/)).toBeOnTheScreen();
+  });
 });

@@ -1,15 +1,13 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Text } from '../../components/ui';
+import { Text } from '../../components/ui';
 import { formatLongDate } from '../../domain/dateFormat';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
-import { spacing, useTheme } from '../../theme';
-import { formatCount } from '../../domain/formatCount';
+import { spacing } from '../../theme';
 
-export function TodayHeading({ processingCount }: { processingCount: number }) {
-  const { isLargeText } = useTheme();
+export function TodayHeading({ badge }: { badge: ReactNode }) {
   const date = formatLongDate(useToday(), useLocale());
-  const processingLabel = `Processing ${formatCount(processingCount, 'call')}`;
   return (
     <View>
       <Text color="textSecondary">{date}</Text>
@@ -17,11 +15,7 @@ export function TodayHeading({ processingCount }: { processingCount: number }) {
         <Text role="heading" variant="headline">
           Today
         </Text>
-        {processingCount > 0 && (
-          <View accessible role="status" aria-label={processingLabel}>
-            <Badge isBusy tone="primary" label={isLargeText ? 'Processing' : processingLabel} />
-          </View>
-        )}
+        {badge}
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { QueryView, ScrollScreen } from '../../components/ui';
 import { usePlatform } from '../../hooks/usePlatform';
+import { ProcessingBadge } from './ProcessingBadge';
 import { SetupBanner } from './SetupBanner';
 import { TodayHeading } from './TodayHeading';
 import { TodaySections } from './TodaySections';
@@ -8,13 +9,14 @@ import { useTodayQuery } from './useTodayQuery';
 export function TodayScreen() {
   const { telephony } = usePlatform();
   const query = useTodayQuery();
-  const processingCount = telephony && query.data ? query.data.processingCount : 0;
   return (
     <ScrollScreen
       isRefreshable
       variant="tab"
       title="Today"
-      heading={<TodayHeading processingCount={processingCount} />}
+      heading={
+        <TodayHeading badge={telephony && query.data && <ProcessingBadge {...query.data} />} />
+      }
     >
       <SetupBanner />
       <QueryView query={query}>{(data) => <TodaySections {...data} />}</QueryView>
