@@ -7,7 +7,6 @@ import { findOutcomes, type Outcome } from './extraction/conversation/outcomes.j
 import {
   applyRecognitionDoubt,
   electAgreement,
-  isDecidedByVote,
   removeMisrecognitions,
 } from './extraction/conversation/recognition.js';
 import { replaceSoundAlikes } from './extraction/conversation/soundAlikes.js';
@@ -46,9 +45,9 @@ export function analyzeTranscript(segments: TranscriptSegment[], context: CallCo
   if (!isIntelligible(call)) return { callId, summary: UNINTELLIGIBLE_SUMMARY, items: [] };
 
   const { tasks, deadlines, mentions } = findTasksAndMentions(call);
-  const outcomes = isDecidedByVote(mentions, call)
-    ? findOutcomes(electAgreement(mentions, call), mentions, call)
-    : selectOutcomes(findDiscussions(mentions, deadlines, call), TRAINED_WEIGHTS);
+  const outcomes = call.isClear
+    ? selectOutcomes(findDiscussions(mentions, deadlines, call), TRAINED_WEIGHTS)
+    : findOutcomes(electAgreement(mentions, call), mentions, call);
   const items = [
     ...createEventItems(
       outcomes.map((outcome) => checkRecognition(outcome, mentions, call)),

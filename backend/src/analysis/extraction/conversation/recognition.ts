@@ -19,14 +19,25 @@ const SUPPORT = {
   certain: 0.7,
 };
 
+/** Repetition makes a value certain only when one of its mentions has this confidence. */
+const MIN_BEST_CONFIDENCE = 0.4;
+
 /** In unclear speech, a rival with this share of the winner's support leaves the choice open. */
 const MAX_RIVAL_SHARE = 0.5;
 
 /** Among mentions of one time, prefers one that says "am" or "pm". */
 const MERIDIEM_TIE_BREAK = 0.01;
 
-const BOOKING = compilePhrases('appointments?, (?:re)?schedul\\w+, book\\w*, reserv\\w+');
-const MEETING = compilePhrases('meet\\w*, see you, come, visit, viewing, move, what (?:day|time)');
+const APPOINTMENT = compilePhrases(`
+  appointments?, (?:re)?schedul\\w+, book\\w*, reserv\\w+, meet\\w*, see you, come, visit, viewing,
+  move, what (?:day|time)
+`);
+
+/** A vote cannot tell what these apply to, so after the winning time they make it doubtful. */
+const BOOKING_FAILURE = compilePhrases(`
+  can not, could not, unable, unavailable, not available, (?:do|will) not book, no booking,
+  nothing has been, not been, was not made, went wrong, failed, forget it, never mind, cancel\\w*
+`);
 
 /** In a vote, a full read-back counts for more, and a mention of something else for less. */
 function getVoteWeight({ role, day, time }: ClassifiedMention): number {
@@ -65,9 +76,10 @@ export function applyRecognitionDoubt(
 ): Agreement {
   // A misheard weekday would otherwise take over the time that was agreed for another day.
   const isAssembled = call.hasWordErrors && hasInheritedTime(agreement);
-  const isUnclear = FIELDS.some(
-    (field) => agreement[field] && getSupport(field, agreement, mentions) < SUPPORT.certain,
-  );
+  const isCertain = (field: Field) =>
+    getSupport(field, agreement, mentions) >= SUPPORT.certain &&
+    mentions.some((mention) => getSupport(field, agreement, [mention]) >= MIN_BEST_CONFIDENCE);
+  const isUnclear = FIELDS.some((field) => agreement[field] && !isCertain(field));
   return { ...agreement, isDoubtful: agreement.isDoubtful || isUnclear || isAssembled };
 }
 
@@ -98,21 +110,6 @@ function isCandidate({ role, day, time }: ClassifiedMention, call: Call): boolea
   return role !== 'superseded' && !isPast && !isGreeting;
 }
 
-/**
- * A vote replaces following the conversation where its cue phrases are unreliable: in an unclear
- * call, and in one with word errors that books an appointment and has one day and one time.
- */
-export function isDecidedByVote(mentions: ClassifiedMention[], call: Call): boolean {
-  if (!call.isClear) return true;
-  const isNewBooking = call.scheduledEvents.length === 0 && containsPhrase(call.clauses, BOOKING);
-  if (!call.hasWordErrors || !isNewBooking) return false;
-  const candidates = mentions.filter((mention) => isCandidate(mention, call));
-  return FIELDS.every((field) => {
-    const { mention, hasRival } = electValue(field, candidates);
-    return mention !== undefined && !hasRival;
-  });
-}
-
 /** Finds the appointment of an unclear call: the day and the time with the most support. */
 export function electAgreement(mentions: ClassifiedMention[], call: Call): Agreement[] {
   const candidates = mentions.filter((mention) => isCandidate(mention, call));
@@ -124,10 +121,12 @@ export function electAgreement(mentions: ClassifiedMention[], call: Call): Agree
   const winners = candidates.filter(
     (mention) => hasSameDay(mention, slot) || hasSameTime(mention, slot),
   );
-  const hasIntent = [BOOKING, MEETING].some((phrases) => containsPhrase(call.clauses, phrases));
+  const hasIntent = containsPhrase(call.clauses, APPOINTMENT);
   const isProposed = winners.some(({ role }) => role === 'proposed');
   if (!hasIntent && !isProposed) return [];
-  const isRefused = winners.at(-1)?.role === 'refused';
+  const lastWinner = winners.at(-1)!;
+  const laterClauses = call.clauses.filter(({ index }) => index >= lastWinner.clause.index);
+  const isRefused = lastWinner.role === 'refused' || containsPhrase(laterClauses, BOOKING_FAILURE);
   const isDoubtful =
     dayVote.hasRival ||
     timeVote.hasRival ||

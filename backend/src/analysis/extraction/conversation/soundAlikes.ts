@@ -3,22 +3,38 @@ import { MINUTES_PER_HOUR } from '../mentions/calendar.js';
 import { sliceTokens } from '../text/tokens.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 
-/** Minutes that are hardly ever booked, and the common ones that the recognizer takes for them. */
+/** Minutes that are seldom booked, and the common ones that the recognizer takes them for. */
 const LIKELIER_MINUTES = new Map([
   [13, 30],
   [35, 45],
 ]);
 
-/** A replaced time is a guess, so it supports itself little. */
+/** Enough to keep a guess, and too little to make it certain however often it is repeated. */
 const GUESS_CONFIDENCE = 0.3;
+const MIN_CLEAR_CONFIDENCE = 0.7;
 
-function replaceUnlikelyMinute(mention: ClassifiedMention): ClassifiedMention {
-  const { time } = mention;
+/**
+ * An unlikely minute is always a guess. It becomes the likelier one when the recognizer doubted it
+ * somewhere in the call, or also heard the likelier one.
+ */
+function checkUnlikelyMinute(mention: ClassifiedMention, call: Call): ClassifiedMention {
+  const { time, clause } = mention;
   if (!time) return mention;
   const minute = time.minuteOfHalfDay % MINUTES_PER_HOUR;
   const likelierMinute = LIKELIER_MINUTES.get(minute);
-  if (likelierMinute === undefined) return mention;
-  const minuteOfHalfDay = time.minuteOfHalfDay - minute + likelierMinute;
+  // "Twenty-five to four" does not sound like "three forty-five".
+  const isSpokenAsNumber = sliceTokens(clause.tokens, time).some(
+    ({ text }) => text === `${minute}`,
+  );
+  if (likelierMinute === undefined || !isSpokenAsNumber) return mention;
+
+  const isMisheard = call.clauses
+    .flatMap(({ tokens }) => tokens)
+    .some(
+      ({ text, confidence }) =>
+        text === `${likelierMinute}` || (text === `${minute}` && confidence < MIN_CLEAR_CONFIDENCE),
+    );
+  const minuteOfHalfDay = time.minuteOfHalfDay + (isMisheard ? likelierMinute - minute : 0);
   return { ...mention, time: { ...time, minuteOfHalfDay, confidence: GUESS_CONFIDENCE } };
 }
 
@@ -43,10 +59,12 @@ function replaceTodayByTuesday(
   };
 }
 
-/** In a call with word errors, replaces each day or time by a likelier one that sounds like it. */
+/** In a call with word errors, doubts or replaces days and times that sound like likelier ones. */
 export function replaceSoundAlikes(mentions: ClassifiedMention[], call: Call): ClassifiedMention[] {
   // Only a speech server punctuates, and it does not confuse these words.
   const isPunctuated = call.clauses.some(({ tokens }) => tokens.at(-1)?.punctuation);
   if (!call.hasWordErrors || isPunctuated) return mentions;
-  return mentions.map((mention) => replaceUnlikelyMinute(replaceTodayByTuesday(mention, mentions)));
+  return mentions.map((mention) =>
+    checkUnlikelyMinute(replaceTodayByTuesday(mention, mentions), call),
+  );
 }
