@@ -83,6 +83,12 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    // An error's message can quote a user's text, and logError leaves it out.
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/utils/logError.ts', '**/*.test.*', 'mobile/src/testing/**'],
+    rules: { 'no-console': 'error' },
+  },
   restrictImports('backend/src/**'),
   restrictImports('mobile/src/**', nativeImports),
   restrictImports(

@@ -55,7 +55,7 @@ test('acceptance 7: a call made offline is analyzed after reconnecting', async (
   await phone.setAirplaneMode(true);
   await phone.completeCall({ sample: 'repeat-meeting.m4a' });
   await phone.advanceClock({ minutes: 8 * 60 });
-  await expect(getLatestCall(page)).toContainText('Processing');
+  await expect(getLatestCall(page)).toContainText('Waiting for connection');
   expect(await phone.listCalls()).toMatchObject([{ status: 'uploading', attempts: 0 }]);
   await phone.closeApp();
 

@@ -52,7 +52,7 @@ scene('calls without an analysis', async ({ page, phone, capture }) => {
   await phone.completeCall({ sample: 'nothing-to-add.m4a' });
   await phone.openApp('ringnote://today');
   await openTab(page, 'Calls');
-  await clickButton(page, /Waiting$/);
+  await clickButton(page, /Paused$/);
   await expect(page.getByRole('heading', { name: 'Analysis is paused' })).toBeVisible();
   await capture('call-detail-paused');
 
@@ -63,7 +63,7 @@ scene('calls without an analysis', async ({ page, phone, capture }) => {
   await openTab(page, 'Calls');
   await capture('calls-offline');
   await page
-    .getByRole('button', { name: /Processing$/ })
+    .getByRole('button', { name: /Waiting for connection$/ })
     .first()
     .click();
   await expect(page.getByText('Waiting for a connection')).toBeVisible();
