@@ -9,7 +9,7 @@ import { computeGradients, createSenoneLayer, listParameters, type Encoders } fr
 import { getRandomBetween } from '../random.js';
 import { createBatchSampler, realignUtterance, type LabelledUtterance } from './trainingFrames.js';
 
-const FRAME_HIDDEN_SIZES = [320, 256, 256];
+const FRAME_HIDDEN_SIZES = [320, 320, 256];
 const SENONE_HIDDEN_SIZES = [128];
 const EMBEDDING_SIZE = 64;
 /** Keeps the first scores close to each other. */

@@ -1,7 +1,10 @@
 import { BAND_COUNT } from './bandPowers.js';
 
-/** The frames that the network reads, relative to the one that it classifies. */
-const CONTEXT_OFFSETS = [-14, -10, -7, -5, -3, -1, 0, 1, 3, 5, 7, 10, 14];
+/**
+ * The frames that the network reads, relative to the one that it classifies. With a wider context
+ * it learns whole words of the training corpus, and mishears the others more often.
+ */
+const CONTEXT_OFFSETS = [-7, -5, -3, -2, -1, 0, 1, 2, 3, 5, 7];
 export const INPUT_LENGTH = CONTEXT_OFFSETS.length * BAND_COUNT;
 
 const PEAK_PERCENTILE = 0.95;
