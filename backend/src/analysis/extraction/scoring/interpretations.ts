@@ -1,7 +1,7 @@
 import type { Candidate } from './candidates.js';
 import type { FeatureList } from './features.js';
 import { areCompatible } from './pairFeatures.js';
-import type { Scorer } from './scorer.js';
+import { MAX_SCORE_GAP, type Scorer } from './scorer.js';
 
 /** One account of a discussion: it had these outcomes, and no others. */
 export interface Interpretation {
@@ -12,10 +12,7 @@ export interface Interpretation {
 }
 
 /** The interpretations are the subsets of this many best candidates. */
-export const SHORTLIST_LENGTH = 10;
-
-/** An interpretation this far below the best one is too unlikely to extend. */
-const MAX_SCORE_GAP = 7;
+export const SHORTLIST_LENGTH = 12;
 
 export function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);

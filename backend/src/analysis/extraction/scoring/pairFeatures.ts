@@ -1,4 +1,4 @@
-import type { ClassifiedMention } from '../conversation/mentionRoles.js';
+import { isOffered, type ClassifiedMention } from '../conversation/mentionRoles.js';
 import type { Clause } from '../text/clauses.js';
 import type { Candidate } from './candidates.js';
 import type { Discussion } from './discussions.js';
@@ -50,6 +50,16 @@ const SLOT_PAIR_FEATURES: FeatureTable<SlotPair> = {
     ),
   verdicts: ({ earlier, later, discussion }) =>
     [earlier, later].map((slot) => findVerdict(slot, discussion)).join(),
+  // Of three appointments, the first and the last say little about each other.
+  timesBetween: ({ earlierMention, laterMention, earlier, discussion: { mentions } }) =>
+    capCount(
+      mentions
+        .slice(mentions.indexOf(earlierMention), mentions.indexOf(laterMention))
+        .filter(
+          (mention) => mention.time && isOffered(mention) && !earlier.mentions.includes(mention),
+        ).length,
+      2,
+    ),
   negotiationCount: ({ discussion }) => capCount(discussion.negotiations.length, 2),
   cue: (pair) =>
     pair.discussion.cues.filter(({ clause }) => isInTransition(clause, pair)).map(({ cue }) => cue),

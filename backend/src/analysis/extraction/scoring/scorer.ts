@@ -13,6 +13,9 @@ export interface Evidenced {
 /** Narrows `items` to at most `count`. */
 export type Selector = <Item extends Evidenced>(items: Item[], count: number) => Item[];
 
+/** Whatever scores this far below the best of its kind is too unlikely to consider. */
+export const MAX_SCORE_GAP = 7;
+
 /** Scores within one discussion, computing each shared list and each pair only once. */
 export class Scorer {
   private readonly scores = new Map<FeatureList, number>();
@@ -40,10 +43,11 @@ export class Scorer {
     return features;
   }
 
-  readonly selectBest: Selector = (items, count) =>
-    items
+  readonly selectBest: Selector = (items, count) => {
+    const scoredItems = items
       .map((item) => ({ item, score: this.getScore(item) }))
-      .sort((left, right) => right.score - left.score)
-      .slice(0, count)
-      .map(({ item }) => item);
+      .sort((left, right) => right.score - left.score);
+    const minScore = (scoredItems[0]?.score ?? 0) - MAX_SCORE_GAP;
+    return scoredItems.slice(0, count).flatMap(({ item, score }) => (score > minScore ? item : []));
+  };
 }

@@ -44,6 +44,14 @@ test('a time after midnight belongs to the night that was named', () => {
   expect(starts).toEqual(['01-12 00:30']);
 });
 
+test('every appointment of a list is found', () => {
+  const starts = extractStarts(
+    'Your lessons are Tuesday at ten, Wednesday at two, Thursday at eleven and Friday at three. | Great, I have all four.',
+  );
+
+  expect(starts).toEqual(['01-12 10:00', '01-13 14:00', '01-14 11:00', '01-15 15:00']);
+});
+
 test('two readings of one appointment give one event', () => {
   const events = extractEvents('Can we meet Friday at seven? | Yes.');
 

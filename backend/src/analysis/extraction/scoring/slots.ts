@@ -17,8 +17,10 @@ interface EvidencedValue extends Evidenced {
   closingFeatures: FeatureList;
 }
 
-const MAX_VALUE_COUNT = 4;
-const MAX_SLOT_COUNT = 8;
+const MAX_VALUE_COUNT = 6;
+
+/** For each time, and for slots without one, so that every appointment of a list has a slot. */
+const MAX_SLOT_COUNT = 3;
 
 function findValues(field: Field, discussion: Discussion, select: Selector): EvidencedValue[] {
   const values = findSpokenValues(field, discussion).map((value) => ({
@@ -81,14 +83,14 @@ function hasPassed(
 
 export function findSlots(discussion: Discussion, select: Selector): EvidencedSlot[] {
   const days = findValues('day', discussion, select);
-  const slots = [
-    ...findValues('time', discussion, select).flatMap((time) =>
-      findTimedSlots(time, days, discussion),
-    ),
-    ...days.map((day) => combineValues(day, undefined, discussion)),
+  const slotGroups = [
+    ...findValues('time', discussion, select).map((time) => findTimedSlots(time, days, discussion)),
+    days.map((day) => combineValues(day, undefined, discussion)),
   ];
-  return select(
-    slots.filter(({ slot }) => !hasPassed(slot, discussion)),
-    MAX_SLOT_COUNT,
+  return slotGroups.flatMap((slots) =>
+    select(
+      slots.filter(({ slot }) => !hasPassed(slot, discussion)),
+      MAX_SLOT_COUNT,
+    ),
   );
 }
