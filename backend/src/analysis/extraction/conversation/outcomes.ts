@@ -33,6 +33,8 @@ interface Evidence {
   requests: ChangeRequest[];
   /** The scheduled events that no earlier agreement has moved. */
   events: ScheduledEvent[];
+  /** The scheduled events that the speakers decide, anywhere in the call, to leave as they are. */
+  keptEvents: ScheduledEvent[];
 }
 
 type Move = Pick<ChangeRequest, 'event' | 'isDoubtful'>;
@@ -95,7 +97,7 @@ function linkAgreement(agreement: Agreement, agreements: Agreement[], evidence: 
   }
 
   const isReaffirmed = (event: ScheduledEvent) =>
-    isKept(event, 0, evidence.mentions, evidence.call) ||
+    evidence.keptEvents.includes(event) ||
     agreements.some(
       (other) =>
         refersToEvent(other, event) &&
@@ -132,10 +134,17 @@ export function findOutcomes(
   call: Call,
 ): Outcome[] {
   const requests = findChangeRequests(mentions, call);
+  const keptEvents = call.scheduledEvents.filter((event) => isKept(event, 0, mentions, call));
   const outcomes: Outcome[] = [];
   let events = call.scheduledEvents;
   for (const agreement of agreements) {
-    const outcome = linkAgreement(agreement, agreements, { call, mentions, requests, events });
+    const outcome = linkAgreement(agreement, agreements, {
+      call,
+      mentions,
+      requests,
+      events,
+      keptEvents,
+    });
     if (outcome.kind === 'move') events = events.filter((event) => event !== outcome.event);
     outcomes.push(outcome);
   }

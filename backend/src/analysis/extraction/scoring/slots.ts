@@ -54,13 +54,25 @@ function combineValues(
   };
 }
 
-/** Pairs `time`, in each half of the day that it can be in, with every day and with none. */
+/** A day and a time with more mentions than this between them belong to different appointments. */
+const MAX_MENTION_DISTANCE = 8;
+
+function areNearby(day: SpokenValue, time: SpokenValue, { mentions }: Discussion): boolean {
+  const getGap = (earlier: SpokenValue, later: SpokenValue) =>
+    mentions.indexOf(later.first) - mentions.indexOf(earlier.last);
+  return Math.max(getGap(day, time), getGap(time, day)) <= MAX_MENTION_DISTANCE;
+}
+
+/** Pairs `time`, in each half of the day that it can be in, with each nearby day and with none. */
 function findTimedSlots(
   time: EvidencedValue,
   days: EvidencedValue[],
   discussion: Discussion,
 ): EvidencedSlot[] {
-  const combinations = [...days, undefined].map((day) => combineValues(day, time, discussion));
+  const nearbyDays = days.filter((day) => areNearby(day.value, time.value, discussion));
+  const combinations = [...nearbyDays, undefined].map((day) =>
+    combineValues(day, time, discussion),
+  );
   const meridiems = listMeridiems(time.value);
   return meridiems.flatMap((meridiem) => {
     const minuteOfDay = Number(time.value.value) + (meridiem === 'pm' ? NOON : 0);
