@@ -50,6 +50,18 @@ describe('in an unclear call', () => {
     expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO, needsConfirmation: true }]);
   });
 
+  test('a lone time after a doubted word needs confirmation', () => {
+    const events = extractEvents(`${opening} | friday | from~0.1 two p m`);
+
+    expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO, needsConfirmation: true }]);
+  });
+
+  test('a read-back of another time than the one asked for needs confirmation', () => {
+    const events = extractEvents(`${opening} | five~0.7 p~0.7 m~0.7 | friday at two p m`);
+
+    expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO, needsConfirmation: true }]);
+  });
+
   test('a failed booking needs confirmation', () => {
     const events = extractEvents(`${opening} | friday at two p m | okay | oh something went wrong`);
 

@@ -22,7 +22,7 @@ const SUPPORT = {
 /** Repetition makes a value certain only when one of its mentions has this confidence. */
 const MIN_BEST_CONFIDENCE = 0.4;
 
-/** In unclear speech, a rival with this share of the winner's support leaves the choice open. */
+/** In unclear speech, a rival with this share of the winner's votes leaves the choice open. */
 const MAX_RIVAL_SHARE = 0.5;
 
 /** Among mentions of one time, prefers one that says "am" or "pm". */
@@ -68,6 +68,37 @@ export function removeMisrecognitions(mentions: ClassifiedMention[]): Classified
   });
 }
 
+/**
+ * A time without its day is often the end of a misheard one, as "five p m" is of "three forty-five
+ * p m". It is only as reliable as its weakest word, or the word before it.
+ */
+function getReliability(field: Field, mention: ClassifiedMention): number {
+  const { day, time, clause } = mention;
+  if (field === 'day' || day || !time) return mention[field]?.confidence ?? 0;
+  const tokens = clause.tokens.slice(Math.max(0, time.start - 1), time.end);
+  return Math.min(time.confidence, ...tokens.map(({ confidence }) => confidence));
+}
+
+function isCertain(field: Field, agreement: Agreement, mentions: ClassifiedMention[]): boolean {
+  const reliabilities = mentions
+    .filter((mention) => HAS_SAME_VALUE[field](mention, agreement))
+    .map((mention) => getReliability(field, mention));
+  return (
+    reliabilities.reduce((sum, reliability) => sum + reliability, 0) >= SUPPORT.certain &&
+    Math.max(...reliabilities) >= MIN_BEST_CONFIDENCE
+  );
+}
+
+/** The agreed value was heard once, and so was another: either can be the other one, misheard. */
+function isContested(field: Field, agreement: Agreement, mentions: ClassifiedMention[]): boolean {
+  const isAgreed = (mention: ClassifiedMention) => HAS_SAME_VALUE[field](mention, agreement);
+  const isRival = (mention: ClassifiedMention) =>
+    mention.role === 'proposed' &&
+    !isAgreed(mention) &&
+    getReliability(field, mention) >= MIN_BEST_CONFIDENCE;
+  return mentions.filter(isAgreed).length === 1 && mentions.some(isRival);
+}
+
 /** Marks `agreement` as doubtful when its day or time was not heard well enough. */
 export function applyRecognitionDoubt(
   agreement: Agreement,
@@ -76,10 +107,12 @@ export function applyRecognitionDoubt(
 ): Agreement {
   // A misheard weekday would otherwise take over the time that was agreed for another day.
   const isAssembled = call.hasWordErrors && hasInheritedTime(agreement);
-  const isCertain = (field: Field) =>
-    getSupport(field, agreement, mentions) >= SUPPORT.certain &&
-    mentions.some((mention) => getSupport(field, agreement, [mention]) >= MIN_BEST_CONFIDENCE);
-  const isUnclear = FIELDS.some((field) => agreement[field] && !isCertain(field));
+  const isUnclear = FIELDS.some(
+    (field) =>
+      agreement[field] &&
+      (!isCertain(field, agreement, mentions) ||
+        (call.hasWordErrors && isContested(field, agreement, mentions))),
+  );
   return { ...agreement, isDoubtful: agreement.isDoubtful || isUnclear || isAssembled };
 }
 
@@ -94,11 +127,10 @@ function electValue(
   const candidates = mentions.filter((mention) => mention[field]);
   const [winner] = candidates.toSorted((left, right) => getVotes(right) - getVotes(left));
   if (!winner) return { hasRival: false };
-  const minRivalSupport = getSupport(field, winner, mentions) * MAX_RIVAL_SHARE;
   const hasRival = candidates.some(
     (mention) =>
       !HAS_SAME_VALUE[field](mention, winner) &&
-      getSupport(field, mention, mentions) > minRivalSupport,
+      getVotes(mention) > getVotes(winner) * MAX_RIVAL_SHARE,
   );
   return { mention: winner, hasRival };
 }
