@@ -217,6 +217,9 @@ export function findSlotMentions(
       (left, right) => left.start - right.start,
     );
     mentions.push(...allSlots);
+    // A week stays under discussion while the speakers name its days.
+    if (focus && days.length > 0 && WEEKDAY_NAME.test(clause.text))
+      focus.turnIndex = clause.turnIndex;
     const weekStart = WEEK_OF.test(clause.text) ? days.at(-1) : undefined;
     if (weekStart) focus = { date: weekStart.date, turnIndex: clause.turnIndex };
     anchor = {

@@ -15,6 +15,14 @@ describe('a weekday', () => {
     expect(starts).toEqual(['01-15 10:00']);
   });
 
+  test('stays in next week while its days are named', () => {
+    const starts = extractStarts(
+      'Can you come next week? | Monday at four? | No, sorry. | Tuesday at two? | No. | Friday at ten? | Yes.',
+    );
+
+    expect(starts).toEqual(['01-22 10:00']);
+  });
+
   test('is in the week that was asked about', () => {
     const starts = extractStarts(
       'Can I book something in the week of the 25th? | Tuesday at eleven? | Perfect.',
