@@ -48,8 +48,8 @@ test('"today" in the read-back of a Tuesday is that Tuesday', () => {
   expect(starts).toEqual(['01-12 14:00']);
 });
 
-test('"today" stays when nobody proposed Tuesday', () => {
-  expect(extractStarts(`${MISHEARD_OPENING} | booked for today at two p m`)).toEqual([
-    '01-11 14:00',
+test('"today" stays when nobody proposed Tuesday, and needs confirmation', () => {
+  expect(extractEvents(`${MISHEARD_OPENING} | booked for today at two p m`)).toMatchObject([
+    { startAt: '2027-01-11T14:00:00-05:00', needsConfirmation: true },
   ]);
 });

@@ -38,25 +38,23 @@ function checkUnlikelyMinute(mention: ClassifiedMention, call: Call): Classified
   return { ...mention, time: { ...time, minuteOfHalfDay, confidence: GUESS_CONFIDENCE } };
 }
 
-/** The recognizer expects "today" far more often than "Tuesday", and so writes it for both. */
-function replaceTodayByTuesday(
-  mention: ClassifiedMention,
-  mentions: ClassifiedMention[],
-): ClassifiedMention {
+/**
+ * The recognizer expects "today" far more often than a weekday, so it is always a guess. With a
+ * time, and after a proposed Tuesday, it becomes that Tuesday.
+ */
+function checkToday(mention: ClassifiedMention, mentions: ClassifiedMention[]): ClassifiedMention {
   const hasDayWord = ({ day, clause }: ClassifiedMention, word: string) =>
     day !== undefined && sliceTokens(clause.tokens, day).some(({ text }) => text === word);
-  if (!mention.day || !mention.time || !hasDayWord(mention, 'today')) return mention;
+  if (!mention.day || !hasDayWord(mention, 'today')) return mention;
   const tuesday = mentions.find(
     (other) =>
       hasDayWord(other, 'tuesday') &&
       other.clause.index < mention.clause.index &&
       other.role === 'proposed',
   );
-  if (!tuesday?.day) return mention;
-  return {
-    ...mention,
-    day: { ...mention.day, date: tuesday.day.date, confidence: GUESS_CONFIDENCE },
-  };
+  const date = (mention.time && tuesday?.day?.date) ?? mention.day.date;
+  const confidence = Math.min(mention.day.confidence, GUESS_CONFIDENCE);
+  return { ...mention, day: { ...mention.day, date, confidence } };
 }
 
 /** In a call with word errors, doubts or replaces days and times that sound like likelier ones. */
@@ -64,7 +62,5 @@ export function replaceSoundAlikes(mentions: ClassifiedMention[], call: Call): C
   // Only a speech server punctuates, and it does not confuse these words.
   const isPunctuated = call.clauses.some(({ tokens }) => tokens.at(-1)?.punctuation);
   if (!call.hasWordErrors || isPunctuated) return mentions;
-  return mentions.map((mention) =>
-    checkUnlikelyMinute(replaceTodayByTuesday(mention, mentions), call),
-  );
+  return mentions.map((mention) => checkUnlikelyMinute(checkToday(mention, mentions), call));
 }
