@@ -21,8 +21,8 @@ const COMMON_OPTIONS: DecoderOptions = {
 
 /**
  * `lw`, `fwdflatlw` and `bestpathlw` weight the language model in the three search passes, and `wip`
- * is the word insertion penalty. The beams, the phone lookahead's `pl_weight`, `maxhmmpf` and
- * `maxwpf` trade accuracy for speed.
+ * is the word insertion penalty. The beams, the phone lookahead's `pl_weight`, `fwdflatsfwin`,
+ * `maxhmmpf` and `maxwpf` trade accuracy for speed.
  */
 export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
   narrowband: {
@@ -33,9 +33,11 @@ export const DECODER_OPTIONS: Record<Bandwidth, DecoderOptions> = {
     wip: 0.6,
     wbeam: 1e-23,
     lpbeam: 1e-34,
-    lponlybeam: 1e-22,
-    maxhmmpf: 5000,
-    maxwpf: 10,
+    lponlybeam: 1e-20,
+    fwdflatwbeam: 1e-22,
+    fwdflatsfwin: 15,
+    maxhmmpf: 2500,
+    maxwpf: 7,
     // Telephone audio has more noises and pauses than the defaults assume.
     fillprob: 0.03,
     silprob: 0.15,
