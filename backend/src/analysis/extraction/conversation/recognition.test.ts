@@ -62,6 +62,18 @@ describe('in an unclear call', () => {
     expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO, needsConfirmation: true }]);
   });
 
+  test('a day that was heard once, with some doubt, needs confirmation', () => {
+    const events = extractEvents(`${opening} | friday~0.8 | two p m | at two p m`);
+
+    expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO, needsConfirmation: true }]);
+  });
+
+  test('a time at night needs confirmation', () => {
+    const events = extractEvents(`${opening} | friday at two a m | okay friday at two a m`);
+
+    expect(events).toMatchObject([{ needsConfirmation: true }]);
+  });
+
   test('a failed booking needs confirmation', () => {
     const events = extractEvents(`${opening} | friday at two p m | okay | oh something went wrong`);
 

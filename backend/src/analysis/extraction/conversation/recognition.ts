@@ -1,8 +1,10 @@
 import type { Call } from '../call.js';
+import { MINUTES_PER_HOUR } from '../mentions/calendar.js';
 import { containsPhrase } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
+import { sliceTokens } from '../text/tokens.js';
 import type { Agreement } from './agreements.js';
-import type { ClassifiedMention } from './mentionRoles.js';
+import { isOffered, type ClassifiedMention } from './mentionRoles.js';
 import { hasInheritedTime, hasSameDay, hasSameTime } from './proposals.js';
 
 type Field = 'day' | 'time';
@@ -21,6 +23,14 @@ const SUPPORT = {
 
 /** Repetition makes a value certain only when one of its mentions has this confidence. */
 const MIN_BEST_CONFIDENCE = 0.4;
+
+/** In a call with word errors, every word of a value that was heard once needs this confidence. */
+const MIN_SINGLE_MENTION_CONFIDENCE = 0.9;
+
+/** In a call with word errors, another value with this share of the support casts doubt. */
+const MAX_MISHEARD_RIVAL_SHARE = 0.25;
+
+const USUAL_HOURS = { firstAm: 7, lastPm: 8 };
 
 /** In unclear speech, a rival with this share of the winner's votes leaves the choice open. */
 const MAX_RIVAL_SHARE = 0.5;
@@ -89,14 +99,37 @@ function isCertain(field: Field, agreement: Agreement, mentions: ClassifiedMenti
   );
 }
 
-/** The agreed value was heard once, and so was another: either can be the other one, misheard. */
+/** Another day or time was heard too, and either can be the other one, misheard. */
 function isContested(field: Field, agreement: Agreement, mentions: ClassifiedMention[]): boolean {
-  const isAgreed = (mention: ClassifiedMention) => HAS_SAME_VALUE[field](mention, agreement);
-  const isRival = (mention: ClassifiedMention) =>
-    mention.role === 'proposed' &&
-    !isAgreed(mention) &&
-    getReliability(field, mention) >= MIN_BEST_CONFIDENCE;
-  return mentions.filter(isAgreed).length === 1 && mentions.some(isRival);
+  const minRivalSupport = getSupport(field, agreement, mentions) * MAX_MISHEARD_RIVAL_SHARE;
+  return mentions.some(
+    (mention) =>
+      isOffered(mention) &&
+      !HAS_SAME_VALUE[field](mention, agreement) &&
+      getSupport(field, mention, mentions) > minRivalSupport,
+  );
+}
+
+/** The value was heard in one turn only, and not every word of it beyond doubt. */
+function isUncorroborated(
+  field: Field,
+  agreement: Agreement,
+  mentions: ClassifiedMention[],
+): boolean {
+  const ownMentions = mentions.filter((mention) => HAS_SAME_VALUE[field](mention, agreement));
+  const isBeyondDoubt = (mention: ClassifiedMention) =>
+    sliceTokens(mention.clause.tokens, mention[field] ?? mention).every(
+      ({ confidence }) => confidence >= MIN_SINGLE_MENTION_CONFIDENCE,
+    );
+  const turnIndexes = new Set(ownMentions.map(({ clause }) => clause.turnIndex));
+  return turnIndexes.size < 2 && !ownMentions.some(isBeyondDoubt);
+}
+
+/** "Am" and "pm" sound alike, and the wrong one puts an appointment outside waking hours. */
+function isAtNight({ time }: Agreement): boolean {
+  if (!time?.meridiem) return false;
+  const hour = time.minuteOfHalfDay / MINUTES_PER_HOUR;
+  return time.meridiem === 'am' ? hour < USUAL_HOURS.firstAm : hour > USUAL_HOURS.lastPm;
 }
 
 /** Marks `agreement` as doubtful when its day or time was not heard well enough. */
@@ -106,14 +139,15 @@ export function applyRecognitionDoubt(
   call: Call,
 ): Agreement {
   // A misheard weekday would otherwise take over the time that was agreed for another day.
-  const isAssembled = call.hasWordErrors && hasInheritedTime(agreement);
+  const isSuspect = call.hasWordErrors && (hasInheritedTime(agreement) || isAtNight(agreement));
   const isUnclear = FIELDS.some(
     (field) =>
       agreement[field] &&
       (!isCertain(field, agreement, mentions) ||
-        (call.hasWordErrors && isContested(field, agreement, mentions))),
+        (call.hasWordErrors &&
+          [isContested, isUncorroborated].some((applies) => applies(field, agreement, mentions)))),
   );
-  return { ...agreement, isDoubtful: agreement.isDoubtful || isUnclear || isAssembled };
+  return { ...agreement, isDoubtful: agreement.isDoubtful || isUnclear || isSuspect };
 }
 
 /** Returns the mention of the best supported day or time, and whether another comes close. */
