@@ -76,8 +76,6 @@ export function createCallRepository(database: SqlDatabase) {
       );
     },
 
-    listProcessing: () => table.select(`WHERE ${IS_PROCESSING}`),
-
     countProcessing: () => countRows(database, `calls WHERE ${IS_PROCESSING}`),
 
     /** Newest first. */

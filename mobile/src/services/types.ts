@@ -1,5 +1,4 @@
 import type { TimeCorrection } from '../domain/merge/suggestions';
-import type { UploadConditions } from '../domain/pauseReason';
 import type {
   CalendarEvent,
   Call,
@@ -158,8 +157,6 @@ export interface CallService {
   /** `searchText` matches names, numbers and summaries, ignoring accents and number formatting. */
   listCallGroups(filter: { searchText: string; limit: number }): Promise<CallGroup[]>;
   countProcessingCalls(): Promise<number>;
-  /** Counts those of the processing calls that cannot progress under `conditions`. */
-  countPausedCalls(conditions: UploadConditions): Promise<number>;
   /** Whether the call's recording still exists on this phone. */
   hasRecording(id: string): Promise<boolean>;
   /** Retries a failed or skipped call, or re-runs the analysis of a finished one. */

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/ui';
+import { Badge, Text } from '../../components/ui';
 import { formatLongDate } from '../../domain/dateFormat';
 import { useLocale } from '../../hooks/useLocale';
 import { useToday } from '../../hooks/useToday';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
+import { formatCount } from '../../domain/formatCount';
 
-export function TodayHeading({ badge }: { badge: ReactNode }) {
+export function TodayHeading({ processingCount }: { processingCount: number }) {
+  const { isLargeText } = useTheme();
   const date = formatLongDate(useToday(), useLocale());
+  const processingLabel = `Processing ${formatCount(processingCount, 'call')}`;
   return (
     <View>
       <Text color="textSecondary">{date}</Text>
@@ -15,7 +17,11 @@ export function TodayHeading({ badge }: { badge: ReactNode }) {
         <Text role="heading" variant="headline">
           Today
         </Text>
-        {badge}
+        {processingCount > 0 && (
+          <View accessible role="status" aria-label={processingLabel}>
+            <Badge isBusy tone="primary" label={isLargeText ? 'Processing' : processingLabel} />
+          </View>
+        )}
       </View>
     </View>
   );

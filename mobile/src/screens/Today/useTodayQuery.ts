@@ -1,8 +1,6 @@
 import { addDays } from 'date-fns';
-import type { UploadConditions } from '../../domain/pauseReason';
 import { useQuery } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
-import { useUploadConditions } from '../../hooks/useUploadConditions';
 import type { Services } from '../../services/types';
 
 /** Today is not virtualized, so it links to the Tasks tab for any tasks beyond these. */
@@ -25,14 +23,13 @@ async function loadEvents({ events }: Services, today: Date) {
   return [...todayEvents, ...laterEvents];
 }
 
-async function loadTodayData(services: Services, today: Date, conditions: UploadConditions) {
-  const [events, tasks, suggestions, calls, processingCount, pausedCount] = await Promise.all([
+async function loadTodayData(services: Services, today: Date) {
+  const [events, tasks, suggestions, calls, processingCount] = await Promise.all([
     loadEvents(services, today),
     services.tasks.listOpenTasks({ dueBefore: addDays(today, 1), limit: MAX_TASK_COUNT + 1 }),
     services.callItems.listSuggestions(MAX_SUGGESTION_COUNT),
     services.calls.listCalls({ limit: RECENT_CALL_COUNT }),
     services.calls.countProcessingCalls(),
-    services.calls.countPausedCalls(conditions),
   ]);
   return {
     events,
@@ -41,16 +38,14 @@ async function loadTodayData(services: Services, today: Date, conditions: Upload
     suggestions,
     calls,
     processingCount,
-    pausedCount,
   };
 }
 
 export function useTodayQuery() {
   const today = useToday();
-  const conditions = useUploadConditions();
   return useQuery({
-    key: ['today', today.getTime(), conditions.isOnline, conditions.canReadRecordings],
+    key: ['today', today.getTime()],
     topics: ['events', 'tasks', 'calls', 'contacts'],
-    load: (services) => loadTodayData(services, today, conditions),
+    load: (services) => loadTodayData(services, today),
   });
 }

@@ -1,5 +1,4 @@
 import { createId } from '../../domain/ids';
-import { getPauseReason } from '../../domain/pauseReason';
 import { isTooLong, MIN_CALL_DURATION_SEC, TOO_LONG_MESSAGE } from '../../domain/recordingLimits';
 import type { Call } from '../../domain/records';
 import { createCallTombstone } from '../../domain/tombstones';
@@ -119,11 +118,6 @@ export function createCallService(context: SessionContext, onQueued: () => void)
     listCalls: async (filter) => contacts.attachContacts(await calls.listRecent(filter)),
     listCallGroups: (filter) => searchCallGroups(context, filter),
     countProcessingCalls: () => calls.countProcessing(),
-
-    async countPausedCalls(conditions) {
-      const processingCalls = await calls.listProcessing();
-      return processingCalls.filter((call) => getPauseReason(call, conditions) !== null).length;
-    },
 
     async hasRecording(id) {
       const uri = (await calls.getById(id))?.localFileUri;
