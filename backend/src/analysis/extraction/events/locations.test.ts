@@ -11,7 +11,7 @@ describe('the name of a location', () => {
   test.each([
     ['Meet Friday at two at the café.', 'café'],
     ['Meet Friday at two at the Red Kite.', 'The Red Kite'],
-    ['meet friday at two at the red kite', 'The red kite'],
+    ['meet friday at two at the red kite', 'The Red Kite'],
     ['Meet Friday at two. Come to our Leeds office.', 'Leeds office'],
     ['meet friday at two p m at four hundred eighteen larkspur lane', '418 Larkspur Lane'],
     ['Meet Friday at two at 5 Willow Rise.', '5 Willow Rise'],

@@ -185,15 +185,15 @@ function readLowerCaseName(opener: Token[], words: Token[]): Place | undefined {
   return isName ? createName(opener, name) : undefined;
 }
 
-function readNoun(opener: Token[], words: Token[]): Place | undefined {
+/** Without capitals, a phrase of several words that names no kind of venue is written as a name. */
+function readNoun(opener: Token[], words: Token[], isCased: boolean): Place | undefined {
   const head = words.at(-1);
   if (!head || !ARTICLES.has(opener[0]?.text ?? '') || head.text === 'floor') return undefined;
   const tokens = [...opener, ...words];
   if (words.length === 1)
     return isPlaceNoun(head) ? { kind: 'noun', name: formatTokens(words), tokens } : undefined;
-  return isGenericNoun(head.text)
-    ? undefined
-    : { kind: 'noun', name: capitalize(formatTokens(tokens)), tokens };
+  const name = isCased ? capitalize(formatTokens(tokens)) : formatName(tokens);
+  return isGenericNoun(head.text) ? undefined : { kind: 'noun', name, tokens };
 }
 
 function selectLongest(places: (Place | undefined)[]): Place | undefined {
@@ -220,5 +220,5 @@ export function readPlace(tokens: Token[], isCased: boolean): Place | undefined 
     isCased ? createName(opener, takeName(rest).slice(0, MAX_NAME_WORDS)) : undefined,
   ]);
   const lowerCaseName = isCased ? undefined : readLowerCaseName(opener, nominal);
-  return exactPlace ?? lowerCaseName ?? readNoun(opener, nominal);
+  return exactPlace ?? lowerCaseName ?? readNoun(opener, nominal, isCased);
 }
