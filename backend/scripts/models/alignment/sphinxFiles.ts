@@ -46,7 +46,7 @@ function writeArray(path: string, shape: number[], values: Float32Array): void {
   );
 }
 
-export function readGaussianFile(path: string): Float32Array {
+function readGaussianFile(path: string): Float32Array {
   const file = readFileSync(path);
   const lengthOffset = file.indexOf(HEADER_END) + HEADER_END.length + 4 + 4 * GAUSSIAN_SHAPE_LENGTH;
   const start = lengthOffset + 4;
