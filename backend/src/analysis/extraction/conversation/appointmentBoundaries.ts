@@ -42,18 +42,16 @@ const EXPLICIT_PROPOSAL = compilePhrases(`
   \\w+day (?:the|at), ring you, call you
 `);
 
-const BOUNDARY_CUES = {
-  correction: CORRECTION,
-  addition: ADDITION,
-  sequence: SEQUENCE,
-  move: MOVE_VERB,
-};
+const BOUNDARY_CUES = [
+  { name: 'correction', pattern: CORRECTION },
+  { name: 'addition', pattern: ADDITION },
+  { name: 'sequence', pattern: SEQUENCE },
+  { name: 'move', pattern: MOVE_VERB },
+];
 
 /** Names the kinds of phrase in `clause` that revise an appointment or add one. */
 export function listBoundaryCues({ text }: Clause): string[] {
-  return Object.entries(BOUNDARY_CUES).flatMap(([name, pattern]) =>
-    pattern.test(text) ? name : [],
-  );
+  return BOUNDARY_CUES.filter(({ pattern }) => pattern.test(text)).map(({ name }) => name);
 }
 
 interface Transition {
@@ -75,6 +73,16 @@ function getActivityNames(clauses: Clause[]): string[] {
     .flatMap(({ name, isSpecific }) => (isSpecific ? name.split(' ').slice(-1) : []));
 }
 
+/** True when `lead`, which ends with the mention's clause, names an activity that `history` does not. */
+function hasNewActivity(lead: Clause[], history: Clause[]): boolean {
+  const names = getActivityNames(
+    lead.filter((clause) => clause === lead.at(-1) || !isAboutOtherActivity(clause)),
+  );
+  if (names.length === 0) return false;
+  const earlierNames = getActivityNames(history);
+  return names.some((name) => !earlierNames.includes(name));
+}
+
 function describeTransition(
   previous: Proposal,
   mention: ClassifiedMention,
@@ -89,10 +97,7 @@ function describeTransition(
   );
   const isCorrected = containsPhrase(lead, CORRECTION) || containsPhrase(lead, MOVE_VERB);
   const hasOtherDay = mention.day !== undefined && !hasSameDay(previous, mention);
-  const earlierNames = getActivityNames(history);
-  const hasNewActivity = getActivityNames(
-    lead.filter((other) => other === clause || !isAboutOtherActivity(other)),
-  ).some((name) => !earlierNames.includes(name));
+  const canBeNewPurpose = !isCorrected && (hasOtherDay || previous.status === 'confirmed');
   return {
     previous,
     mention,
@@ -100,8 +105,7 @@ function describeTransition(
     isCorrected,
     hasOtherDay,
     isAnnounced: containsPhrase(interlude, ADDITION) && !MOVE_VERB.test(clause.text),
-    hasNewPurpose:
-      hasNewActivity && !isCorrected && (hasOtherDay || previous.status === 'confirmed'),
+    hasNewPurpose: canBeNewPurpose && hasNewActivity(lead, history),
   };
 }
 

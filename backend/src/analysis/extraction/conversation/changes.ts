@@ -22,15 +22,6 @@ const APPOINTMENT_REFERENCE = compilePhrases(
   'appointment, meeting, booking, reservation, visit, it, reschedule, rebook, postpone',
 );
 
-const stemsByClause = new WeakMap<Clause, string[]>();
-
-/** Each clause is compared with event titles many times, so its stems are cached. */
-export function getClauseStems(clause: Clause): string[] {
-  const stems = stemsByClause.get(clause) ?? getContentStems(clause.tokens);
-  stemsByClause.set(clause, stems);
-  return stems;
-}
-
 function selectMentions(
   mentions: ClassifiedMention[],
   adjacentClauses: Clause[],
@@ -48,8 +39,8 @@ export function rankEvents(
   clauses: Clause[],
   mentions: ClassifiedMention[],
 ): { event: ScheduledEvent; lead: number } | undefined {
-  const isSpoken = (stem: string) =>
-    clauses.some((clause) => getClauseStems(clause).includes(stem));
+  const clauseStems = clauses.map(({ tokens }) => getContentStems(tokens));
+  const isSpoken = (stem: string) => clauseStems.some((stems) => stems.includes(stem));
   const spokenSlots = selectMentions(mentions, clauses);
   const countReferences = (event: ScheduledEvent) =>
     spokenSlots.filter((slot) => refersToEvent(slot, event)).length +
@@ -110,35 +101,33 @@ export function findChangeRequests(mentions: ClassifiedMention[], call: Call): C
   return call.clauses.flatMap((clause) => {
     const kind = classifyChange(clause, getMentions(clause), call);
     const target = kind && findTarget(clause, mentions, call);
-    const isUnclear = getMeanConfidence(clause.tokens) < MIN_CONFIDENCE && kind === 'cancel';
+    if (!kind || !target) return [];
+    const isUnclear = kind === 'cancel' && getMeanConfidence(clause.tokens) < MIN_CONFIDENCE;
     const isUnanswered =
       kind === 'cancel' && clause.isQuestion && clause.turnIndex === lastTurnIndex;
-    return kind && target
-      ? [
-          {
-            kind,
-            clause,
-            event: target.event,
-            isDoubtful: target.isDoubtful || isUnclear || isUnanswered,
-          },
-        ]
-      : [];
+    const isDoubtful = target.isDoubtful || isUnclear || isUnanswered;
+    return { kind, clause, event: target.event, isDoubtful };
   });
 }
 
-/** True when the speakers decide, from clause `firstIndex` on, to leave `event` as it is. */
+/** A clause in which the speakers decide to leave a scheduled event as it is. */
+export type Retention = Pick<ChangeRequest, 'event' | 'clause'>;
+
+export function findRetentions(mentions: ClassifiedMention[], call: Call): Retention[] {
+  if (call.scheduledEvents.length === 0) return [];
+  return call.clauses
+    .filter(({ text, isQuestion }) => !isQuestion && cues.RETENTION.test(text))
+    .flatMap((clause) => {
+      const target = findTarget(clause, mentions, call);
+      return target ? { event: target.event, clause } : [];
+    });
+}
+
+/** True when one of `retentions`, from clause `firstIndex` on, is about `event`. */
 export function isKept(
   event: ScheduledEvent,
   firstIndex: number,
-  mentions: ClassifiedMention[],
-  call: Call,
+  retentions: Retention[],
 ): boolean {
-  return call.clauses
-    .slice(firstIndex)
-    .some(
-      (clause) =>
-        cues.RETENTION.test(clause.text) &&
-        !clause.isQuestion &&
-        findTarget(clause, mentions, call)?.event === event,
-    );
+  return retentions.some((other) => other.event === event && other.clause.index >= firstIndex);
 }

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import type { Clause } from '../text/clauses.js';
 import { compilePhrases, compilePrefixes } from '../text/phrases.js';
 
@@ -118,8 +119,7 @@ const ACT_RULES: [DialogueAct, RegExp, (clause: Clause) => boolean][] = [
   ['accept', ACCEPTANCE, ({ text, isQuestion }) => !isQuestion && !NEGATION.test(text)],
 ];
 
-export function classifyAct(clause: Clause): DialogueAct | undefined {
-  return ACT_RULES.find(
-    ([, pattern, applies]) => pattern.test(clause.text) && applies(clause),
-  )?.[0];
-}
+export const classifyAct = memoize(
+  (clause: Clause): DialogueAct | undefined =>
+    ACT_RULES.find(([, pattern, applies]) => pattern.test(clause.text) && applies(clause))?.[0],
+);

@@ -220,6 +220,6 @@ export function classifyMentions(mentions: SlotMention[], call: Call): Classifie
       question: previousTurn.findLast(({ isQuestion }) => isQuestion)?.text ?? '',
     };
     const [role] = ROLE_RULES.find(([, applies]) => applies(context)) ?? ['neutral'];
-    return { ...mention, role };
+    return { role, ...mention };
   });
 }

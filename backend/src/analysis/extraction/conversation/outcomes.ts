@@ -2,7 +2,14 @@ import { refersToEvent, type Call, type ScheduledEvent } from '../call.js';
 import { containsPhrase, type Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import type { Agreement } from './agreements.js';
-import { rankEvents, findChangeRequests, isKept, type ChangeRequest } from './changes.js';
+import {
+  rankEvents,
+  findChangeRequests,
+  findRetentions,
+  isKept,
+  type ChangeRequest,
+  type Retention,
+} from './changes.js';
 import type { ClassifiedMention } from './mentionRoles.js';
 
 /** What the call means for the calendar. */
@@ -33,8 +40,7 @@ interface Evidence {
   requests: ChangeRequest[];
   /** The scheduled events that no earlier agreement has moved. */
   events: ScheduledEvent[];
-  /** The scheduled events that the speakers decide, anywhere in the call, to leave as they are. */
-  keptEvents: ScheduledEvent[];
+  retentions: Retention[];
 }
 
 type Move = Pick<ChangeRequest, 'event' | 'isDoubtful'>;
@@ -55,7 +61,8 @@ function findRequestedMove(
     openRequests.find(
       ({ clause, kind }) => kind === 'move' && clause.index <= lastIndex + MAX_REQUEST_DELAY,
     );
-  const interlude = call.clauses.slice((request?.clause.index ?? 0) + 1, firstIndex + 1);
+  if (!request) return undefined;
+  const interlude = call.clauses.slice(request.clause.index + 1, firstIndex + 1);
   return containsPhrase(interlude, SEPARATE_APPOINTMENT) ? undefined : request;
 }
 
@@ -65,7 +72,7 @@ function findImpliedMove(
   { call, mentions, events }: Evidence,
 ): Move | undefined {
   const clauses = call.clauses.slice(0, getClauseRange(agreement)[1] + 1);
-  if (containsPhrase(clauses, SEPARATE_APPOINTMENT)) return undefined;
+  if (events.length === 0 || containsPhrase(clauses, SEPARATE_APPOINTMENT)) return undefined;
   const isDisrupted = containsPhrase(clauses, DISRUPTION);
   const best = rankEvents(events, clauses, mentions);
   if (!best || (best.lead === 0 && !isDisrupted)) return undefined;
@@ -97,7 +104,7 @@ function linkAgreement(agreement: Agreement, agreements: Agreement[], evidence: 
   }
 
   const isReaffirmed = (event: ScheduledEvent) =>
-    evidence.keptEvents.includes(event) ||
+    isKept(event, 0, evidence.retentions) ||
     agreements.some(
       (other) =>
         refersToEvent(other, event) &&
@@ -114,14 +121,13 @@ function linkAgreement(agreement: Agreement, agreements: Agreement[], evidence: 
 function findCancellation(
   event: ScheduledEvent,
   requests: ChangeRequest[],
-  mentions: ClassifiedMention[],
-  call: Call,
+  retentions: Retention[],
 ): Outcome | undefined {
   const ownRequests = requests.filter((request) => request.event === event);
   const cancelRequests = ownRequests.filter(({ kind }) => kind === 'cancel');
   const request = cancelRequests[0] ?? ownRequests.find(({ kind }) => kind === 'absence');
   const lastRequest = cancelRequests.at(-1) ?? request;
-  if (!request || !lastRequest || isKept(event, lastRequest.clause.index + 1, mentions, call))
+  if (!request || !lastRequest || isKept(event, lastRequest.clause.index + 1, retentions))
     return undefined;
   const isDoubtful = request.kind === 'absence' || ownRequests.every((other) => other.isDoubtful);
   return { kind: 'cancellation', clause: request.clause, event, isDoubtful };
@@ -132,9 +138,9 @@ export function findOutcomes(
   agreements: Agreement[],
   mentions: ClassifiedMention[],
   call: Call,
+  requests = findChangeRequests(mentions, call),
 ): Outcome[] {
-  const requests = findChangeRequests(mentions, call);
-  const keptEvents = call.scheduledEvents.filter((event) => isKept(event, 0, mentions, call));
+  const retentions = findRetentions(mentions, call);
   const outcomes: Outcome[] = [];
   let events = call.scheduledEvents;
   for (const agreement of agreements) {
@@ -143,7 +149,7 @@ export function findOutcomes(
       mentions,
       requests,
       events,
-      keptEvents,
+      retentions,
     });
     if (outcome.kind === 'move') events = events.filter((event) => event !== outcome.event);
     outcomes.push(outcome);
@@ -156,11 +162,11 @@ export function findOutcomes(
     const move = ownOutcomes.findLast(
       (outcome) =>
         outcome.kind === 'move' &&
-        !isKept(event, getClauseRange(outcome.agreement)[1] + 1, mentions, call),
+        !isKept(event, getClauseRange(outcome.agreement)[1] + 1, retentions),
     );
     return (
       move ??
-      findCancellation(event, requests, mentions, call) ??
+      findCancellation(event, requests, retentions) ??
       ownOutcomes.findLast(({ kind }) => kind === 'repeat') ??
       []
     );

@@ -1,7 +1,7 @@
 import type { Call } from '../call.js';
 import { findActivities, isAboutOtherActivity } from '../mentions/activities.js';
 import type { Topic } from '../mentions/topics.js';
-import type { Clause } from '../text/clauses.js';
+import { getTurnDistance, type Clause } from '../text/clauses.js';
 import { isCapitalized, isContentWord } from '../text/nounPhrases.js';
 import { isPastTenseVerb } from '../text/partsOfSpeech.js';
 import { compilePhrases, createWordSet, findMatches, joinPhrases } from '../text/phrases.js';
@@ -98,13 +98,11 @@ function isAside(name: string, clause: Clause, anchors: Clause[]): boolean {
 /** Names the activity that `clauses` arrange; `anchors` are the clauses that name its time. */
 function findActivityName(clauses: Clause[], anchors: Clause[]): string {
   const candidates = clauses
-    .filter((clause) => anchors.includes(clause) || !isAboutOtherActivity(clause))
-    .flatMap((clause) => findActivities(clause).map((activity) => ({ ...activity, clause })));
+    .flatMap((clause) => findActivities(clause).map((activity) => ({ clause, ...activity })))
+    .filter(({ clause }) => anchors.includes(clause) || !isAboutOtherActivity(clause));
   const scoredCandidates = candidates.flatMap(({ name, score, isSpecific, clause }) => {
     const isRequested = REQUEST.test(clause.text);
-    const turnDistance = Math.min(
-      ...anchors.map(({ turnIndex }) => Math.abs(turnIndex - clause.turnIndex)),
-    );
+    const turnDistance = getTurnDistance(clause, anchors);
     const repetitionCount = isSpecific
       ? candidates.filter((other) => other.name === name).length - 1
       : 0;

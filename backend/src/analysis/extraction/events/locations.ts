@@ -1,5 +1,5 @@
 import type { SlotMention } from '../mentions/slotMentions.js';
-import type { Clause } from '../text/clauses.js';
+import { getTurnDistance, type Clause } from '../text/clauses.js';
 import { getStem, isContentWord } from '../text/nounPhrases.js';
 import { compilePrefixes } from '../text/phrases.js';
 import { sliceTokens } from '../text/tokens.js';
@@ -43,11 +43,11 @@ function scoreMention(mention: PlaceMention, clauses: Clause[]): Location[] {
   const { kind, cue, clause } = mention;
   const score = SCORES[kind][cue];
   if (score === undefined || isExcluded(mention)) return [];
-  if (isIntroduction(mention)) return [{ ...mention, score: INTRODUCTION_SCORE }];
+  if (isIntroduction(mention)) return [{ score: INTRODUCTION_SCORE, ...mention }];
   const isRefused = clause.isQuestion && REFUSAL.test(clauses[clause.index + 1]?.text ?? '');
   // "In the drawer" and "on the form" name things, but "at the paddock" names a place.
   const bonus = WEAK_KINDS.includes(kind) && mention.lead.endsWith(' at') ? BONUS.atPreposition : 0;
-  return [{ ...mention, score: score + bonus - (isRefused ? PENALTY.refusal : 0) }];
+  return [{ score: score + bonus - (isRefused ? PENALTY.refusal : 0), ...mention }];
 }
 
 /** Finds each place that the call names. The time of a mention is never a house number. */
@@ -75,11 +75,9 @@ export function selectLocation(
   isScheduled: boolean,
 ): string | undefined {
   const getScore = (location: Location) => {
-    const { turnIndex, sentenceIndex } = location.clause;
+    const { sentenceIndex } = location.clause;
     const isInSentence = (clause: Clause) => clause.sentenceIndex === sentenceIndex;
-    const distance = Math.min(
-      ...agreedClauses.map((other) => Math.abs(other.turnIndex - turnIndex)),
-    );
+    const distance = getTurnDistance(location.clause, agreedClauses);
     const isAgreed = agreedClauses.some(isInSentence);
     const isRepeated = locations.some(
       (other) => other !== location && getFirstStem(other) === getFirstStem(location),

@@ -139,11 +139,11 @@ function findClauseMentions(clause: Clause, context: Context): PlaceMention[] {
       readFullPlace(tokens.slice(start, start + MAX_PLACE_TOKENS), context.isCased);
     if (!place) continue;
     mentions.push({
-      ...place,
       clause,
       cue: findCue(clause, start, place, context),
       lead: joinTokens(tokens.slice(0, start)),
       following: tokens.slice(start + place.tokens.length),
+      ...place,
     });
     // A weak reading may have taken in the first word of a real place.
     if (place.kind !== 'noun' && place.kind !== 'name') start += place.tokens.length - 1;
@@ -154,5 +154,6 @@ function findClauseMentions(clause: Clause, context: Context): PlaceMention[] {
 /** Finds every phrase that can name a place. None starts with one of `timeTokens`. */
 export function findPlaceMentions(clauses: Clause[], timeTokens: Set<Token>): PlaceMention[] {
   const isCased = clauses.some(({ tokens }) => tokens.some(({ punctuation }) => punctuation));
-  return clauses.flatMap((clause) => findClauseMentions(clause, { clauses, isCased, timeTokens }));
+  const context = { clauses, isCased, timeTokens };
+  return clauses.flatMap((clause) => findClauseMentions(clause, context));
 }

@@ -198,7 +198,7 @@ function readNoun(opener: Token[], words: Token[], isCased: boolean): Place | un
 
 function selectLongest(places: (Place | undefined)[]): Place | undefined {
   return places
-    .flatMap((place) => place ?? [])
+    .filter((place) => place !== undefined)
     .sort((left, right) => right.tokens.length - left.tokens.length)[0];
 }
 

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import type { Clause } from '../text/clauses.js';
 import { isContentWord } from '../text/nounPhrases.js';
 import {
@@ -187,13 +188,7 @@ function readActivities(clause: Clause): Activity[] {
 }
 
 /** Several stages ask about the same clauses. */
-const activitiesByClause = new WeakMap<Clause, Activity[]>();
-
-export function findActivities(clause: Clause): Activity[] {
-  const activities = activitiesByClause.get(clause) ?? readActivities(clause);
-  activitiesByClause.set(clause, activities);
-  return activities;
-}
+export const findActivities = memoize(readActivities);
 
 export function isAboutOtherActivity({ text }: Clause): boolean {
   return OTHER_ACTIVITY.test(text);

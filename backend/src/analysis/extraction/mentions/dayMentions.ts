@@ -240,7 +240,7 @@ export function findDayMentions(text: string, context: DayContext): DayMention[]
     for (const { start, end, groups } of findMatches(text, pattern)) {
       if (mentions.some((mention) => hasOverlap(mention, { start, end }))) continue;
       const value = resolve(groups, context);
-      if (value) mentions.push({ ...value, start, end });
+      if (value) mentions.push({ start, end, ...value });
     }
   }
   return mentions.sort((left, right) => left.start - right.start);

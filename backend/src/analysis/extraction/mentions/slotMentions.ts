@@ -89,9 +89,10 @@ function canCombine(slot: SlotMention, next: SlotMention): boolean {
 }
 
 function groupMentions(clause: Clause, days: DayMention[], times: TimeMention[]): SlotMention[] {
+  if (days.length === 0 && times.length === 0) return [];
   const addConfidence = <Mention extends Span>(mention: Mention): Recognized<Mention> => ({
-    ...mention,
     confidence: getMeanConfidence(sliceTokens(clause.tokens, mention)),
+    ...mention,
   });
   const parts: SlotMention[] = [
     ...days.map((day) => ({ clause, start: day.start, end: day.end, day: addConfidence(day) })),
@@ -162,9 +163,9 @@ function findRelativeSlots(
   clause: Clause,
   slots: SlotMention[],
   { date, time }: Anchor,
+  isMove: boolean,
 ): SlotMention[] {
   const { text } = clause;
-  const isMove = MOVE_VERB.test(text);
   const hasOtherDay = slots.some(({ day }) => day && day.date !== date);
   const hasOtherTime = slots.some(
     (slot) => slot.time && slot.time.minuteOfHalfDay !== time?.minuteOfHalfDay,
@@ -211,11 +212,13 @@ export function findSlotMentions(
       knownTimes,
     });
     const slots = groupMentions(clause, days, times);
+    const isMove = MOVE_VERB.test(clause.text);
     // "Push it back a week" counts from the scheduled event; "a week later", from the last day named.
-    const base = MOVE_VERB.test(clause.text) ? { ...anchor, ...initialAnchor } : anchor;
-    const allSlots = [...slots, ...findRelativeSlots(clause, slots, base)].sort(
+    const base = isMove ? { ...anchor, ...initialAnchor } : anchor;
+    const allSlots = [...slots, ...findRelativeSlots(clause, slots, base, isMove)].sort(
       (left, right) => left.start - right.start,
     );
+    if (allSlots.length === 0) continue;
     mentions.push(...allSlots);
     // A week stays under discussion while the speakers name its days.
     if (focus && days.length > 0 && WEEKDAY_NAME.test(clause.text))

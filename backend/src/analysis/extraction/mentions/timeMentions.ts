@@ -114,7 +114,7 @@ function matchTimeRules(clause: Clause, otherSpans: Span[]): TimeMatch[] {
       const isPeriodUnclear = (clause.tokens[end - 1]?.confidence ?? 1) < MIN_PERIOD_CONFIDENCE;
       const time = parseClockTime(isPeriodUnclear ? { ...groups, period: undefined } : groups);
       const isMarked = !isAmbiguous || Boolean(groups.marker ?? groups.period);
-      matches.push({ time: { ...time, ...span }, isMarked });
+      matches.push({ time: { start, end, ...time }, isMarked });
     }
   }
   return matches.sort((left, right) => left.time.start - right.time.start);

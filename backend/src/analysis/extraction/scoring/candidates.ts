@@ -1,7 +1,7 @@
 import { refersToEvent, type ScheduledEvent } from '../call.js';
 import type { Outcome } from '../conversation/outcomes.js';
 import { isShort, type Discussion } from './discussions.js';
-import { listEventFeatures } from './eventFeatures.js';
+import { listChangeFeatures, listEventFeatures } from './eventFeatures.js';
 import {
   addPrefix,
   describeShape,
@@ -60,11 +60,11 @@ function createCandidate(
       (outcome.kind === 'booking' || outcome.event === event) &&
       (outcome.kind === 'cancellation' || (slot && isSameSlot(slot, outcome.agreement))),
   );
-  const kindFeatures = listFeatures(KIND_FEATURES, { ...hypothesis, ruleOutcome, discussion });
+  const kindFeatures = listFeatures(KIND_FEATURES, { ruleOutcome, discussion, ...hypothesis });
   return {
-    ...hypothesis,
     ruleOutcome,
     featureLists: [...featureLists, addPrefix(kind, kindFeatures)],
+    ...hypothesis,
   };
 }
 
@@ -82,28 +82,32 @@ function selectEvents({ call, requests, mentions }: Discussion): ScheduledEvent[
     .map(({ event }) => event);
 }
 
-function findEventCandidates(
-  event: ScheduledEvent,
-  slots: EvidencedSlot[],
-  discussion: Discussion,
-): Candidate[] {
-  const features = listEventFeatures(event, discussion);
-  const featuresByKind = {
+function addKindPrefixes(features: FeatureList) {
+  return {
     repeat: addPrefix('repeat', features),
     move: addPrefix('move', features),
     cancellation: addPrefix('cancellation', features),
   };
-  return [
-    createCandidate({ kind: 'cancellation', event }, [featuresByKind.cancellation], discussion),
-    ...slots.map(({ slot, featureLists }) => {
-      const kind = isRepeat(slot, event) ? 'repeat' : 'move';
-      return createCandidate(
-        { kind, slot, event },
-        [...featureLists, featuresByKind[kind]],
-        discussion,
-      );
-    }),
-  ];
+}
+
+function findEventCandidates(slots: EvidencedSlot[], discussion: Discussion): Candidate[] {
+  if (discussion.call.scheduledEvents.length === 0) return [];
+  const changeFeatures = addKindPrefixes(listChangeFeatures(discussion));
+  return selectEvents(discussion).flatMap((event) => {
+    const eventFeatures = addKindPrefixes(listEventFeatures(event, discussion));
+    const cancellationLists = [changeFeatures.cancellation, eventFeatures.cancellation];
+    return [
+      createCandidate({ kind: 'cancellation', event }, cancellationLists, discussion),
+      ...slots.map(({ slot, featureLists }) => {
+        const kind = isRepeat(slot, event) ? 'repeat' : 'move';
+        return createCandidate(
+          { kind, slot, event },
+          [...featureLists, changeFeatures[kind], eventFeatures[kind]],
+          discussion,
+        );
+      }),
+    ];
+  });
 }
 
 /** `select` narrows the days, times and slots before they are combined. */
@@ -117,6 +121,6 @@ export function findCandidates(discussion: Discussion, select: Selector): Candid
       .map(({ slot, featureLists }) =>
         createCandidate({ kind: 'booking', slot }, featureLists, discussion),
       ),
-    ...selectEvents(discussion).flatMap((event) => findEventCandidates(event, slots, discussion)),
+    ...findEventCandidates(slots, discussion),
   ];
 }

@@ -7,6 +7,7 @@ import type { ClassifiedMention } from '../conversation/mentionRoles.js';
 import { trackNegotiations } from '../conversation/negotiations.js';
 import { findOutcomes, type Outcome } from '../conversation/outcomes.js';
 import type { Negotiation } from '../conversation/proposals.js';
+import { memoize } from '../memoize.js';
 import { findNumericMentions, type SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
 import { capCount } from './features.js';
@@ -52,11 +53,9 @@ function splitMentions(mentions: ClassifiedMention[]): ClassifiedMention[][] {
 
 function applyRules(mentions: ClassifiedMention[], call: Call): RuleFindings {
   const negotiations = trackNegotiations(call.clauses, mentions);
-  return {
-    negotiations,
-    requests: findChangeRequests(mentions, call),
-    outcomes: findOutcomes(findAgreements(negotiations, mentions, call), mentions, call),
-  };
+  const agreements = findAgreements(negotiations, mentions, call);
+  const requests = findChangeRequests(mentions, call);
+  return { negotiations, requests, outcomes: findOutcomes(agreements, mentions, call, requests) };
 }
 
 /** Adds what the rules leave out, since a deadline or a number can be an appointment after all. */
@@ -68,8 +67,8 @@ function addUnlikelyMentions(
   const numbers = findNumericMentions(call.clauses, [...mentions, ...deadlines]);
   return [
     ...mentions,
-    ...deadlines.map((mention) => ({ ...mention, role: 'deadline' as const })),
-    ...numbers.map((mention) => ({ ...mention, role: 'numeric' as const })),
+    ...deadlines.map((mention) => ({ role: 'deadline' as const, ...mention })),
+    ...numbers.map((mention) => ({ role: 'numeric' as const, ...mention })),
   ].sort((left, right) => left.clause.index - right.clause.index || left.start - right.start);
 }
 
@@ -115,8 +114,9 @@ export function isShort({ text }: Discussion): boolean {
 }
 
 /** Each dialogue act after `mention`, with its distance in turns. */
-export function listLaterActs({ clause }: ClassifiedMention, { acts }: Discussion): string[] {
-  return acts
+export const listLaterActs = memoize(({ clause }: ClassifiedMention, { acts }: Discussion) => {
+  const laterActs = acts
     .filter((other) => other.clause.index > clause.index)
     .map((other) => `${other.act},${capCount(other.clause.turnIndex - clause.turnIndex)}`);
-}
+  return [...new Set(laterActs)];
+});

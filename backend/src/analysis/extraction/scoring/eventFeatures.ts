@@ -1,8 +1,8 @@
 import { refersToEvent, type ScheduledEvent } from '../call.js';
 import { RETENTION } from '../conversation/changeCues.js';
-import { getClauseStems } from '../conversation/changes.js';
 import type { ClassifiedMention } from '../conversation/mentionRoles.js';
-import { containsPhrase, type Clause } from '../text/clauses.js';
+import { containsPhrase, indexByClause, type Clause } from '../text/clauses.js';
+import { getContentStems } from '../text/nounPhrases.js';
 import type { Discussion } from './discussions.js';
 import {
   capCount,
@@ -33,10 +33,14 @@ function selectChangeClauses({ clauses, requests, mentions }: Discussion): Claus
     .slice(0, MAX_CLAUSE_COUNT);
 }
 
-function isNamedIn(clause: Clause, event: ScheduledEvent, discussion: Discussion) {
-  return (
-    discussion.mentions.some((other) => other.clause === clause && refersToEvent(other, event)) ||
-    getClauseStems(clause).some((stem) => event.titleStems.includes(stem))
+function selectNamingClauses(event: ScheduledEvent, discussion: Discussion): Clause[] {
+  const getMentions = indexByClause(discussion.mentions);
+  const isNamedIn = (clause: Clause, other: ScheduledEvent) =>
+    getMentions(clause).some((mention) => refersToEvent(mention, other)) ||
+    getContentStems(clause.tokens).some((stem) => other.titleStems.includes(stem));
+  const otherEvents = discussion.call.scheduledEvents.filter((other) => other !== event);
+  return selectChangeClauses(discussion).filter(
+    (clause) => isNamedIn(clause, event) && !otherEvents.some((other) => isNamedIn(clause, other)),
   );
 }
 
@@ -45,7 +49,6 @@ function listClauseNgrams(clauses: Clause[], { text }: Discussion): string[] {
 }
 
 const EVENT_FEATURES: FeatureTable<EventContext> = {
-  eventCount: ({ discussion }) => capCount(discussion.call.scheduledEvents.length, 2),
   ruleOutcome: ({ event, discussion: { outcomes } }) => {
     const outcome = outcomes.find((other) => other.kind !== 'booking' && other.event === event);
     if (!outcome)
@@ -56,7 +59,6 @@ const EVENT_FEATURES: FeatureTable<EventContext> = {
     discussion.requests.map(
       (request) => `${request.kind},${request.event === event ? 'own' : 'other'}`,
     ),
-  isKept: ({ discussion }) => containsPhrase(selectChangeClauses(discussion), RETENTION),
   reference: ({ references }) => references.map(describeMention),
   lastReference: ({ references }) => references.at(-1)?.role ?? 'none',
   isLastMention: ({ references, discussion }) =>
@@ -66,22 +68,27 @@ const EVENT_FEATURES: FeatureTable<EventContext> = {
   namingCount: ({ namingClauses, discussion }) =>
     `${capCount(namingClauses.length)},of${capCount(discussion.call.scheduledEvents.length, 2)}`,
   namingWords: ({ namingClauses, discussion }) => listClauseNgrams(namingClauses, discussion),
-  allWords: ({ discussion }) => listClauseNgrams(selectChangeClauses(discussion), discussion),
 };
+
+const CHANGE_FEATURES: FeatureTable<Discussion> = {
+  eventCount: ({ call }) => capCount(call.scheduledEvents.length, 2),
+  isKept: (discussion) => containsPhrase(selectChangeClauses(discussion), RETENTION),
+  allWords: (discussion) => listClauseNgrams(selectChangeClauses(discussion), discussion),
+};
+
+/** The evidence of a change that is the same for every scheduled event. */
+export function listChangeFeatures(discussion: Discussion): FeatureList {
+  return listFeatures(CHANGE_FEATURES, discussion);
+}
 
 /** The evidence of what becomes of a scheduled event. */
 export function listEventFeatures(event: ScheduledEvent, discussion: Discussion): FeatureList {
-  const otherEvents = discussion.call.scheduledEvents.filter((other) => other !== event);
   return listFeatures(EVENT_FEATURES, {
     event,
     discussion,
     references: discussion.mentions.filter(
       (mention) => mention.role !== 'numeric' && refersToEvent(mention, event),
     ),
-    namingClauses: selectChangeClauses(discussion).filter(
-      (clause) =>
-        isNamedIn(clause, event, discussion) &&
-        otherEvents.every((other) => !isNamedIn(clause, other, discussion)),
-    ),
+    namingClauses: selectNamingClauses(event, discussion),
   });
 }

@@ -14,14 +14,20 @@ type FeatureValue = string | number | boolean | undefined;
 /** Maps each name to its value, or to several. `false` and `undefined` mean that it has none. */
 export type FeatureTable<Input> = Record<string, (input: Input) => FeatureValue | FeatureValue[]>;
 
+function isPresent(value: FeatureValue): boolean {
+  return value !== false && value !== undefined;
+}
+
+function listValues(result: FeatureValue | FeatureValue[]): string[] {
+  if (!Array.isArray(result)) return isPresent(result) ? [String(result)] : [];
+  const values = result.length > 1 ? [...new Set(result)] : result;
+  return values.filter(isPresent).map(String);
+}
+
 export function listFeatures<Input>(table: FeatureTable<Input>, input: Input): FeatureList {
   const features: FeatureList = [];
   for (const name in table) {
-    const result = table[name]?.(input);
-    const values: string[] = [];
-    for (const value of Array.isArray(result) ? new Set(result) : [result]) {
-      if (value !== false && value !== undefined) values.push(String(value));
-    }
+    const values = listValues(table[name]?.(input));
     if (values.length > 0) features.push({ name, values });
   }
   return features;

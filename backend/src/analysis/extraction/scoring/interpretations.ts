@@ -30,7 +30,9 @@ export function listInterpretations(shortlist: Candidate[], scorer: Scorer): Int
         candidates.every((other) => areCompatible(other, candidate)),
     );
     for (const base of bases) {
-      const featureLists = base.candidates.map((other) => scorer.getPairFeatures(other, candidate));
+      const featureLists = base.candidates.flatMap((other) =>
+        scorer.getPairFeatureLists(other, candidate),
+      );
       interpretations.push({
         candidates: [...base.candidates, candidate],
         pairFeatureLists: [...base.pairFeatureLists, ...featureLists],

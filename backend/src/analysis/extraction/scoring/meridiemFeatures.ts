@@ -41,5 +41,5 @@ export function listMeridiemFeatures(
   discussion: Discussion,
 ): FeatureList {
   const hour = Math.floor(Number(time.value) / MINUTES_PER_HOUR);
-  return addPrefix(meridiem, listFeatures(MERIDIEM_FEATURES, { ...time, hour, discussion }));
+  return addPrefix(meridiem, listFeatures(MERIDIEM_FEATURES, { hour, discussion, ...time }));
 }

@@ -89,20 +89,16 @@ export function areCompatible(left: Candidate, right: Candidate): boolean {
   return Boolean(findOwnMention(left.slot, right.slot) && findOwnMention(right.slot, left.slot));
 }
 
-function listSlotPairFeatures(left: Slot, right: Slot, discussion: Discussion): FeatureList {
+/** The evidence that a discussion agreed on both slots. */
+export function listSlotPairFeatures(left: Slot, right: Slot, discussion: Discussion): FeatureList {
   const [earlierMention, laterMention] = [findOwnMention(left, right), findOwnMention(right, left)];
   if (!earlierMention || !laterMention) return [];
   const { mentions } = discussion;
   if (mentions.indexOf(earlierMention) > mentions.indexOf(laterMention)) {
     return listSlotPairFeatures(right, left, discussion);
   }
-  return listFeatures(SLOT_PAIR_FEATURES, {
-    earlier: left,
-    later: right,
-    earlierMention,
-    laterMention,
-    discussion,
-  });
+  const pair = { earlier: left, later: right, earlierMention, laterMention, discussion };
+  return addPrefix('pair', listFeatures(SLOT_PAIR_FEATURES, pair));
 }
 
 const KIND_PAIR_FEATURES: FeatureTable<Candidate[]> = {
@@ -114,14 +110,7 @@ const KIND_PAIR_FEATURES: FeatureTable<Candidate[]> = {
   ruleOutcomeCount: (candidates) => candidates.filter(({ ruleOutcome }) => ruleOutcome).length,
 };
 
-/** The evidence that a discussion had both outcomes. */
-export function listPairFeatures(
-  left: Candidate,
-  right: Candidate,
-  discussion: Discussion,
-): FeatureList {
-  return addPrefix('pair', [
-    ...listFeatures(KIND_PAIR_FEATURES, [left, right]),
-    ...(left.slot && right.slot ? listSlotPairFeatures(left.slot, right.slot, discussion) : []),
-  ]);
+/** The evidence that a discussion had outcomes of both kinds. */
+export function listKindPairFeatures(left: Candidate, right: Candidate): FeatureList {
+  return addPrefix('pair', listFeatures(KIND_PAIR_FEATURES, [left, right]));
 }

@@ -64,8 +64,8 @@ export function findLikelyCandidates(discussion: Discussion, weights: Weights): 
   }));
   const scoredCandidates = shortlist
     .map((candidate) => ({
-      ...candidate,
       probability: sumProbabilities(selectAccounts(accounts, getOutcomeKey(candidate, discussion))),
+      ...candidate,
     }))
     // Of equivalent candidates, the rules' one has the negotiation's history.
     .sort(

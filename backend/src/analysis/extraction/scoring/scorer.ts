@@ -1,7 +1,9 @@
+import { memoizePair } from '../memoize.js';
 import type { Candidate } from './candidates.js';
 import type { Discussion } from './discussions.js';
 import type { FeatureList } from './features.js';
-import { listPairFeatures } from './pairFeatures.js';
+import { listKindPairFeatures, listSlotPairFeatures } from './pairFeatures.js';
+import type { Slot } from './slotFeatures.js';
 import { sumWeights, type Weights } from './weights.js';
 
 /** Anything that features speak for or against: a day, a time, a slot or a candidate. */
@@ -19,7 +21,10 @@ export const MAX_SCORE_GAP = 7;
 /** Scores within one discussion, computing each shared list and each pair only once. */
 export class Scorer {
   private readonly scores = new Map<FeatureList, number>();
-  private readonly pairs = new Map<Candidate, Map<Candidate, FeatureList>>();
+  private readonly getKindPairFeatures = memoizePair(listKindPairFeatures);
+  private readonly getSlotPairFeatures = memoizePair((left: Slot, right: Slot) =>
+    listSlotPairFeatures(left, right, this.discussion),
+  );
 
   constructor(
     private readonly discussion: Discussion,
@@ -29,18 +34,21 @@ export class Scorer {
   getScore({ featureLists }: Evidenced): number {
     let sum = 0;
     for (const features of featureLists) {
-      const score = this.scores.get(features) ?? sumWeights(features, this.weights);
-      this.scores.set(features, score);
+      let score = this.scores.get(features);
+      if (score === undefined) {
+        score = sumWeights(features, this.weights);
+        this.scores.set(features, score);
+      }
       sum += score;
     }
     return sum;
   }
 
-  getPairFeatures(left: Candidate, right: Candidate): FeatureList {
-    const lists = this.pairs.get(left) ?? new Map<Candidate, FeatureList>();
-    const features = lists.get(right) ?? listPairFeatures(left, right, this.discussion);
-    this.pairs.set(left, lists.set(right, features));
-    return features;
+  getPairFeatureLists(left: Candidate, right: Candidate): FeatureList[] {
+    const kindFeatures = this.getKindPairFeatures(left, right);
+    return left.slot && right.slot
+      ? [kindFeatures, this.getSlotPairFeatures(left.slot, right.slot)]
+      : [kindFeatures];
   }
 
   readonly selectBest: Selector = (items, count) => {
@@ -48,6 +56,9 @@ export class Scorer {
       .map((item) => ({ item, score: this.getScore(item) }))
       .sort((left, right) => right.score - left.score);
     const minScore = (scoredItems[0]?.score ?? 0) - MAX_SCORE_GAP;
-    return scoredItems.slice(0, count).flatMap(({ item, score }) => (score > minScore ? item : []));
+    return scoredItems
+      .slice(0, count)
+      .filter(({ score }) => score > minScore)
+      .map(({ item }) => item);
   };
 }

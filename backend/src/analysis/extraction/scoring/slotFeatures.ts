@@ -1,6 +1,8 @@
 import { isDeclinedIndirectly, isDeferred, type Agreement } from '../conversation/agreements.js';
 import type { DialogueAct } from '../conversation/dialogueActs.js';
 import { isOffered, type ClassifiedMention } from '../conversation/mentionRoles.js';
+import { memoize } from '../memoize.js';
+import { getTurnDistance } from '../text/clauses.js';
 import { listLaterActs, type Discussion } from './discussions.js';
 import {
   capCount,
@@ -59,11 +61,19 @@ function describeAgreement(context: SlotContext): (string | false)[] {
   ];
 }
 
+const listProposals = memoize(({ negotiations }: Discussion) =>
+  negotiations.flatMap(({ proposals }) => proposals),
+);
+
+const listAgreements = memoize(({ outcomes }: Discussion) =>
+  outcomes.flatMap((outcome) => (outcome.kind === 'cancellation' ? [] : outcome.agreement)),
+);
+
 function describeProposal(context: SlotContext): (string | false | undefined)[] {
   const { negotiations, call } = context.discussion;
-  const proposal = negotiations
-    .flatMap(({ proposals }) => proposals)
-    .findLast((other) => isSameSlot(context, other));
+  const proposal = listProposals(context.discussion).findLast((other) =>
+    isSameSlot(context, other),
+  );
   if (!proposal) return [`none,${context.shape}`];
   return [
     `${proposal.status},${context.shape}`,
@@ -143,8 +153,10 @@ const SLOT_FEATURES: FeatureTable<SlotContext> = {
   agreement: describeAgreement,
   proposal: describeProposal,
   omitted: describeOmissions,
-  closingAct: ({ mentions, discussion }) =>
-    mentions.slice(-1).flatMap((last) => listLaterActs(last, discussion)),
+  closingAct: ({ mentions, discussion }) => {
+    const last = mentions.at(-1);
+    return last && listLaterActs(last, discussion);
+  },
 };
 
 function listJointMentions({ day, time }: CombinationContext): ClassifiedMention[] {
@@ -161,7 +173,11 @@ function describeInterlude({ day, time, mentions }: CombinationContext): string[
     interlude
       .filter((mention) => mention[field] && !ownMentions.includes(mention))
       .map(({ role }) => `${order},${field},${role}`);
-  return [`${order},${capCount(interlude.length)}`, ...[day, time].flatMap(describeOthers)];
+  return [
+    `${order},${capCount(interlude.length)}`,
+    ...describeOthers(day),
+    ...describeOthers(time),
+  ];
 }
 
 /** True when the day is the last one that passes `filter` before some mention of the time. */
@@ -190,9 +206,8 @@ const COMBINATION_FEATURES: FeatureTable<CombinationContext> = {
       .filter((other) => other.time && !time.mentions.includes(other))
       .map(({ role }) => role),
   turnDistance: ({ day, time }) => {
-    const distances = day.mentions.flatMap((left) =>
-      time.mentions.map((right) => Math.abs(left.clause.turnIndex - right.clause.turnIndex)),
-    );
+    const timeClauses = time.mentions.map(({ clause }) => clause);
+    const distances = day.mentions.map(({ clause }) => getTurnDistance(clause, timeClauses));
     return capCount(Math.min(...distances), 5);
   },
   interlude: describeInterlude,
@@ -202,11 +217,9 @@ const COMBINATION_FEATURES: FeatureTable<CombinationContext> = {
 
 export function listSlotFeatures(slot: Slot, discussion: Discussion): FeatureList {
   const { day, time } = slot;
-  const agreements = discussion.outcomes.flatMap((outcome) =>
-    outcome.kind === 'cancellation' ? [] : outcome.agreement,
-  );
+  const agreements = listAgreements(discussion);
   return [
-    ...listFeatures(SLOT_FEATURES, { ...slot, discussion, agreements, shape: describeShape(slot) }),
+    ...listFeatures(SLOT_FEATURES, { discussion, agreements, shape: describeShape(slot), ...slot }),
     ...(day && time
       ? listFeatures(COMBINATION_FEATURES, { day, time, mentions: discussion.mentions })
       : []),

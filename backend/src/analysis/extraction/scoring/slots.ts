@@ -1,6 +1,5 @@
 import { NIGHT_END, NOON } from '../mentions/calendar.js';
 import type { Discussion } from './discussions.js';
-import type { FeatureList } from './features.js';
 import { listMeridiemFeatures } from './meridiemFeatures.js';
 import type { Evidenced, Selector } from './scorer.js';
 import { listSlotFeatures, type Slot } from './slotFeatures.js';
@@ -14,7 +13,6 @@ export interface EvidencedSlot extends Evidenced {
 
 interface EvidencedValue extends Evidenced {
   value: SpokenValue;
-  closingFeatures: FeatureList;
 }
 
 const MAX_VALUE_COUNT = 6;
@@ -25,12 +23,9 @@ const MAX_SLOT_COUNT = 3;
 function findValues(field: Field, discussion: Discussion, select: Selector): EvidencedValue[] {
   const values = findSpokenValues(field, discussion).map((value) => ({
     value,
-    featureLists: [listValueFeatures(value, discussion), listWordingFeatures(value, discussion)],
+    featureLists: [listValueFeatures(value, discussion), ...listWordingFeatures(value, discussion)],
   }));
-  return select(values, MAX_VALUE_COUNT).map((item) => ({
-    ...item,
-    closingFeatures: listClosingFeatures(item.value, discussion),
-  }));
+  return select(values, MAX_VALUE_COUNT);
 }
 
 function combineValues(
@@ -38,17 +33,17 @@ function combineValues(
   time: EvidencedValue | undefined,
   discussion: Discussion,
 ): EvidencedSlot {
-  const parts = [day, time].filter((part) => part !== undefined);
-  const mentions = discussion.mentions.filter((mention) =>
-    parts.some(({ value }) => value.mentions.includes(mention)),
+  const mentions = discussion.mentions.filter(
+    (mention) => day?.value.mentions.includes(mention) || time?.value.mentions.includes(mention),
   );
   const slot = { day: day?.value, time: time?.value, mentions };
-  const lastPart = parts.find(({ value }) => value.last === mentions.at(-1));
+  const last = mentions.at(-1);
   return {
     slot,
     featureLists: [
-      ...parts.flatMap(({ featureLists }) => featureLists),
-      lastPart?.closingFeatures ?? [],
+      ...(day?.featureLists ?? []),
+      ...(time?.featureLists ?? []),
+      last ? listClosingFeatures(last, discussion) : [],
       listSlotFeatures(slot, discussion),
     ],
   };
@@ -79,7 +74,7 @@ function findTimedSlots(
     const features =
       meridiems.length > 1 ? listMeridiemFeatures(time.value, meridiem, discussion) : [];
     return combinations.map(({ slot, featureLists }) => ({
-      slot: { ...slot, minuteOfDay },
+      slot: { minuteOfDay, ...slot },
       featureLists: [...featureLists, features],
     }));
   });

@@ -144,11 +144,11 @@ export function listValueFeatures(spokenValue: SpokenValue, discussion: Discussi
   const isRival = (mention: ClassifiedMention) =>
     mention[field] && mention.role !== 'numeric' && !mentions.includes(mention);
   const context = {
-    ...spokenValue,
     discussion,
     rivals: discussion.mentions.filter(isRival),
     laterRivals: discussion.mentions.slice(discussion.mentions.indexOf(last)).filter(isRival),
     turnIndex: last.clause.turnIndex,
+    ...spokenValue,
   };
   return addPrefix(field, [
     ...listFeatures(HISTORY_FEATURES, context),

@@ -1,4 +1,5 @@
 import type { ClassifiedMention } from '../conversation/mentionRoles.js';
+import { memoize } from '../memoize.js';
 import type { Discussion } from './discussions.js';
 import {
   addPrefix,
@@ -50,26 +51,30 @@ const CLOSING_FEATURES: FeatureTable<string[]> = {
   farewellWords: (words) => listNgrams(words.slice(-WORD_COUNTS.farewell)),
 };
 
+const listTurnFeatures = memoize((mention: ClassifiedMention, text: MaskedText) =>
+  listFeatures(TURN_FEATURES, { mention, text }),
+);
+
 /** The words around a day or time. Each has one weight for days and times together, and one for its field. */
 export function listWordingFeatures(
   { field, mentions, last }: SpokenValue,
   { text }: Discussion,
-): FeatureList {
+): FeatureList[] {
   const surroundings = mentions.map((mention) =>
     getSurroundings(text, mention.clause, mention[field] ?? mention, WORD_COUNTS.nearby),
   );
   const lastFeatures = listFeatures(SURROUNDING_FEATURES, surroundings.slice(-1));
   const allFeatures =
     mentions.length > 1 ? listFeatures(SURROUNDING_FEATURES, surroundings) : lastFeatures;
-  const features = [
-    ...addPrefix('any', allFeatures),
-    ...addPrefix('last', lastFeatures),
-    ...listFeatures(TURN_FEATURES, { mention: last, text }),
+  const featureLists = [
+    addPrefix('any', allFeatures),
+    addPrefix('last', lastFeatures),
+    listTurnFeatures(last, text),
   ];
-  return [...features, ...addPrefix(field, features)];
+  return [...featureLists, ...featureLists.map((features) => addPrefix(field, features))];
 }
 
 /** The words of the rest of the discussion, after the last mention of a slot. */
-export function listClosingFeatures({ last }: SpokenValue, { text }: Discussion): FeatureList {
-  return listFeatures(CLOSING_FEATURES, getClauseWords(text, last.clause.index + 1));
-}
+export const listClosingFeatures = memoize(({ clause }: ClassifiedMention, { text }: Discussion) =>
+  listFeatures(CLOSING_FEATURES, getClauseWords(text, clause.index + 1)),
+);

@@ -1,7 +1,8 @@
+import { memoize } from '../memoize.js';
 import type { LocalDate } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
-import { getContentStems, isContentWord } from '../text/nounPhrases.js';
+import { getContentStems } from '../text/nounPhrases.js';
 import type { Span } from '../text/phrases.js';
 import { replaceText, type Token } from '../text/tokens.js';
 
@@ -36,10 +37,10 @@ export function getVerb({ titleTokens }: Task): string {
   return titleTokens[0]?.text ?? '';
 }
 
-export function getObjectStems({ titleTokens }: Task): string[] {
-  const hasContentVerb = titleTokens.slice(0, 1).some(isContentWord);
-  return getContentStems(titleTokens).slice(Number(hasContentVerb));
-}
+/** Each task is compared with every later one. */
+export const getObjectStems = memoize(({ titleTokens }: Task) =>
+  getContentStems(titleTokens.slice(1)),
+);
 
 export function isAskedFor({ force }: TaskPhrase): boolean {
   return force === 'request' || force === 'imperative';

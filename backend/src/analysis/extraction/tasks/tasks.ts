@@ -105,7 +105,7 @@ export function findTasks(mentions: SlotMention[], call: Call): Task[] {
   return tasks.filter(
     (task) =>
       isSpecific(task) &&
-      isLikelyTask({ ...task, call, hasAppointment }) &&
+      isLikelyTask({ call, hasAppointment, ...task }) &&
       (!call.hasWordErrors || isTypical(task)),
   );
 }

@@ -90,9 +90,9 @@ function splitTokens(
 ): Token[][] {
   const groups: Token[][] = [];
   tokens.forEach((token, index) => {
-    const isFull = groups.at(-1)?.length === maxLength;
-    if (index === 0 || isFull || isBoundary(index)) groups.push([]);
-    groups.at(-1)?.push(token);
+    const group = groups.at(-1);
+    if (!group || group.length === maxLength || isBoundary(index)) groups.push([token]);
+    else group.push(token);
   });
   return groups;
 }
@@ -124,10 +124,13 @@ export function splitClauses(segments: TranscriptSegment[]): Clause[] {
         MAX_CLAUSE_TOKENS,
       ).map((tokens) => ({ tokens, sentenceIndex, turnIndex: sentence.turnIndex })),
     )
-    .map((clause, index) => {
-      const text = joinTokens(clause.tokens);
-      const hasQuestionMark = clause.tokens.at(-1)?.punctuation.includes('?') ?? false;
-      return { ...clause, text, index, isQuestion: hasQuestionMark || QUESTION.test(text) };
+    .map(({ tokens, sentenceIndex, turnIndex }, index) => {
+      const text = joinTokens(tokens);
+      const hasQuestionMark = tokens.at(-1)?.punctuation.includes('?') ?? false;
+      const isQuestion = hasQuestionMark || QUESTION.test(text);
+      // In Node 20, a literal that starts with a spread and adds keys can give each object a hidden
+      // class of its own, which slows every later read. Frequent objects list their new keys first.
+      return { tokens, text, index, sentenceIndex, turnIndex, isQuestion };
     });
 }
 
@@ -141,18 +144,25 @@ export function selectTurns(
   firstOffset: number,
   lastOffset: number,
 ): Clause[] {
-  return clauses
-    .slice(Math.max(clause.index - MAX_CONTEXT_CLAUSES, 0), clause.index + MAX_CONTEXT_CLAUSES + 1)
-    .filter(({ turnIndex }) => {
-      const offset = turnIndex - clause.turnIndex;
-      return offset >= firstOffset && offset <= lastOffset;
-    });
+  const selectedClauses: Clause[] = [];
+  const firstIndex = Math.max(clause.index - MAX_CONTEXT_CLAUSES, 0);
+  for (let index = firstIndex; index <= clause.index + MAX_CONTEXT_CLAUSES; index += 1) {
+    const other = clauses[index];
+    if (!other || other.turnIndex > clause.turnIndex + lastOffset) break;
+    if (other.turnIndex >= clause.turnIndex + firstOffset) selectedClauses.push(other);
+  }
+  return selectedClauses;
 }
 
 export function selectSentence(clauses: Clause[], clause: Clause): Token[] {
   return selectTurns(clauses, clause, 0, 0)
     .filter(({ sentenceIndex }) => sentenceIndex === clause.sentenceIndex)
     .flatMap(({ tokens }) => tokens);
+}
+
+/** Returns the number of turns from `clause` to the nearest of `others`. */
+export function getTurnDistance(clause: Clause, others: Clause[]): number {
+  return Math.min(...others.map(({ turnIndex }) => Math.abs(turnIndex - clause.turnIndex)));
 }
 
 export function containsPhrase(clauses: Clause[], pattern: RegExp): boolean {

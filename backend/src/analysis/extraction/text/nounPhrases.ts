@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import type { Clause } from './clauses.js';
 import {
   canBeAdjective,
@@ -40,7 +41,7 @@ const PLURAL_MODIFIERS = createWordSet(`
 
 /** True for a word that can be part of a name for something. */
 export function isContentWord({ text }: Pick<Token, 'text'>): boolean {
-  return /^\p{L}/u.test(text) && !isFunctionWord(text) && !isCalendarWord(text) && text !== "let's";
+  return !isFunctionWord(text) && !isCalendarWord(text) && text !== "let's" && /^\p{L}/u.test(text);
 }
 
 export function isCapitalized(token: Token): boolean {
@@ -204,11 +205,6 @@ export function getStem(word: string): string {
 }
 
 /** Several stages compare the same clauses and titles many times. */
-const stemsByTokens = new WeakMap<Token[], string[]>();
-
-export function getContentStems(tokens: Token[]): string[] {
-  const stems =
-    stemsByTokens.get(tokens) ?? tokens.filter(isContentWord).map(({ text }) => getStem(text));
-  stemsByTokens.set(tokens, stems);
-  return stems;
-}
+export const getContentStems = memoize((tokens: Token[]) =>
+  tokens.filter(isContentWord).map(({ text }) => getStem(text)),
+);

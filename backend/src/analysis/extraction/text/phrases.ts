@@ -1,3 +1,5 @@
+import { memoize } from '../memoize.js';
+
 /**
  * A phrase list is a comma-separated list of regular expressions over normalized text: lower case,
  * one space between tokens, no punctuation, contractions expanded and numbers as digits.
@@ -40,10 +42,12 @@ function countTokens(text: string): number {
   return text.split(' ').filter((token) => token !== '').length;
 }
 
+const getGlobalPattern = memoize((pattern: RegExp) => new RegExp(pattern, 'g'));
+
 /** Returns each non-overlapping match of `pattern` in normalized `text`, with its token span. */
 export function findMatches(text: string, pattern: RegExp): PhraseMatch[] {
   if (!pattern.test(text)) return [];
-  return [...text.matchAll(new RegExp(pattern, 'g'))].map((match) => {
+  return [...text.matchAll(getGlobalPattern(pattern))].map((match) => {
     const start = countTokens(text.slice(0, match.index));
     return {
       start,
