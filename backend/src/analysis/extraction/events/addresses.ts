@@ -4,11 +4,12 @@ import { isKnownWord, isParticiple, isProperNoun } from '../text/partsOfSpeech.j
 import { compilePrefixes, createWordSet } from '../text/phrases.js';
 import { formatName } from '../text/spelling.js';
 import { joinTokens, type Token } from '../text/tokens.js';
-import { DETERMINERS, PREPOSITIONS, STREET_TYPE } from '../text/vocabulary.js';
+import { DETERMINERS, HONORIFIC, PREPOSITIONS, STREET_TYPE } from '../text/vocabulary.js';
+import { canBeName, isOrdinal } from './names.js';
 import type { Place } from './places.js';
 
 const STREET = new RegExp(`^${STREET_TYPE}$`);
-const NUMBERED_STREET = /^(?:\d+(?:st|nd|rd|th)|first|second)$/;
+const NON_STREET_OPENING = compilePrefixes(`the, same, different, other, wrong, ${HONORIFIC}`);
 const NUMBER_WORD = /^(?:\d+|one|oh|hundred|thousand)$/;
 const YEAR = /^(?:19|20)\d\d$/;
 
@@ -52,7 +53,7 @@ export function takeNumber(tokens: Token[]): Token[] {
 }
 
 function isStreetWord(token: Token, index: number, isCased: boolean): boolean {
-  if (NUMBERED_STREET.test(token.text)) return true;
+  if (isOrdinal(token)) return true;
   if (token.text === 'the') return index === 0;
   return isCased ? isCapitalized(token) : isContentWord(token) && !isParticiple(token.text);
 }
@@ -73,7 +74,7 @@ function findTypeIndex(words: Token[], isType: (word: string) => boolean): numbe
 
 /** Without capitals, a street that has no type is "pecan" or "east cholla". */
 function takeUntypedName(words: Token[], isCased: boolean): Token[] {
-  if (words[0]?.text === 'the') return [];
+  if (words[0]?.text === 'the' && (!isCased || words.length === 1)) return [];
   if (isCased) return takeLeading(words, ({ text }) => text.length > 2);
   const length = DIRECTIONS.has(words[0]?.text ?? '') ? 2 : 1;
   const name = words[length - 1]?.text ?? '';
@@ -82,15 +83,11 @@ function takeUntypedName(words: Token[], isCased: boolean): Token[] {
 }
 
 /** Before an unambiguous street type, even a function word is a name: "Well Lane", "May Street". */
-function hasFunctionWordName([name, type]: Token[]): boolean {
-  if (
-    name?.punctuation !== '' ||
-    !type ||
-    PREPOSITIONS.has(name.text) ||
-    DETERMINERS.has(name.text)
-  )
+function hasFunctionWordName(tokens: Token[]): boolean {
+  const [name] = tokens;
+  if (name?.punctuation !== '' || PREPOSITIONS.has(name.text) || DETERMINERS.has(name.text))
     return false;
-  return STREET.test(type.text) && !AMBIGUOUS_STREET_TYPES.has(type.text) && !isContentWord(name);
+  return startsWithStreet(tokens) && !isContentWord(name);
 }
 
 function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefined {
@@ -120,14 +117,25 @@ function readNumberedAddress(tokens: Token[], isCased: boolean): Place | undefin
   };
 }
 
+/** True for a word and a street type that has no other meaning, as in "station road". */
+export function startsWithStreet([, type]: Token[]): boolean {
+  return type !== undefined && STREET.test(type.text) && !AMBIGUOUS_STREET_TYPES.has(type.text);
+}
+
 function readStreet(tokens: Token[], isCased: boolean): Place | undefined {
   if (!tokens.slice(1, MAX_NAME_WORDS + 1).some(({ text }) => STREET.test(text))) return undefined;
   const words = takeStreetWords(tokens, isCased);
   const typeIndex = findTypeIndex(words, (word) => STREET.test(word));
   const streetType = words[typeIndex];
-  if (!streetType || words[0]?.text === 'the' || (isCased && typeIndex < words.length - 1))
+  if (
+    !streetType ||
+    NON_STREET_OPENING.test(words[0]?.text ?? '') ||
+    (isCased && typeIndex < words.length - 1)
+  )
     return undefined;
-  const isCertain = isCased || !AMBIGUOUS_STREET_TYPES.has(streetType.text);
+  // "The beach place" is somebody's house, whatever its first word.
+  const hasName = streetType.text !== 'place' && canBeName(words[0]?.text ?? '');
+  const isCertain = isCased || hasName || !AMBIGUOUS_STREET_TYPES.has(streetType.text);
   const routeNumber =
     streetType.punctuation === '' && /^(?:road|highway)$/.test(streetType.text)
       ? takeNumber(tokens.slice(typeIndex + 1))

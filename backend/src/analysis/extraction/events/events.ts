@@ -2,13 +2,13 @@ import type { AnalysisItem } from '../../types.js';
 import type { Call } from '../call.js';
 import type { Agreement } from '../conversation/agreements.js';
 import type { Outcome } from '../conversation/outcomes.js';
-import { isContradiction } from '../conversation/proposals.js';
 import { formatInstant } from '../mentions/calendar.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import type { Clause } from '../text/clauses.js';
 import { createQuote } from '../text/quotes.js';
 import { hasPassed, resolveEnd, resolveStart } from './eventTimes.js';
 import { createEventTitle } from './eventTitles.js';
+import { groupLocations } from './locationOwners.js';
 import { findLocations, selectLocation, type Location } from './locations.js';
 
 type Cancellation = Extract<Outcome, { kind: 'cancellation' }>;
@@ -75,12 +75,6 @@ function groupClauses(agreements: Agreement[], clauses: Clause[]): Map<Agreement
   return groups;
 }
 
-/** Returns the clauses that name the agreed day or time, and no other. */
-function selectAgreedClauses(agreement: Agreement): Clause[] {
-  const consistent = agreement.history.filter((mention) => !isContradiction(mention, agreement));
-  return [...agreement.mentions, ...consistent].map(({ clause }) => clause);
-}
-
 function createArrangedItem(
   outcome: Arrangement,
   clauses: Clause[],
@@ -99,12 +93,7 @@ function createArrangedItem(
 
   const end = resolveEnd(agreement, start);
   const anchors = agreement.history.map(({ clause }) => clause);
-  const location = selectLocation(
-    locations.filter(({ clause }) => clauses.includes(clause)),
-    anchors,
-    selectAgreedClauses(agreement),
-    event !== undefined,
-  );
+  const location = selectLocation(locations, agreement, event !== undefined);
   return [
     {
       kind: outcome.kind === 'move' ? 'event_update' : 'event',
@@ -134,20 +123,27 @@ function createCancelItem({ event, clause, isDoubtful }: Cancellation, call: Cal
 export function createEventItems(outcomes: Outcome[], call: Call): AnalysisItem[] {
   const cancellations = outcomes.filter((outcome) => outcome.kind === 'cancellation');
   const arrangements = outcomes.filter((outcome) => outcome.kind !== 'cancellation');
-  const clauseGroups = groupClauses(
-    arrangements.map(({ agreement }) => agreement),
-    call.clauses,
-  );
+  const cancelItems = cancellations.map((outcome) => createCancelItem(outcome, call));
+  if (arrangements.length === 0) return cancelItems;
+
+  const agreements = arrangements.map(({ agreement }) => agreement);
+  const clauseGroups = groupClauses(agreements, call.clauses);
   const locations = findLocations(
     call.clauses,
-    arrangements.flatMap(({ agreement }) => agreement.history),
+    agreements.flatMap(({ history }) => history),
   ).filter(({ name }) =>
     cancellations.every(({ event }) => !event.title.toLowerCase().includes(name.toLowerCase())),
   );
+  const locationGroups = groupLocations(locations, agreements, call.clauses);
   return [
-    ...cancellations.map((outcome) => createCancelItem(outcome, call)),
+    ...cancelItems,
     ...arrangements.flatMap((outcome) =>
-      createArrangedItem(outcome, clauseGroups.get(outcome.agreement) ?? [], locations, call),
+      createArrangedItem(
+        outcome,
+        clauseGroups.get(outcome.agreement) ?? [],
+        locationGroups.get(outcome.agreement) ?? [],
+        call,
+      ),
     ),
   ];
 }

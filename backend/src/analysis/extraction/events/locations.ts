@@ -1,8 +1,10 @@
+import type { Agreement } from '../conversation/agreements.js';
+import { hasSameDay, isContradiction } from '../conversation/proposals.js';
 import type { SlotMention } from '../mentions/slotMentions.js';
 import { getTurnDistance, type Clause } from '../text/clauses.js';
 import { getStem, isContentWord } from '../text/nounPhrases.js';
 import { compilePrefixes } from '../text/phrases.js';
-import { sliceTokens } from '../text/tokens.js';
+import { getFullName } from './locationNames.js';
 import type { PlaceCue } from './placeCues.js';
 import { isExcluded, isIntroduction } from './placeExclusions.js';
 import { findPlaceMentions, type PlaceMention } from './placeMentions.js';
@@ -15,20 +17,88 @@ export interface Location extends PlaceMention {
 
 /** The score of each kind of phrase after each cue. A pair that is absent names no place. */
 const SCORES: Record<PlaceKind, Partial<Record<PlaceCue, number>>> = {
-  address: { meeting: 7, time: 7, position: 6, preposition: 5, mention: 6, none: 5 },
-  shortAddress: { meeting: 6, time: 4, position: 4, preposition: 2, mention: 3, none: 1.8 },
-  street: { meeting: 5, time: 5, position: 4, preposition: 3.2, mention: 3.2, none: 2.5 },
-  namedVenue: { meeting: 5, time: 4.5, position: 4, preposition: 2.2, mention: 2.5, none: 1.9 },
-  describedVenue: { meeting: 4, time: 3.5, position: 3, preposition: 1.5, mention: 2 },
-  room: { meeting: 4, time: 3.5, position: 3, preposition: 2, mention: 2.5 },
-  service: { meeting: 4, time: 4, position: 4, preposition: 3, mention: 2 },
-  name: { meeting: 4.5, time: 3.5, position: 2.5, preposition: 1.2, mention: 2 },
-  venue: { meeting: 3.5, time: 3, position: 2.4, preposition: 0.8, mention: 0.8 },
+  address: {
+    meeting: 7,
+    time: 7,
+    position: 6,
+    proposal: 6,
+    preposition: 5,
+    fragment: 6,
+    mention: 6,
+    none: 5,
+  },
+  shortAddress: {
+    meeting: 6,
+    time: 4,
+    position: 4,
+    proposal: 3,
+    preposition: 2,
+    fragment: 3,
+    mention: 3,
+    none: 1.8,
+  },
+  street: {
+    meeting: 5,
+    time: 4.5,
+    position: 4,
+    proposal: 4,
+    preposition: 3.7,
+    fragment: 4,
+    mention: 3.7,
+    none: 2.5,
+  },
+  namedVenue: {
+    meeting: 5,
+    time: 4.5,
+    position: 4,
+    proposal: 4,
+    preposition: 3.2,
+    fragment: 3,
+    mention: 2.5,
+    none: 1.9,
+  },
+  describedVenue: {
+    meeting: 4,
+    time: 3.5,
+    position: 3.5,
+    proposal: 2.5,
+    preposition: 1.5,
+    fragment: 2,
+    mention: 2,
+  },
+  room: {
+    meeting: 4,
+    time: 3.5,
+    position: 3,
+    proposal: 3.5,
+    preposition: 2,
+    fragment: 3,
+    mention: 3,
+  },
+  service: {
+    meeting: 4,
+    time: 4,
+    position: 4,
+    proposal: 3.5,
+    preposition: 3,
+    fragment: 2,
+    mention: 2,
+  },
+  name: {
+    meeting: 4.5,
+    time: 3.5,
+    position: 2.5,
+    proposal: 2.5,
+    preposition: 1.2,
+    fragment: 2,
+    mention: 1.5,
+  },
+  venue: { meeting: 3.5, time: 3, position: 2.4, proposal: 2, preposition: 0.8, fragment: 0.8 },
   noun: { meeting: 2.5, time: 1.2, position: 1, preposition: -0.5 },
 };
 
 const BONUS = { agreedSentence: 1.5, repetition: 0.7, atPreposition: 1 };
-const PENALTY = { perTurn: 0.25, maxDistance: 1.5, otherOffer: 1.5, refusal: 2 };
+const PENALTY = { perTurn: 0.25, maxDistance: 1.5, otherDay: 1.5, refusal: 2 };
 
 /** A scheduled event has its place already, so only a clear statement replaces it. */
 const MIN_SCORE = { newEvent: 1.5, scheduledEvent: 3.1 };
@@ -50,30 +120,36 @@ function scoreMention(mention: PlaceMention, clauses: Clause[]): Location[] {
   return [{ score: score + bonus - (isRefused ? PENALTY.refusal : 0), ...mention }];
 }
 
-/** Finds each place that the call names. The time of a mention is never a house number. */
-export function findLocations(clauses: Clause[], mentions: SlotMention[]): Location[] {
-  const timeTokens = new Set(
-    mentions.flatMap(({ clause, time }) => (time ? sliceTokens(clause.tokens, time) : [])),
-  );
-  return findPlaceMentions(clauses, timeTokens).flatMap((mention) =>
-    scoreMention(mention, clauses),
-  );
+/** Finds each place that the call names. `slots` are the days and times of its appointments. */
+export function findLocations(clauses: Clause[], slots: SlotMention[]): Location[] {
+  return findPlaceMentions(clauses, slots).flatMap((mention) => scoreMention(mention, clauses));
 }
 
 function getFirstStem({ tokens }: Location): string {
   return getStem(tokens.find(isContentWord)?.text ?? '');
 }
 
-/**
- * Chooses the place of an appointment. `anchors` are the clauses that name any time for it, and
- * `agreedClauses` those that name the agreed time.
- */
+/** Returns the clauses that name the agreed day or time, and no other. */
+function selectAgreedClauses(agreement: Agreement): Clause[] {
+  const consistent = agreement.history.filter((mention) => !isContradiction(mention, agreement));
+  return [...agreement.mentions, ...consistent].map(({ clause }) => clause);
+}
+
+/** A place outlasts a change of the hour, but another day can have another place. */
+function selectOtherDayClauses(agreement: Agreement): Clause[] {
+  return agreement.history
+    .filter((mention) => mention.day && !hasSameDay(mention, agreement))
+    .map(({ clause }) => clause);
+}
+
+/** Chooses the place of `agreement` from the `locations` that were named for it. */
 export function selectLocation(
   locations: Location[],
-  anchors: Clause[],
-  agreedClauses: Clause[],
+  agreement: Agreement,
   isScheduled: boolean,
 ): string | undefined {
+  const agreedClauses = selectAgreedClauses(agreement);
+  const otherDayClauses = selectOtherDayClauses(agreement);
   const getScore = (location: Location) => {
     const { sentenceIndex } = location.clause;
     const isInSentence = (clause: Clause) => clause.sentenceIndex === sentenceIndex;
@@ -86,13 +162,14 @@ export function selectLocation(
       location.score +
       (isAgreed ? BONUS.agreedSentence : 0) +
       (isRepeated ? BONUS.repetition : 0) -
-      (!isAgreed && anchors.some(isInSentence) ? PENALTY.otherOffer : 0) -
+      (!isAgreed && otherDayClauses.some(isInSentence) ? PENALTY.otherDay : 0) -
       Math.min(distance * PENALTY.perTurn, PENALTY.maxDistance)
     );
   };
-  return locations
-    .map((location) => ({ name: location.name, score: getScore(location) }))
+  const best = locations
+    .map((location) => ({ location, score: getScore(location) }))
     .filter(({ score }) => score >= MIN_SCORE[isScheduled ? 'scheduledEvent' : 'newEvent'])
     .sort((left, right) => left.score - right.score)
-    .at(-1)?.name;
+    .at(-1);
+  return best && getFullName(best.location, locations);
 }

@@ -6,10 +6,13 @@ import { compilePhrases, compileSuffixes, joinPhrases } from '../text/phrases.js
  * - `meeting`: "meet me at", "come to", or the reply to "where?".
  * - `time`: it follows the time: "Friday at two in".
  * - `position`: "it's at", "we're on".
+ * - `proposal`: "let's try", "how about".
  * - `preposition`: every other "at", "in" or "on".
+ * - `fragment`: the phrase stands alone, between pauses.
  * - `mention`: "it's", "still", or the start of a sentence.
  */
-export type PlaceCue = 'meeting' | 'time' | 'position' | 'preposition' | 'mention' | 'none';
+export type PlaceCue =
+  'meeting' | 'time' | 'position' | 'proposal' | 'preposition' | 'fragment' | 'mention' | 'none';
 
 const LOCATIVE = joinPhrases('at, in, on, outside, inside, in front of');
 const TIME = joinPhrases(`
@@ -27,7 +30,10 @@ const CUES: [PlaceCue, RegExp][] = [
     (?:do|have|hold|holding|doing) (?:it|those|them) ${LOCATIVE}, (?:meet|table) \\w+ at,
     (?:table|got you|have you|wait) at, (?:bring|deliver|drop|take) (?:it|them|him|her)(?: \\w+)? (?:to|at),
     (?:can|could) you (?:get|make it)(?: out| over| in)? to, (?:arrive|report|check in) (?:at|to),
-    (?:address|venue|location) is, is the address, (?:located|based|held|hosted) ${LOCATIVE}
+    (?:address|venue|location) is, is the address, (?:located|based|held|hosted) ${LOCATIVE},
+    (?:meet|meeting) (?:your|the|my|our) \\w+ ${LOCATIVE}, wait(?:ing)?(?: for you)? (?:${LOCATIVE}|by),
+    (?<!(?:had|after|before) )(?:lunch|dinner|breakfast|brunch|coffee|drinks?) at, (?:attend|call) at,
+    (?:viewing|showing|inspection|appointment|interview|tour|session|lesson|reservation|seen) at
   `),
   ],
   [
@@ -40,7 +46,15 @@ const CUES: [PlaceCue, RegExp][] = [
     'position',
     compileSuffixes(`
     (?:is|are|am|be|still|here|live|lives|the one|to you)(?: both| all| now| just| only| out| over| up| down| right)? ${LOCATIVE},
-    (?:up|out|over|down) at, (?:will|can) use, we said, is it still, it is still
+    (?:up|out|over|down) at, (?:i|we|will|can) use, start (?:at|in), at work (?:at|in|on), we said, is it still, it is still,
+    corner of
+  `),
+  ],
+  [
+    'proposal',
+    compileSuffixes(`
+    (?:let's|(?:shall|should|can|could) we|we (?:can|could|should)) (?:say|do|try|go to|make it),
+    (?:how|what) about, (?:do|did) you know, ^(?:does|would|maybe)
   `),
   ],
   [
@@ -53,7 +67,7 @@ const CUES: [PlaceCue, RegExp][] = [
   [
     'mention',
     compileSuffixes(`
-    (?:it|that) (?:is|will be|would be), ^is(?: it| that)?, still, (?:how|what) about, say, we are,
+    (?:it|that) (?:is|will be|would be), ^is(?: it| that)?, still, say, we are,
     (?:^and|^so|^no|then|yes|okay|right|good|great|perfect|fine|lovely|please), ${TIME}(?: then)?
   `),
   ],
@@ -64,7 +78,8 @@ const WHERE_QUESTION = compilePhrases(`
   (?:the|your|and|what|which) address(?: please| there)?$, ^address$,
   (?:which|what) (?:branch|office|location|place|venue|restaurant|house|site|clinic|store|room)
 `);
-const ANSWER_OPENING = /^(?:(?:oh|so|yes|well|it|that|we|i|they|is|are|am|at|in|on|just) ?)*$/;
+const ANSWER_OPENING =
+  /^(?:(?:oh|so|yes|well|it|that|we|i|they|is|are|am|at|in|on|just|maybe|probably) ?)*$/;
 
 /** The whole lead of a clause such as "oh, on Mill Lane". */
 const ELLIPTICAL_LEAD = /^(?:\w+ )?(?:at|in|on|from)$/;
@@ -75,7 +90,7 @@ export function opensWhereAnswer(lead: string, previousText: string): boolean {
 }
 
 /** Returns the cue that ends `lead`, the normalized text before a phrase. */
-export function findPlaceCue(lead: string, endsClause: boolean): PlaceCue {
+export function findPlaceCue(lead: string, endsPhrase: boolean): PlaceCue {
   const [cue = 'none'] = CUES.find(([, pattern]) => pattern.test(lead)) ?? [];
-  return cue === 'preposition' && endsClause && ELLIPTICAL_LEAD.test(lead) ? 'position' : cue;
+  return cue === 'preposition' && endsPhrase && ELLIPTICAL_LEAD.test(lead) ? 'position' : cue;
 }

@@ -1,4 +1,4 @@
-import { isContentWord } from '../text/nounPhrases.js';
+import { isContentWord, isPossessive } from '../text/nounPhrases.js';
 import {
   isOrganizationName,
   isPersonName,
@@ -8,8 +8,9 @@ import {
 import { compilePhrases, compilePrefixes, compileSuffixes } from '../text/phrases.js';
 import { getMeanConfidence, joinTokens } from '../text/tokens.js';
 import { DETERMINERS } from '../text/vocabulary.js';
+import { canBeName } from './names.js';
+import type { PlaceCue } from './placeCues.js';
 import type { PlaceMention } from './placeMentions.js';
-import { canBeName } from './places.js';
 
 /** Text before a place that shows that the appointment is not there. */
 const OTHER_PLACE_LEAD = compilePhrases(`
@@ -35,11 +36,13 @@ const WHEREABOUTS = compileSuffixes(`
 
 /** "It's Janine at Corbin Fasteners" says where the caller works. */
 const SELF_INTRODUCTION = compileSuffixes(`
-  (?:this is|it is|^hi|^hello|^morning)(?: (?!(?:still|over|out|down|up|here|the|i|we|for) )[a-z']+){1,3} (?:at|from|in),
+  (?:this is|it is|^hi|^hello|^morning)(?: (?!(?:still|over|out|down|up|here|the|i|we|for) )[a-z']+){1,3} (?:at|from|in|with),
   ^(?:(?!(?:meet|come|see|be|is|are|am|still|table|lunch|dinner|viewing|appointment|the|we|i|you|\\w+day) )[a-z]+ ){1,3}at
 `);
 
+const BARE_CUES: PlaceCue[] = ['fragment', 'mention', 'none'];
 const PERSON_POSITION = compileSuffixes('(?:i am|he is|she is)(?: up| out| down)? (?:at|in|on)');
+const SUITABILITY = compilePrefixes('works?, suits?');
 const PREDICATE = compilePrefixes('is, has, will, was');
 
 /** A misheard word is far more likely to look like a name than like a venue or a street. */
@@ -77,8 +80,14 @@ function isVerb({ kind, lead, following: [next] }: PlaceMention): boolean {
 
 /** True for the "school" of "at two, school run permitting". */
 function modifiesNextWord({ cue, kind, tokens, following: [next] }: PlaceMention): boolean {
-  const isWeak = cue === 'mention' && (kind === 'venue' || kind === 'name');
-  return isWeak && tokens.at(-1)?.punctuation === '' && next !== undefined && isContentWord(next);
+  const isWeak = (cue === 'mention' || cue === 'proposal') && (kind === 'venue' || kind === 'name');
+  return (
+    isWeak &&
+    tokens.at(-1)?.punctuation === '' &&
+    next !== undefined &&
+    isContentWord(next) &&
+    !SUITABILITY.test(next.text)
+  );
 }
 
 /** True for "the church is closed", which says something about a place without proposing it. */
@@ -89,8 +98,17 @@ function isSubject(mention: PlaceMention): boolean {
   return lead === '' && !isAddress(mention) && !isTagQuestion && PREDICATE.test(predicate);
 }
 
-/** Without a preposition, a name is a place only as a proposal or in "it's still ...". */
-function isProposedName({ tokens, lead, clause, following }: PlaceMention): boolean {
+/** True for "Tuesday at noon, the Red Kite" and "lunch on Friday, Gianni's", unlike "at noon, Priya". */
+function isListedWithTime({ tokens, cue, isBesideTime }: PlaceMention): boolean {
+  const word = tokens[0]?.text ?? '';
+  const isPlaceForm = word === 'the' || isPlaceName(word) || tokens.slice(-1).some(isPossessive);
+  return isBesideTime && isPlaceForm && (cue === 'fragment' || tokens.length > 1);
+}
+
+/** Without a preposition, a name is a place only beside a time, as a proposal or in "it's still ...". */
+function isProposedName(mention: PlaceMention): boolean {
+  const { tokens, lead, clause, following } = mention;
+  if (isListedWithTime(mention)) return true;
   if (clause.turnIndex <= MAX_OPENING_TURN) return false;
   const isQuestion = clause.isQuestion && following.length === 0;
   const isStatement =
@@ -107,7 +125,13 @@ function isOtherName(mention: PlaceMention): boolean {
   if (WHEREABOUTS.test(lead) || (isSingleWord && isRegionName(word))) return true;
   if (lead === '' && isSingleWord && !canBeName(word)) return true;
   const isPerson = isPersonName(word) && !isPlaceName(word);
-  if (cue === 'mention') return isPerson || isOrganizationName(word) || !isProposedName(mention);
+  // "How about the Red Kite?" proposes a place, and "how about Priya?" a person.
+  if (cue === 'proposal')
+    return (
+      word !== 'the' && !lead.endsWith(' to') && !isPlaceName(word) && !tokens.some(isPossessive)
+    );
+  if (cue === 'mention' || cue === 'fragment')
+    return isPerson || isOrganizationName(word) || !isProposedName(mention);
   return isPerson && isSingleWord && !/(?:at|in)$/.test(lead);
 }
 
@@ -129,9 +153,10 @@ export function isExcluded(mention: PlaceMention): boolean {
 
 /** True for the business that a speaker names while saying who they are. */
 export function isIntroduction(mention: PlaceMention): boolean {
-  const { clause, cue, kind, lead } = mention;
+  const { clause, cue, kind, lead, isBesideTime } = mention;
   if (clause.turnIndex > MAX_OPENING_TURN || isAddress(mention)) return false;
-  const isBareName = (cue === 'mention' || cue === 'none') && !/\d/.test(lead);
+  if (isBesideTime && (cue === 'time' || cue === 'meeting')) return false;
+  const isBareName = BARE_CUES.includes(cue) && !isBesideTime && !/\d/.test(lead);
   const lastTurnIndex = kind === 'street' ? 0 : 1;
   return (
     SELF_INTRODUCTION.test(lead) ||

@@ -1,12 +1,15 @@
+import type { SlotMention } from '../mentions/slotMentions.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
 import { isCapitalized, isContentWord } from '../text/nounPhrases.js';
 import { isPersonName, isPlaceName } from '../text/partsOfSpeech.js';
 import { createWordSet } from '../text/phrases.js';
 import { capitalize, formatTokens } from '../text/spelling.js';
-import { joinTokens, type Token } from '../text/tokens.js';
-import { isCalendarWord, OWNERS } from '../text/vocabulary.js';
+import { joinTokens, sliceTokens, type Token } from '../text/tokens.js';
+import { DETERMINERS, isCalendarWord, OWNERS } from '../text/vocabulary.js';
+import { startsWithStreet } from './addresses.js';
+import { canBeName, isOrdinal } from './names.js';
 import { findPlaceCue, opensWhereAnswer, type PlaceCue } from './placeCues.js';
-import { canBeName, readPlace, startsWithRoom, type Place, type PlaceKind } from './places.js';
+import { readPlace, startsWithRoom, type Place, type PlaceKind } from './places.js';
 
 /** A phrase that can name a place, in its clause. */
 export interface PlaceMention extends Place {
@@ -16,13 +19,17 @@ export interface PlaceMention extends Place {
   lead: string;
   /** The clause's tokens after the phrase. */
   following: Token[];
+  /** The clause also names a day or time of an appointment. */
+  isBesideTime: boolean;
 }
 
 interface Context {
   clauses: Clause[];
   /** The transcript has its own capitals. Restored ones mark only the names that the lexicon knows. */
   isCased: boolean;
+  /** The tokens of the appointments' times, which are never part of a place. */
   timeTokens: Set<Token>;
+  timedClauses: Set<Clause>;
 }
 
 const MAX_LEAD_TOKENS = 6;
@@ -33,7 +40,8 @@ const PLACE_DETERMINERS = new Set(['the', ...OWNERS]);
 /** A place without a number or a capital letter follows one of these words. */
 const PLACE_INTRODUCTIONS = createWordSet(`
   at in on to from by into over via outside inside of is be still use using say said about visit view
-  viewing see book booking a an and so then yes okay good great fine perfect it
+  viewing see book booking a an and so then yes okay good great fine perfect it oh no lovely do
+  does would try know maybe
 `);
 
 /** These kinds can follow another place and a preposition: "the depot on Mill Lane". */
@@ -48,22 +56,25 @@ function canStartPlace(tokens: Token[], index: number, { isCased, timeTokens }: 
   if (!token || timeTokens.has(token) || previous?.punctuation === '-') return false;
   if (/^(?:\d+|one)$/.test(token.text)) return true;
   const word = PLACE_DETERMINERS.has(token.text) ? next : token;
-  if (!word || (word === token && !isContentWord(word) && word.text !== 'first')) return false;
+  if (!word || (word === token && !isContentWord(word) && !isOrdinal(word))) return false;
   return (
     previous?.punctuation !== '' ||
     PLACE_INTRODUCTIONS.has(previous.text) ||
     timeTokens.has(previous) ||
     isCalendarWord(previous.text) ||
     isCapitalized(word) ||
-    (!isCased && word !== token && canBeName(word.text))
+    (!isCased && word !== token && canBeName(word.text)) ||
+    (!isCased &&
+      !DETERMINERS.has(previous.text) &&
+      startsWithStreet(tokens.slice(index, index + 2)))
   );
 }
 
-/** "The depot on Mill Lane" is one place, but "Tom at Mill Lane" and "a job in Leeds" are not. */
-function canContain(container: Place, { kind, tokens }: Place): boolean {
-  const isPerson = kind === 'name' && tokens.some(({ text }) => isPersonName(text));
-  const isVague = kind === 'noun' && container.kind === 'name' && container.tokens.length === 1;
-  return CONTAINER_KINDS.includes(container.kind) && !isPerson && !isVague;
+/** "The depot on Mill Lane" is one place, but "Tom at Mill Lane" and "the job in Leeds" are not. */
+function canContain(container: Place, { kind, tokens }: Place, preposition: string): boolean {
+  const isPerson =
+    kind === 'name' && (preposition === 'at' || tokens.some(({ text }) => isPersonName(text)));
+  return CONTAINER_KINDS.includes(container.kind) && !isPerson && kind !== 'noun';
 }
 
 /** "Flat 6, Rowan House" and "the Leeds office, level 9" are one place each. */
@@ -94,7 +105,9 @@ function readFullPlace(tokens: Token[], isCased: boolean): Place | undefined {
   const second = canHaveSecond && readPlace(following.slice(preposition.length), isCased);
   if (!second) return first;
   const isOnePlace =
-    preposition.length > 0 ? canContain(second, first) : isRoomAndBuilding(first, second);
+    preposition.length > 0
+      ? canContain(second, first, joinTokens(preposition))
+      : isRoomAndBuilding(first, second);
   return isOnePlace ? joinPlaces(first, preposition, second) : first;
 }
 
@@ -118,6 +131,7 @@ function findCue(clause: Clause, start: number, place: Place, context: Context):
 
   const previous = tokens[start - 1] ?? previousClause?.tokens.at(-1);
   const endsClause = start + place.tokens.length === tokens.length;
+  const endsPhrase = endsClause || place.tokens.at(-1)?.punctuation === ',';
   const isSingleName =
     place.kind === 'name' && place.tokens.length === 1 && !isPlaceName(tokens[start]?.text ?? '');
   // "At two, my office", but neither "at three, school run" nor "at four, Barry".
@@ -125,9 +139,17 @@ function findCue(clause: Clause, start: number, place: Place, context: Context):
 
   if (start === 0) {
     const isChoice = place.kind !== 'noun' && opensWithChoice(clause, context);
-    return isChoice ? 'meeting' : 'mention';
+    if (isChoice) return 'meeting';
+    return endsPhrase ? 'fragment' : 'mention';
   }
-  return previous?.punctuation === ',' ? 'mention' : findPlaceCue(lead, endsClause);
+  if (previous?.punctuation === ',') return endsPhrase ? 'fragment' : 'mention';
+  return findPlaceCue(lead, endsPhrase);
+}
+
+function selectPlaceTokens(tokens: Token[], start: number, { timeTokens }: Context): Token[] {
+  const placeTokens = tokens.slice(start, start + MAX_PLACE_TOKENS);
+  const timeIndex = placeTokens.findIndex((token) => timeTokens.has(token));
+  return timeIndex < 0 ? placeTokens : placeTokens.slice(0, timeIndex);
 }
 
 function findClauseMentions(clause: Clause, context: Context): PlaceMention[] {
@@ -136,13 +158,14 @@ function findClauseMentions(clause: Clause, context: Context): PlaceMention[] {
   for (let start = 0; start < tokens.length; start += 1) {
     const place =
       canStartPlace(tokens, start, context) &&
-      readFullPlace(tokens.slice(start, start + MAX_PLACE_TOKENS), context.isCased);
+      readFullPlace(selectPlaceTokens(tokens, start, context), context.isCased);
     if (!place) continue;
     mentions.push({
       clause,
       cue: findCue(clause, start, place, context),
       lead: joinTokens(tokens.slice(0, start)),
       following: tokens.slice(start + place.tokens.length),
+      isBesideTime: context.timedClauses.has(clause),
       ...place,
     });
     // A weak reading may have taken in the first word of a real place.
@@ -151,9 +174,15 @@ function findClauseMentions(clause: Clause, context: Context): PlaceMention[] {
   return mentions;
 }
 
-/** Finds every phrase that can name a place. None starts with one of `timeTokens`. */
-export function findPlaceMentions(clauses: Clause[], timeTokens: Set<Token>): PlaceMention[] {
-  const isCased = clauses.some(({ tokens }) => tokens.some(({ punctuation }) => punctuation));
-  const context = { clauses, isCased, timeTokens };
+/** Finds every phrase that can name a place. `slots` are the days and times of the appointments. */
+export function findPlaceMentions(clauses: Clause[], slots: SlotMention[]): PlaceMention[] {
+  const context = {
+    clauses,
+    isCased: clauses.some(({ tokens }) => tokens.some(({ punctuation }) => punctuation)),
+    timeTokens: new Set(
+      slots.flatMap(({ clause, time }) => (time ? sliceTokens(clause.tokens, time) : [])),
+    ),
+    timedClauses: new Set(slots.map(({ clause }) => clause)),
+  };
   return clauses.flatMap((clause) => findClauseMentions(clause, context));
 }

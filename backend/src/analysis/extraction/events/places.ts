@@ -3,16 +3,13 @@ import {
   findNominalEnd,
   findRunEnd,
   isCapitalized,
+  isContentWord,
   isPlural,
-  takeName,
 } from '../text/nounPhrases.js';
 import {
-  findBaseVerb,
-  isKnownWord,
+  canBeAdjective,
   isListedNoun,
   isOrganizationName,
-  isPersonName,
-  isPlaceName,
   isProperNoun,
 } from '../text/partsOfSpeech.js';
 import { compilePrefixes, createWordSet } from '../text/phrases.js';
@@ -20,6 +17,7 @@ import { capitalize, formatName, formatTokens } from '../text/spelling.js';
 import { joinTokens, type Token } from '../text/tokens.js';
 import { HONORIFIC, isCalendarWord, OWNERS } from '../text/vocabulary.js';
 import { formatSpokenNumber, readAddress, takeNumber } from './addresses.js';
+import { canBeName, takePlaceName } from './names.js';
 
 /**
  * - `address`: "12 Bridge Street"; `shortAddress`: "420 Pecan"; `street`: "Bridge Street".
@@ -54,23 +52,36 @@ const VENUES = createWordSet(`
   grill inn lounge property flat beach dock boardroom cottage crematorium clubhouse canteen cafeteria
   chapel lodge barn shed winery brewery foyer chambers harbour harbor rectory stables ballroom
   townhouse bungalow pavilion condo villa manor plaza arena pier deli hut cabin hangar guildhall
-  courtroom kindergarten daycare showground auditorium gymnasium
+  courtroom kindergarten daycare showground auditorium gymnasium oval rink spa brasserie pizzeria
+  steakhouse trattoria eatery coffeehouse hostel motel resort hospice infirmary dispensary synagogue
+  mosque cathedral cemetery vicarage academy institute preschool playground aquarium zoo bookshop
+  bookstore boutique barbershop supermarket dojo duplex farmhouse ranch vineyard quarry boatyard
+  shipyard gatehouse conservatory rooftop backyard driveway residence embassy consulate kennels
 `);
 
 /** These name a place only with a modifier or an owner: "the Lakewood location", "your place". */
 const VAGUE_VENUES = createWordSet(`
   location building venue company room rooms kitchen unit ground field practice annex place lot home
-  firm shelter suite high elementary primary desk court yards estate facility ramp bridge
+  firm shelter suite high elementary primary desk court yards estate facility ramp bridge wing
+  ward counter garden gardens bay tower towers mill village
 `);
 
 const ARTICLES = createWordSet('the that');
 
 const ROOM_LABELS = createWordSet(`
   room suite unit flat apartment level lot gate bay studio hall stand booth pitch court building
-  terminal pier hangar courtroom dock highway route
+  terminal pier hangar courtroom dock highway route stage ward platform classroom warehouse
+`);
+
+/** After another word, these end the name of a town, a district or a property. */
+const TOPONYM_ENDINGS = createWordSet(`
+  hill hills heights city town valley creek river lake lakes springs falls plains point cross green
+  common meadow meadows wood woods grange ridge glen vale island shore cove end top foot junction
 `);
 const VIDEO_SERVICE = compilePrefixes('zoom, teams, google meet, facetime, skype, webex');
-const OTHER_NAME = compilePrefixes(`${HONORIFIC}, chef, nurse, coach, new year's, christmas`);
+const OTHER_NAME = compilePrefixes(
+  `${HONORIFIC}, chef, nurse, coach, new year's, christmas, \\S+(?: \\S+)? (?:day|eve)$`,
+);
 
 /** Nouns that follow "at", "in" or "on" in set phrases, and name no place. */
 const IDIOM_NOUNS = createWordSet(`
@@ -80,7 +91,7 @@ const IDIOM_NOUNS = createWordSet(`
   christmas easter thanksgiving spring summer autumn fall winter sunrise sunset dawn dusk outside
   dot nose button knocker loop way road move go cards money clear red dark rain sun heat wet cold
   post mail inbox portal app form invoice bill quote contract lease file card screen least most
-  somewhere anywhere
+  somewhere anywhere residence
 `);
 
 const MAX_NAME_WORDS = 5;
@@ -107,25 +118,19 @@ function readRoom(tokens: Token[], isCased: boolean): Place | undefined {
   };
 }
 
+/** Reads "meeting room 2". */
+function readDescribedRoom([modifier, ...rest]: Token[], isCased: boolean): Place | undefined {
+  if (modifier?.punctuation !== '' || !isContentWord(modifier) || rest[0]?.text !== 'room')
+    return undefined;
+  const room = readRoom(rest, isCased);
+  const name = `${formatName([modifier])} ${room?.name}`;
+  return room && { kind: 'room', name, tokens: [modifier, ...room.tokens] };
+}
+
 function readService(tokens: Token[]): Place | undefined {
   const length = VIDEO_SERVICE.exec(joinTokens(tokens.slice(0, 2)))?.[0].split(' ').length;
   const name = tokens.slice(0, length);
   return length ? { kind: 'service', name: formatName(name), tokens: name } : undefined;
-}
-
-/** Without capitals, a name is a word that the lexicon lacks or lists as a name. */
-export function canBeName(text: string): boolean {
-  const word = text.replace(/'s$/, '');
-  if (isPlaceName(word) || isOrganizationName(word) || (word !== text && isPersonName(word)))
-    return true;
-  return (
-    !isKnownWord(word) &&
-    word.length > 3 &&
-    !isGenericNoun(word) &&
-    !isPlural(word) &&
-    !findBaseVerb(word) &&
-    !/(?:ly|less|ment|tion)$/.test(word)
-  );
 }
 
 function isPlaceNoun({ text }: Token): boolean {
@@ -153,7 +158,7 @@ function readVenue(opener: Token[], words: Token[], isCased: boolean): Place | u
   const [first] = venue;
   // "In school", "on my way home" and "the same room" name no place.
   const isIdiom =
-    /^(?:way|same|different|other)$/.test(first?.text ?? '') ||
+    /^(?:way|same|different|other|right|wrong)$/.test(first?.text ?? '') ||
     (length === 1 && opener.length === 0 && IDIOM_NOUNS.has(first?.text ?? ''));
   if (!first || isIdiom) return undefined;
   const tokens = [...opener, ...venue];
@@ -174,6 +179,17 @@ function createName(opener: Token[], words: Token[]): Place | undefined {
   return isName ? { kind: 'name', name, tokens: [...opener, ...words] } : undefined;
 }
 
+/** Reads "Beacon Hill", but not "a steep hill" or "the far end". */
+function readToponym([first, ending]: Token[], isCased: boolean): Place | undefined {
+  if (!first || !ending || !TOPONYM_ENDINGS.has(ending.text)) return undefined;
+  const tokens = [first, ending];
+  const isName = isCased
+    ? tokens.every(isCapitalized)
+    : canBeName(first.text) ||
+      (isListedNoun(first.text) && !canBeAdjective(first.text) && isPlaceNoun(first));
+  return isName ? { kind: 'namedVenue', name: formatName(tokens), tokens } : undefined;
+}
+
 /** A singular phrase without a determiner, such as "long meadow", is usually a name. */
 function readLowerCaseName(opener: Token[], words: Token[]): Place | undefined {
   const name = words.slice(0, 2);
@@ -181,7 +197,9 @@ function readLowerCaseName(opener: Token[], words: Token[]): Place | undefined {
   const isBareCompound =
     name.length === 2 && name.every((word) => isPlaceNoun(word) && !isPlural(word.text));
   const isName =
-    opener.length === 0 && (canBeName(firstWord) || isProperNoun(firstWord) || isBareCompound);
+    opener.length === 0
+      ? canBeName(firstWord) || isProperNoun(firstWord) || isBareCompound
+      : name.length === 1 && isOrganizationName(firstWord);
   return isName ? createName(opener, name) : undefined;
 }
 
@@ -204,7 +222,7 @@ function selectLongest(places: (Place | undefined)[]): Place | undefined {
 
 /** Reads the place that `tokens` start with. `isCased` says whether names have capital letters. */
 export function readPlace(tokens: Token[], isCased: boolean): Place | undefined {
-  if (/^\d/.test(tokens[0]?.text ?? '')) return readAddress(tokens, isCased);
+  if (/^\d[\d:.,]*$/.test(tokens[0]?.text ?? '')) return readAddress(tokens, isCased);
   const opener = tokens
     .slice(0, 1)
     .filter(({ text, punctuation }) => (OWNERS.has(text) || ARTICLES.has(text)) && !punctuation);
@@ -213,11 +231,16 @@ export function readPlace(tokens: Token[], isCased: boolean): Place | undefined 
     .slice(opener.length, findRunEnd(tokens, opener.length))
     .slice(0, MAX_NAME_WORDS);
   const nominal = run.slice(0, findNominalEnd(tokens, opener.length) - opener.length);
-  const labelled = readRoom(rest, isCased) ?? readAddress(rest, isCased) ?? readService(rest);
+  const labelled =
+    readRoom(rest, isCased) ??
+    readDescribedRoom(rest, isCased) ??
+    readAddress(rest, isCased) ??
+    readService(rest);
   const exactPlace = selectLongest([
     labelled && { ...labelled, tokens: [...opener, ...labelled.tokens] },
     readVenue(opener, run, isCased),
-    isCased ? createName(opener, takeName(rest).slice(0, MAX_NAME_WORDS)) : undefined,
+    opener.length === 0 ? readToponym(run, isCased) : undefined,
+    isCased ? createName(opener, takePlaceName(rest).slice(0, MAX_NAME_WORDS)) : undefined,
   ]);
   const lowerCaseName = isCased ? undefined : readLowerCaseName(opener, nominal);
   return exactPlace ?? lowerCaseName ?? readNoun(opener, nominal, isCased);

@@ -21,9 +21,10 @@ function createAgreement(
   return {
     endTime: time?.mentions.findLast(({ endTime }) => endTime)?.endTime,
     mentions: ownMentions,
-    history: ownMentions,
     isConfirmed: false,
     ...ruleAgreement,
+    // The rules can file a mention of this slot under another appointment.
+    history: [...new Set([...(ruleAgreement?.history ?? []), ...ownMentions])],
     day: day?.last.day && { ...day.last.day, date: String(day.value) },
     time: time?.last.time && { ...time.last.time, meridiem: minuteOfDay < NOON ? 'am' : 'pm' },
     isDoubtful: false,

@@ -64,11 +64,11 @@ export function takeLeading(
 }
 
 /** Returns the capitalized name that `tokens` start with, such as "Rose and Crown". */
-export function takeName(tokens: Token[]): Token[] {
+export function takeName(tokens: Token[], isNameWord = isCapitalized): Token[] {
   return takeLeading(tokens, (token, index) => {
     const next = tokens[index + 1];
-    const isJoiner = index > 0 && NAME_JOINER.test(token.text) && next && isCapitalized(next);
-    return isJoiner || isCapitalized(token);
+    const isJoiner = index > 0 && NAME_JOINER.test(token.text) && next && isNameWord(next);
+    return isJoiner || isNameWord(token);
   });
 }
 
