@@ -1,56 +1,94 @@
-// Trains the telephone model. docs/speech.md describes the method.
-// Usage: npm run models:acoustic -- HARPER_VALLEY_DIRECTORY OUTPUT_FILE
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+// Trains the telephone model. docs/speech.md describes the method and the corpora.
+// Usage: npm run models:acoustic -- CORPORA_DIRECTORY OUTPUT_DIRECTORY
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { MODEL_PATHS } from '../../src/analysis/transcription/pocketsphinx/modelPaths.js';
-import { serializeNetwork } from '../../src/analysis/transcription/telephoneModel/network.js';
-import { initializeTensorBackend } from '../../src/analysis/transcription/telephoneModel/tensorBackend.js';
-import { alignPhones } from './alignment/alignPhones.js';
-import { alignWords } from './alignment/alignWords.js';
-import { extractCepstra, writeAlignmentModel } from './alignment/prepareAlignment.js';
-import { readStockModel } from './alignment/sphinxFiles.js';
-import { cutCorpusUtterances } from './corpus/harperValley.js';
+import {
+  RECOGNIZER_ARCHITECTURE,
+  serializeNetwork,
+} from '../../src/analysis/transcription/telephoneModel/network.js';
+import { alignCorpus } from './alignment/alignCorpus.js';
+import { alignWithStockModel } from './alignment/alignWithStockModel.js';
+import { createLexicon } from './alignment/lexicon.js';
+import { convertModelDefinition, writeTransitionMatrices } from './alignment/sphinxFiles.js';
+import { listAn4Utterances } from './corpus/an4.js';
+import { listCommonVoiceUtterances } from './corpus/commonVoice.js';
+import { listHarperValleyUtterances } from './corpus/harperValley.js';
+import { listLibriSpeechUtterances } from './corpus/libriSpeech.js';
 import { synthesizeUtterances } from './corpus/synthesizedSpeech.js';
-import { describeSenones } from './network/describeSenones.js';
-import { labelUtterances } from './network/trainingFrames.js';
+import type { PreparedUtterance, SourceUtterance } from './corpus/utterances.js';
 import { trainNetwork } from './network/trainNetwork.js';
-import { getHeadword, readLines, writeDictionary } from './textFiles.js';
+import { readLines } from './textFiles.js';
+import { runTask } from './workers/workerPool.js';
 
-const [corpusDirectory, outputPath] = process.argv.slice(2);
-if (!corpusDirectory || !outputPath) {
-  throw new Error('Expected the arguments HARPER_VALLEY_DIRECTORY and OUTPUT_FILE');
+const MIN_FRAME_COUNT = 40;
+const SEED_UTTERANCE_COUNT = 800;
+const UPDATE_COUNT = 4200;
+/** A phone can skip one of its three states, since it can be shorter than three of the model's steps. */
+const TRANSITION_PROBABILITIES = [
+  [0.35, 0.4, 0.25, 0],
+  [0, 0.35, 0.4, 0.25],
+  [0, 0, 0.5, 0.5],
+];
+
+const [corporaDirectory, outputDirectory] = process.argv.slice(2);
+if (!corporaDirectory || !outputDirectory) {
+  throw new Error('Expected the arguments CORPORA_DIRECTORY and OUTPUT_DIRECTORY');
 }
 
 // A failed run leaves this directory, with each tool's log, for diagnosis.
 const workingDirectory = mkdtempSync(join(tmpdir(), 'ringnote-acoustic-model-'));
 
 console.log(`Preparing the audio in ${workingDirectory}`);
-const dictionaryLines = readLines(MODEL_PATHS.stockDictionary);
-const vocabulary = new Set(dictionaryLines.map(getHeadword));
-const utterances = [
-  ...cutCorpusUtterances(corpusDirectory, vocabulary, workingDirectory),
-  ...(await synthesizeUtterances(vocabulary, workingDirectory)),
-];
-writeDictionary(
-  join(workingDirectory, 'train.dict'),
-  dictionaryLines,
-  new Set(utterances.flatMap(({ words }) => words)),
+const commonVoiceDirectory = join(corporaDirectory, 'common-voice');
+const audiobooks = await prepareUtterances(
+  listLibriSpeechUtterances(join(corporaDirectory, 'LibriSpeech')),
 );
-
-console.log(`Aligning ${utterances.length} utterances`);
-const stockModel = readStockModel(MODEL_PATHS.stockAcousticModel);
-const phoneDefinitions = await writeAlignmentModel(stockModel, workingDirectory);
-await extractCepstra(utterances, workingDirectory);
-const spokenUtterances = await alignWords(utterances, workingDirectory);
-const alignedUtterances = await alignPhones(spokenUtterances, phoneDefinitions, workingDirectory);
-
-console.log(`Training on ${alignedUtterances.length} utterances`);
-await initializeTensorBackend();
-const network = trainNetwork(
-  labelUtterances(alignedUtterances, workingDirectory),
-  describeSenones(stockModel, phoneDefinitions),
+const calls = await prepareUtterances(
+  listHarperValleyUtterances(join(corporaDirectory, 'gridspace-stanford-harper-valley')),
 );
+const otherUtterances = await prepareUtterances([
+  ...listAn4Utterances(join(corporaDirectory, 'an4')),
+  ...readdirSync(commonVoiceDirectory).flatMap((release) =>
+    listCommonVoiceUtterances(join(commonVoiceDirectory, release, 'en')),
+  ),
+  ...(await synthesizeUtterances(workingDirectory)),
+]);
 
-writeFileSync(outputPath, serializeNetwork(network));
+console.log('Aligning audiobooks with the stock model');
+const definitions = await convertModelDefinition(workingDirectory);
+const lexicon = createLexicon(readLines(MODEL_PATHS.stockDictionary), definitions);
+const seed = await alignWithStockModel(selectSeed(audiobooks), definitions, workingDirectory);
+
+console.log('Aligning all utterances');
+// The calls count twice, because they are the only spontaneous speech on telephone lines.
+const corpus = [...calls, ...calls, ...audiobooks, ...otherUtterances];
+const labelledUtterances = await alignCorpus(corpus, seed, lexicon);
+
+console.log('Training the telephone model');
+const network = await trainNetwork(labelledUtterances, RECOGNIZER_ARCHITECTURE, UPDATE_COUNT);
+
+const getOutputPath = (modelPath: string) => join(outputDirectory, basename(modelPath));
+writeFileSync(getOutputPath(MODEL_PATHS.telephoneNetwork), serializeNetwork(network));
+writeTransitionMatrices(getOutputPath(MODEL_PATHS.telephoneTransitions), TRANSITION_PROBABILITIES);
 rmSync(workingDirectory, { recursive: true });
+
+async function prepareUtterances(utterances: SourceUtterance[]): Promise<PreparedUtterance[]> {
+  const preparedUtterances = await Promise.all(
+    utterances.map((utterance) =>
+      runTask('writeSpectra', { utterance, directory: workingDirectory }),
+    ),
+  );
+  return preparedUtterances.filter(({ frameCount }) => frameCount >= MIN_FRAME_COUNT);
+}
+
+/** The stock model needs wideband audio, and a pronunciation for every word. */
+function selectSeed(utterances: PreparedUtterance[]): PreparedUtterance[] {
+  const candidates = utterances.filter(
+    ({ codec, words }) =>
+      !codec && words.every((word) => lexicon.getPronunciations(word).length > 0),
+  );
+  const stride = Math.ceil(candidates.length / SEED_UTTERANCE_COUNT);
+  return candidates.filter((_, index) => index % stride === 0);
+}

@@ -5,14 +5,16 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import profanities from 'naughty-words/en.json' with { type: 'json' };
 import { CONTACT_NAME_TOKENS } from '../../src/analysis/transcription/pocketsphinx/contactName.js';
+import {
+  SENTENCE_END,
+  SENTENCE_START,
+} from '../../src/analysis/transcription/pocketsphinx/lattice.js';
 import { MODEL_PATHS } from '../../src/analysis/transcription/pocketsphinx/modelPaths.js';
 import {
   formatArpa,
   getMixtureProbability,
   interpolateModels,
   pruneModel,
-  SENTENCE_END,
-  SENTENCE_START,
   type WeightedModel,
 } from './language/ngramModel.js';
 import { readTrieModel } from './language/readTrieModel.js';

@@ -1,88 +1,54 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import type { TrainingUtterance } from '../corpus/utterances.js';
 import { readLines } from '../textFiles.js';
 import { runTool, SPHINXTRAIN_DIRECTORY } from './runTool.js';
-import { writeShards, type Shard } from './shards.js';
-import type { PhoneDefinition } from './sphinxFiles.js';
-
-/** The MLLR transform has few parameters, so part of the corpus is enough. */
-const MLLR_SHARD_COUNT = 3;
-
-export interface AlignedUtterance {
-  id: string;
-  phones: { senones: number[]; frameCount: number }[];
-}
+import { writeShards, type Shard, type Transcript } from './shards.js';
+import { getStockPath, writeMixtureWeights, type PhoneDefinition } from './sphinxFiles.js';
 
 /**
- * Adapts the model in `directory` to the utterances with one MLLR transform, then finds the frames
- * of each of their phones. Drops the utterances that `bw` cannot align.
+ * Finds the frames of each phone with the stock model, and divides them equally among its states.
+ * Returns each frame's senone by utterance ID, without the utterances that `bw` cannot align.
  */
 export async function alignPhones(
-  utterances: TrainingUtterance[],
+  utterances: Transcript[],
   definitions: PhoneDefinition[],
   directory: string,
-): Promise<AlignedUtterance[]> {
-  const shards = writeShards(utterances, directory);
-  const meansPath = await adaptMeans(shards.slice(0, MLLR_SHARD_COUNT), directory);
-  const options = { meanfn: meansPath, viterbi: 'yes', outphsegdir: directory };
-  await Promise.all(shards.map((shard) => runBaumWelch(shard, directory, options)));
-
-  const senonesByName = new Map(
-    definitions.map(({ base, left, right, position, senones }) => [
-      position === '-' ? base : `${base} ${left} ${right} ${position}`,
-      senones,
-    ]),
+): Promise<Map<string, Int16Array>> {
+  writeMixtureWeights(getStockPath('sendump'), join(directory, 'mixture_weights'));
+  await Promise.all(
+    writeShards(utterances, directory).map((shard) => runBaumWelch(shard, directory)),
   );
-  return utterances.flatMap(({ id }) => {
+
+  const senonesByName = new Map(definitions.map(({ name, senones }) => [name, senones]));
+  const frameSenonesById = new Map<string, Int16Array>();
+  for (const { id } of utterances) {
     const segmentationPath = join(directory, `${id}.phseg`);
-    if (!existsSync(segmentationPath)) return [];
+    if (!existsSync(segmentationPath)) continue;
     // After the heading, a line is "firstFrame lastFrame score name".
-    const phones = readLines(segmentationPath)
+    const frameSenones = readLines(segmentationPath)
       .slice(1)
-      .map((line) => {
+      .flatMap((line) => {
         const [firstFrame, lastFrame, , ...name] = line.trim().split(/\s+/);
         const frameCount = Number(lastFrame) - Number(firstFrame) + 1;
-        return { senones: senonesByName.get(name.join(' '))!, frameCount };
+        const senones = senonesByName.get(name.join(' '))!;
+        return Array.from(
+          { length: frameCount },
+          (_, frame) => senones[Math.floor(((frame + 0.5) * senones.length) / frameCount)]!,
+        );
       });
-    return { id, phones };
-  });
+    frameSenonesById.set(id, Int16Array.from(frameSenones));
+  }
+  return frameSenonesById;
 }
 
-/** Returns the path of the transformed means. */
-async function adaptMeans(shards: Shard[], directory: string): Promise<string> {
-  const getPath = (fileName: string) => join(directory, fileName);
-  const runSphinxTrain = (tool: string, options: Record<string, string>) =>
-    runTool(join(SPHINXTRAIN_DIRECTORY, tool), options, getPath(`${tool}.log`));
-
-  await Promise.all(
-    shards.map((shard) => runBaumWelch(shard, directory, { meanfn: getPath('means') })),
-  );
-  await runSphinxTrain('mllr_solve', {
-    meanfn: getPath('means'),
-    varfn: getPath('variances'),
-    accumdir: shards.map((shard) => shard.directory).join(','),
-    outmllrfn: getPath('mllr_matrix'),
-  });
-  await runSphinxTrain('mllr_transform', {
-    inmeanfn: getPath('means'),
-    mllrmat: getPath('mllr_matrix'),
-    outmeanfn: getPath('adapted_means'),
-  });
-  return getPath('adapted_means');
-}
-
-async function runBaumWelch(
-  shard: Shard,
-  directory: string,
-  extraOptions: Record<string, string>,
-): Promise<void> {
+async function runBaumWelch(shard: Shard, directory: string): Promise<void> {
   const options = {
     moddeffn: join(directory, 'mdef.txt'),
-    varfn: join(directory, 'variances'),
+    meanfn: getStockPath('means'),
+    varfn: getStockPath('variances'),
     mixwfn: join(directory, 'mixture_weights'),
-    tmatfn: join(directory, 'transition_matrices'),
-    fdictfn: join(directory, 'noisedict'),
+    tmatfn: getStockPath('transition_matrices'),
+    fdictfn: getStockPath('noisedict'),
     dictfn: join(directory, 'train.dict'),
     ts2cbfn: '.ptm.',
     feat: '1s_c_d_dd',
@@ -90,11 +56,12 @@ async function runBaumWelch(
     cmn: 'current',
     agc: 'none',
     timing: 'no',
+    viterbi: 'yes',
     ctlfn: shard.controlPath,
     lsnfn: shard.transcriptPath,
     cepdir: directory,
     accumdir: shard.directory,
-    ...extraOptions,
+    outphsegdir: directory,
   };
   await runTool(join(SPHINXTRAIN_DIRECTORY, 'bw'), options, join(shard.directory, 'bw.log'));
 }

@@ -1,18 +1,18 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { TrainingUtterance } from '../corpus/utterances.js';
+import { MODEL_PATHS } from '../../../src/analysis/transcription/pocketsphinx/modelPaths.js';
 import { runTool } from './runTool.js';
-import { writeShards, type Shard } from './shards.js';
+import { writeShards, type Shard, type Transcript } from './shards.js';
 
 /**
  * Adds the pauses and pronunciation variants that were spoken, which `bw` cannot infer, by decoding
  * each utterance against a grammar of its own words. Drops the utterances that do not match theirs.
- * `directory` holds the model, the features and train.dict.
+ * `directory` holds the features and train.dict.
  */
 export async function alignWords(
-  utterances: TrainingUtterance[],
+  utterances: Transcript[],
   directory: string,
-): Promise<TrainingUtterance[]> {
+): Promise<Transcript[]> {
   for (const { id, words } of utterances) {
     writeFileSync(join(directory, `${id}.fsg`), formatLinearGrammar(id, words));
   }
@@ -20,12 +20,12 @@ export async function alignWords(
   return (await Promise.all(shards.map((shard) => alignShard(shard, directory)))).flat();
 }
 
-async function alignShard(shard: Shard, directory: string): Promise<TrainingUtterance[]> {
+async function alignShard(shard: Shard, directory: string): Promise<Transcript[]> {
   const segmentationPath = join(shard.directory, 'words.seg');
   await runTool(
     'pocketsphinx_batch',
     {
-      hmm: directory,
+      hmm: MODEL_PATHS.stockAcousticModel,
       dict: join(directory, 'train.dict'),
       ctl: shard.controlPath,
       cepdir: directory,
@@ -58,7 +58,7 @@ function formatLinearGrammar(name: string, words: string[]): string {
 }
 
 /** A line is the ID, 8 fields of totals, then "frame acousticScore languageScore word" per word. */
-function parseSegmentation(line: string): TrainingUtterance {
+function parseSegmentation(line: string): Transcript {
   const [id = '', ...fields] = line.split(' ');
   const words = fields
     .slice(8)

@@ -1,9 +1,13 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { TrainingUtterance } from '../corpus/utterances.js';
 
 /** Fixed, so that the order of summation, and with it the model, is the same on every machine. */
 const SHARD_COUNT = 16;
+
+export interface Transcript {
+  id: string;
+  words: string[];
+}
 
 /** A part of the corpus that one tool process handles. */
 export interface Shard {
@@ -14,7 +18,7 @@ export interface Shard {
   transcriptPath: string;
 }
 
-export function writeShards(utterances: TrainingUtterance[], parentDirectory: string): Shard[] {
+export function writeShards(utterances: Transcript[], parentDirectory: string): Shard[] {
   return Array.from({ length: SHARD_COUNT }, (_, shardIndex) => {
     const directory = join(parentDirectory, `shard-${shardIndex}`);
     const shard = {

@@ -1,44 +1,34 @@
 // SphinxTrain's binary files: a text header, a byte order mark, then 32-bit little-endian values.
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { execa } from 'execa';
+import { MODEL_PATHS } from '../../../src/analysis/transcription/pocketsphinx/modelPaths.js';
+import { SENONE_COUNT } from '../../../src/analysis/transcription/telephoneModel/network.js';
 import { readLines } from '../textFiles.js';
 
-export const CODEBOOK_COUNT = 42;
-export const STREAM_COUNT = 3;
-export const CEPSTRUM_LENGTH = 13;
-export const SENONE_COUNT = 5126;
-export const STATES_PER_PHONE = 3;
-const STOCK_DENSITY_COUNT = 128;
-
-const HEADER_END = 'endhdr\n';
+const BASE_PHONE_COUNT = 42;
+const STATES_PER_PHONE = 3;
+const STREAM_COUNT = 3;
+const DENSITY_COUNT = 128;
 const BYTE_ORDER_MARK = 0x11223344;
-/** The integers before the array: the codebook, stream and density counts, and 3 vector lengths. */
-const GAUSSIAN_SHAPE_LENGTH = 6;
 
-/** Means and variances are indexed [codebook][stream][density][coefficient]. */
-export interface GaussianModel {
-  /** The number of Gaussians per codebook and stream. */
-  densityCount: number;
-  means: Float32Array;
-  variances: Float32Array;
-  /** Indexed [senone][stream][density]. */
-  mixtureWeights: Float32Array;
+/** A row of the model definition. */
+export interface PhoneDefinition {
+  /**
+   * A base phone, or "base left right position" for a triphone. Its position in the word is "b" for
+   * first, "i" for internal, "e" for last or "s" for only.
+   */
+  name: string;
+  senones: number[];
 }
 
-/** A row of the model definition: a triphone, or a base phone whose other fields are "-". */
-export interface PhoneDefinition {
-  base: string;
-  left: string;
-  right: string;
-  /** Within the word: "b" for first, "i" for internal, "e" for last, "s" for only. */
-  position: string;
-  codebook: number;
-  senones: number[];
+export function getStockPath(fileName: string): string {
+  return join(MODEL_PATHS.stockAcousticModel, fileName);
 }
 
 function writeArray(path: string, shape: number[], values: Float32Array): void {
   // The padding aligns the values to 4 bytes.
-  const header = Buffer.from(`s3\nversion 1.0\n  ${HEADER_END}`);
+  const header = Buffer.from('s3\nversion 1.0\n  endhdr\n');
   const integers = Uint32Array.of(BYTE_ORDER_MARK, ...shape, values.length);
   writeFileSync(
     path,
@@ -46,51 +36,39 @@ function writeArray(path: string, shape: number[], values: Float32Array): void {
   );
 }
 
-function readGaussianFile(path: string): Float32Array {
-  const file = readFileSync(path);
-  const lengthOffset = file.indexOf(HEADER_END) + HEADER_END.length + 4 + 4 * GAUSSIAN_SHAPE_LENGTH;
-  const start = lengthOffset + 4;
-  const end = start + 4 * file.readUInt32LE(lengthOffset);
-  return new Float32Array(new Uint8Array(file.subarray(start, end)).buffer);
-}
-
-export function writeModel(directory: string, model: GaussianModel): void {
-  const vectorLengths = Array<number>(STREAM_COUNT).fill(CEPSTRUM_LENGTH);
-  const gaussianShape = [CODEBOOK_COUNT, STREAM_COUNT, model.densityCount, ...vectorLengths];
-  const mixtureShape = [SENONE_COUNT, STREAM_COUNT, model.densityCount];
-  writeArray(join(directory, 'means'), gaussianShape, model.means);
-  writeArray(join(directory, 'variances'), gaussianShape, model.variances);
-  writeArray(join(directory, 'mixture_weights'), mixtureShape, model.mixtureWeights);
-}
-
-export function readStockModel(directory: string): GaussianModel {
-  return {
-    densityCount: STOCK_DENSITY_COUNT,
-    means: readGaussianFile(join(directory, 'means')),
-    variances: readGaussianFile(join(directory, 'variances')),
-    mixtureWeights: readSendump(join(directory, 'sendump')),
-  };
-}
-
 /** A `sendump` file ends in one quantized log weight per byte, indexed [stream][density][senone]. */
-function readSendump(path: string): Float32Array {
-  const rowLength = STREAM_COUNT * STOCK_DENSITY_COUNT;
-  const bytes = readFileSync(path).subarray(-rowLength * SENONE_COUNT);
-  return Float32Array.from({ length: bytes.length }, (_, index) => {
+export function writeMixtureWeights(sendumpPath: string, outputPath: string): void {
+  const rowLength = STREAM_COUNT * DENSITY_COUNT;
+  const bytes = readFileSync(sendumpPath).subarray(-rowLength * SENONE_COUNT);
+  const weights = Float32Array.from({ length: bytes.length }, (_, index) => {
     const senone = Math.floor(index / rowLength);
     return 1.0001 ** (-1024 * bytes[(index % rowLength) * SENONE_COUNT + senone]!);
   });
+  writeArray(outputPath, [SENONE_COUNT, STREAM_COUNT, DENSITY_COUNT], weights);
 }
 
-/** Reads a model definition in text form. A phone's `tmat` index is also that of its codebook. */
-export function readPhoneDefinitions(modelDefinitionPath: string): PhoneDefinition[] {
-  return readLines(modelDefinitionPath)
+/** Gives every phone the same `probabilities`, indexed [state][next state, or exit]. */
+export function writeTransitionMatrices(path: string, probabilities: number[][]): void {
+  const values = Array.from({ length: BASE_PHONE_COUNT }, () => probabilities).flat(2);
+  const shape = [BASE_PHONE_COUNT, STATES_PER_PHONE, STATES_PER_PHONE + 1];
+  writeArray(path, shape, Float32Array.from(values));
+}
+
+/** Writes the stock model's definition to `directory` as mdef.txt, and returns its rows. */
+export async function convertModelDefinition(directory: string): Promise<PhoneDefinition[]> {
+  const textPath = join(directory, 'mdef.txt');
+  await execa('pocketsphinx_mdef_convert', ['-text', getStockPath('mdef'), textPath]);
+  return readLines(textPath)
     .filter((line) => line.endsWith(' N'))
     .map((line) => {
-      const [base = '', left = '', right = '', position = '', , ...fields] = line
-        .trim()
-        .split(/ +/);
-      const [codebook = 0, ...senones] = fields.slice(0, 1 + STATES_PER_PHONE).map(Number);
-      return { base, left, right, position, codebook, senones };
+      // A line is "base left right position attribute matrix senone senone senone N".
+      const fields = line.trim().split(/ +/);
+      return {
+        name: fields
+          .slice(0, 4)
+          .filter((field) => field !== '-')
+          .join(' '),
+        senones: fields.slice(6, 6 + STATES_PER_PHONE).map(Number),
+      };
     });
 }

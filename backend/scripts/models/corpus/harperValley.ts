@@ -1,17 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { z } from 'zod';
-import { SAMPLE_RATE } from '../../../src/analysis/audio/decodeAudio.js';
-import { decodeSamples, writeSamples, type TrainingUtterance } from './utterances.js';
+import type { SourceUtterance } from './utterances.js';
 
 /** These speakers, and every call that books an appointment, are the test set. */
 const TEST_SPEAKER_IDS = [6, 17, 19, 22, 28, 29, 38, 40, 44, 46, 53, 56, 57, 59];
 const PADDING_MS = 200;
-const FILLERS: Record<string, string> = {
-  '[noise]': '[NOISE]',
-  '[laughter]': '[NOISE]',
-  '[cough]': '[NOISE]',
-};
+/** The model learns these sounds as silence. */
+const NOISES = ['[noise]', '[laughter]', '[cough]'];
 
 const participantSchema = z.object({ speaker_id: z.number() });
 const metadataSchema = z.object({
@@ -29,45 +25,29 @@ const transcriptSchema = z.array(
   }),
 );
 
-/**
- * Cuts the training part of the Harper Valley corpus into `outputDirectory`, and returns the
- * utterances. Those with a word outside `vocabulary` are left out, since they cannot be aligned.
- */
-export function cutCorpusUtterances(
-  corpusDirectory: string,
-  vocabulary: Set<string>,
-  outputDirectory: string,
-): TrainingUtterance[] {
+/** Lists the training part of the Harper Valley corpus, with each call's turns in order. */
+export function listHarperValleyUtterances(corpusDirectory: string): SourceUtterance[] {
+  const getPath = (...path: string[]) => join(corpusDirectory, 'data', ...path);
   const readJson = (...path: string[]): unknown =>
-    JSON.parse(readFileSync(join(corpusDirectory, 'data', ...path), 'utf8'));
-  const utterances: TrainingUtterance[] = [];
+    JSON.parse(readFileSync(getPath(...path), 'utf8'));
 
-  for (const fileName of readdirSync(join(corpusDirectory, 'data', 'metadata')).sort()) {
-    const callId = basename(fileName, '.json');
-    const metadata = metadataSchema.parse(readJson('metadata', fileName));
-    if (metadata.tasks.some(({ task_type }) => task_type.includes('appointment'))) continue;
-    const turns = transcriptSchema.parse(readJson('transcript', fileName));
-
-    for (const role of ['agent', 'caller'] as const) {
-      if (TEST_SPEAKER_IDS.includes(metadata[role].speaker_id)) continue;
-      const samples = decodeSamples(join(corpusDirectory, 'data', 'audio', role, `${callId}.wav`));
-      for (const turn of turns.filter(({ speaker_role }) => speaker_role === role)) {
-        const words = turn.human_transcript.split(' ').map((word) => FILLERS[word] ?? word);
-        if (!words.every((word) => word === '[NOISE]' || vocabulary.has(word))) continue;
-        const audio = samples.subarray(
-          getSampleIndex(Math.max(0, turn.start_ms - PADDING_MS)),
-          getSampleIndex(turn.start_ms + turn.duration_ms + PADDING_MS),
-        );
-        if (audio.length < getSampleIndex(2 * PADDING_MS)) continue;
-        const id = `${callId}-${role}-${turn.start_ms}`;
-        writeSamples(outputDirectory, id, audio);
-        utterances.push({ id, words });
-      }
-    }
-  }
-  return utterances;
-}
-
-function getSampleIndex(timeMs: number): number {
-  return Math.round((timeMs * SAMPLE_RATE) / 1000);
+  return readdirSync(getPath('metadata'))
+    .sort()
+    .flatMap((fileName) => {
+      const callId = basename(fileName, '.json');
+      const metadata = metadataSchema.parse(readJson('metadata', fileName));
+      if (metadata.tasks.some(({ task_type }) => task_type.includes('appointment'))) return [];
+      return transcriptSchema
+        .parse(readJson('transcript', fileName))
+        .filter((turn) => !TEST_SPEAKER_IDS.includes(metadata[turn.speaker_role].speaker_id))
+        .map((turn) => ({
+          id: `${callId}-${turn.speaker_role}-${turn.start_ms}`,
+          words: turn.human_transcript.split(' ').filter((word) => word && !NOISES.includes(word)),
+          audioPath: getPath('audio', turn.speaker_role, `${callId}.wav`),
+          interval: {
+            startSec: Math.max(0, turn.start_ms - PADDING_MS) / 1000,
+            durationSec: (turn.duration_ms + 2 * PADDING_MS) / 1000,
+          },
+        }));
+    });
 }

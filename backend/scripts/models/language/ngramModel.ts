@@ -1,5 +1,8 @@
-export const SENTENCE_START = '<s>';
-export const SENTENCE_END = '</s>';
+import {
+  SENTENCE_END,
+  SENTENCE_START,
+} from '../../../src/analysis/transcription/pocketsphinx/lattice.js';
+
 export const MODEL_ORDER = 3;
 
 export interface NgramEntry {

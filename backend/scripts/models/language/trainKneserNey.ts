@@ -1,12 +1,14 @@
 import {
+  SENTENCE_END,
+  SENTENCE_START,
+} from '../../../src/analysis/transcription/pocketsphinx/lattice.js';
+import {
   addCount,
   dropFirstWord,
   getHistory,
   getOrder,
   MODEL_ORDER,
   normalizeBackoffWeights,
-  SENTENCE_END,
-  SENTENCE_START,
   type NgramModel,
 } from './ngramModel.js';
 

@@ -1,26 +1,50 @@
-import * as tf from '@tensorflow/tfjs-core';
 import { expect, it } from 'vitest';
+import {
+  INPUT_LENGTH,
+  listLayers,
+} from '../../../src/analysis/transcription/telephoneModel/network.js';
+import { createNetworkRunner } from '../../../src/analysis/transcription/telephoneModel/runNetwork.js';
 import { initializeTensorBackend } from '../../../src/analysis/transcription/telephoneModel/tensorBackend.js';
-import { computeGradients, listParameters } from './gradients.js';
+import { createSmallNetwork, createValues } from '../../../src/testing/networks.js';
+import { UNKNOWN_SENONE } from '../alignment/stateGraph.js';
+import { computeActivations, computeGradient } from './gradients.js';
+import { addValues } from './matrices.js';
 
-await initializeTensorBackend();
+const STEP_SIZE = 1e-3;
+const BATCH = {
+  inputs: createValues(6 * INPUT_LENGTH).map((value) => value / 4),
+  senones: Int16Array.of(7, 7, 300, UNKNOWN_SENONE, 12, 5000),
+};
 
-const STEP_SIZE = 0.001;
+it('computes the same embeddings as the server', async () => {
+  await initializeTensorBackend();
+  const network = createSmallNetwork();
+  const expected = await createNetworkRunner(network).embedSteps(BATCH.inputs);
 
-const createMatrix = (seed: number) => tf.randomUniform<tf.Rank.R2>([3, 3], -1, 1, 'float32', seed);
-const createLayer = (seed: number) => ({
-  weights: tf.variable(createMatrix(seed)),
-  biases: tf.variable(tf.tensor1d([0.5, 0.2, -0.1])),
+  const { embeddings } = computeActivations(network, BATCH.inputs);
+
+  expect([...embeddings.values]).toEqual([...expected].map((value) => expect.closeTo(value, 4)));
 });
 
-it.each([0, 1, 2, 3, 4, 5])('predicts the change of the loss with parameter %i', (index) => {
-  const encoders = { frameLayers: [1, 2].map(createLayer), senoneLayers: [createLayer(3)] };
-  const evaluate = () => computeGradients(encoders, createMatrix(4), createMatrix(5), tf.eye(3));
-  const parameter = listParameters(encoders)[index] as tf.Variable;
-  const { loss, gradients } = evaluate();
+it.each(
+  [0, 1, 2, 3, 4, 5, 6].flatMap((index) => [
+    ['weights', index] as const,
+    ['biases', index] as const,
+  ]),
+)('predicts how the loss changes with the %s of layer %i', (name, index) => {
+  const [network, gradient] = [createSmallNetwork(), createSmallNetwork()];
+  const loss = computeGradient(network, BATCH, gradient);
+  const direction = listLayers(gradient)[index]![name];
+  const norm = Math.hypot(...direction);
 
-  parameter.assign(tf.add(parameter, STEP_SIZE));
+  addValues(listLayers(network)[index]![name], direction, STEP_SIZE / norm);
 
-  const slope = (evaluate().loss.dataSync()[0]! - loss.dataSync()[0]!) / STEP_SIZE;
-  expect(slope).toBeCloseTo(tf.sum(gradients[index]!).dataSync()[0]!, 1);
+  const slope = (computeGradient(network, BATCH, createSmallNetwork()) - loss) / STEP_SIZE;
+  expect(slope / norm).toBeCloseTo(1, 1);
+});
+
+it('has no loss for the steps of an unknown word', () => {
+  const batch = { ...BATCH, senones: BATCH.senones.map(() => UNKNOWN_SENONE) };
+
+  expect(computeGradient(createSmallNetwork(), batch, createSmallNetwork())).toBe(0);
 });

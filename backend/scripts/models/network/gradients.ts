@@ -1,74 +1,81 @@
-// TensorFlow.js's own gradients multiply with transposed operands, which the wasm backend does
-// about 10 times slower than a transposition followed by a plain product.
-import * as tf from '@tensorflow/tfjs-core';
 import {
-  applyLayers,
-  computeActivations,
-  type Layer,
+  INPUT_LENGTH,
+  type Network,
 } from '../../../src/analysis/transcription/telephoneModel/network.js';
+import { findMaximum } from '../../../src/analysis/transcription/telephoneModel/senoneScoreFile.js';
+import { UNKNOWN_SENONE } from '../alignment/stateGraph.js';
+import { applyLayer, backpropagateLayer } from './layers.js';
+import { addValues, scaleValues, sliceRows, wrapMatrix, type Matrix } from './matrices.js';
 
-/** Two networks that map a frame and the description of a senone into one embedding space. */
-export interface Encoders {
-  frameLayers: Layer[];
-  senoneLayers: Layer[];
+/** A senone whose logit is further below the best one counts as impossible, which saves its `exp`. */
+const MAX_LOGIT_GAP = 10;
+
+export interface Batch {
+  /** Indexed [step][input]. */
+  inputs: Float32Array;
+  /** The label of each step. */
+  senones: Int16Array;
 }
 
-/** Scores a frame's embedding by its squared distance to each of `senoneEmbeddings`, negated. */
-export function createSenoneLayer(senoneEmbeddings: tf.Tensor): Layer {
-  return {
-    weights: tf.transpose(senoneEmbeddings as tf.Tensor2D),
-    biases: tf.mul(tf.sum(tf.square(senoneEmbeddings), 1), -0.5),
-  };
+/** The training counterpart of the server's `embedSteps`, which also keeps each layer's input. */
+export function computeActivations(network: Network, inputs: Float32Array) {
+  const features = wrapMatrix(inputs, INPUT_LENGTH);
+  let state = applyLayer(network.input, features);
+  const blocks = network.blocks.map(({ convolution, projection }) => {
+    const input = state;
+    const hidden = applyLayer(convolution, input);
+    keepWherePositive(hidden, hidden);
+    state = applyLayer(projection, hidden);
+    addValues(state.values, input.values);
+    return { input, hidden };
+  });
+  return { features, blocks, state, embeddings: applyLayer(network.embedding, state) };
 }
 
-/**
- * The contrastive loss of telling each frame's senone from the other senones of the batch, and its
- * gradients in the order of `listParameters`. Since those others are drawn from the prior, the
- * optimal scores are log likelihoods, which the decoder needs, and not posteriors.
- */
-export function computeGradients(
-  { frameLayers, senoneLayers }: Encoders,
-  frameInputs: tf.Tensor,
-  senoneInputs: tf.Tensor,
-  identity: tf.Tensor,
-): { loss: tf.Tensor; gradients: tf.Tensor[] } {
-  const frameActivations = computeActivations(frameLayers, frameInputs);
-  const senoneActivations = computeActivations(senoneLayers, senoneInputs);
-  const frames = frameActivations.at(-1)!;
-  const senones = senoneActivations.at(-1)!;
-
-  const probabilities = tf.softmax(applyLayers([createSenoneLayer(senones)], frames));
-  const errors = tf.sub(probabilities, identity);
-  const errorsBySenone = tf.transpose(errors);
-  const senoneGradient = tf.sub(
-    tf.matMul(errorsBySenone, frames),
-    tf.mul(tf.sum(errorsBySenone, 1, true), senones),
+/** Returns the summed cross-entropy of the batch's labels, and writes its gradient to `gradient`. */
+export function computeGradient(network: Network, batch: Batch, gradient: Network): number {
+  const { features, blocks, state, embeddings } = computeActivations(network, batch.inputs);
+  const logits = applyLayer(network.output, embeddings);
+  const loss = batch.senones.reduce(
+    (sum, senone, step) => sum + replaceWithErrors(sliceRows(logits, step, 1).values, senone),
+    0,
   );
-  return {
-    loss: tf.neg(tf.sum(tf.log(tf.sum(tf.mul(probabilities, identity), 1)))),
-    gradients: [
-      ...backpropagate(frameLayers, frameActivations, tf.matMul(errors, senones)),
-      ...backpropagate(senoneLayers, senoneActivations, senoneGradient),
-    ],
-  };
-}
 
-export function listParameters({ frameLayers, senoneLayers }: Encoders): tf.Tensor[] {
-  return [...frameLayers, ...senoneLayers].flatMap(({ weights, biases }) => [weights, biases]);
-}
-
-function backpropagate(
-  layers: Layer[],
-  activations: tf.Tensor[],
-  outputGradient: tf.Tensor,
-): tf.Tensor[] {
-  const gradients: tf.Tensor[] = [];
-  let gradient = outputGradient;
-  for (let index = layers.length - 1; index >= 0; index--) {
-    const inputs = activations[index]!;
-    gradients.unshift(tf.matMul(tf.transpose(inputs), gradient), tf.sum(gradient, 0));
-    if (index === 0) break;
-    gradient = tf.mul(tf.matMul(gradient, tf.transpose(layers[index]!.weights)), tf.step(inputs));
+  const embeddingErrors = backpropagateLayer(network.output, embeddings, logits, gradient.output);
+  const errors = backpropagateLayer(network.embedding, state, embeddingErrors, gradient.embedding);
+  for (const [index, { input, hidden }] of [...blocks.entries()].reverse()) {
+    const { convolution, projection } = network.blocks[index]!;
+    const target = gradient.blocks[index]!;
+    const hiddenErrors = backpropagateLayer(projection, hidden, errors, target.projection);
+    keepWherePositive(hiddenErrors, hidden);
+    const inputErrors = backpropagateLayer(convolution, input, hiddenErrors, target.convolution);
+    addValues(errors.values, inputErrors.values);
   }
-  return gradients;
+  backpropagateLayer(network.input, features, errors, gradient.input);
+  return loss;
+}
+
+/** Replaces one step's `logits` with the gradient of their cross-entropy, and returns that loss. */
+function replaceWithErrors(logits: Float32Array, senone: number): number {
+  if (senone === UNKNOWN_SENONE) {
+    logits.fill(0);
+    return 0;
+  }
+  const bestLogit = findMaximum(logits);
+  const labelGap = bestLogit - logits[senone]!;
+  let sum = 0;
+  for (let index = 0; index < logits.length; index++) {
+    const gap = bestLogit - logits[index]!;
+    sum += logits[index] = gap < MAX_LOGIT_GAP ? Math.exp(-gap) : 0;
+  }
+  scaleValues(logits, 1 / sum);
+  logits[senone]! -= 1;
+  return Math.log(sum) + labelGap;
+}
+
+/** The rectifier, and its derivative. */
+function keepWherePositive({ values }: Matrix, { values: conditions }: Matrix): void {
+  for (let index = 0; index < values.length; index++) {
+    values[index]! *= Number(conditions[index]! > 0);
+  }
 }

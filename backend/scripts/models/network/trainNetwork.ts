@@ -1,92 +1,106 @@
-import * as tf from '@tensorflow/tfjs-core';
-import { INPUT_LENGTH } from '../../../src/analysis/transcription/telephoneModel/features.js';
 import {
-  applyLayers,
-  type AcousticNetwork,
-  type Layer,
+  createNetwork,
+  FRAMES_PER_STEP,
+  listLayers,
+  SENONE_COUNT,
+  type Architecture,
+  type Network,
 } from '../../../src/analysis/transcription/telephoneModel/network.js';
-import { computeGradients, createSenoneLayer, listParameters, type Encoders } from './gradients.js';
+import { UNKNOWN_SENONE } from '../alignment/stateGraph.js';
+import type { LabelledUtterance } from '../corpus/utterances.js';
 import { getRandomBetween } from '../random.js';
-import { createBatchSampler, realignUtterance, type LabelledUtterance } from './trainingFrames.js';
+import { runTask } from '../workers/workerPool.js';
+import { createExcerptSampler } from './batches.js';
+import { addValues } from './matrices.js';
 
-const FRAME_HIDDEN_SIZES = [320, 320, 256];
-const SENONE_HIDDEN_SIZES = [128];
-const EMBEDDING_SIZE = 64;
-/** Keeps the first scores close to each other. */
-const OUTPUT_WEIGHT_SCALE = 0.3;
+/** Fixed, so that the model does not depend on the number of cores. */
+const SHARD_COUNT = 4;
+const STEPS_PER_SHARD = 1400;
+/** Enough audio to fill a shard at the usual tempo. */
+const FRAMES_PER_SHARD = 1.1 * STEPS_PER_SHARD * FRAMES_PER_STEP;
 
-const BATCH_SIZE = 512;
-const STEP_COUNT = 12_000;
-/** Until this step, the three states of a phone share its frames equally. */
-const REALIGNMENT_STEP = 2000;
-const WARM_UP_STEP_COUNT = 100;
-const PEAK_LEARNING_RATE = 0.002;
-const LOG_INTERVAL = 500;
+const PEAK_LEARNING_RATE = 0.004;
+const WARM_UP_UPDATE_COUNT = 40;
+/** The learning rate falls linearly to 0 over this last share of the updates. */
+const DECAY_SHARE = 0.7;
+const LOG_INTERVAL = 100;
+/** Added to each senone's frame count, so that a rare one does not get a high likelihood. */
+const PRIOR_SMOOTHING_SHARE = 0.05;
 
-class ScheduledAdamOptimizer extends tf.AdamOptimizer {
-  /** A linear warm-up, then a linear decay to 0. */
-  setStep(step: number): void {
-    this.learningRate =
-      PEAK_LEARNING_RATE * Math.min(step / WARM_UP_STEP_COUNT, 1 - step / STEP_COUNT);
-  }
-}
-
-/** `senoneDescriptions` has one row for each senone. */
-export function trainNetwork(
+/** Returns a network whose outputs are log likelihoods, up to a constant for each step. */
+export async function trainNetwork(
   utterances: LabelledUtterance[],
-  senoneDescriptions: number[][],
-): AcousticNetwork {
-  const descriptions = tf.tensor2d(senoneDescriptions);
-  const encoders: Encoders = {
-    frameLayers: createLayers([INPUT_LENGTH, ...FRAME_HIDDEN_SIZES, EMBEDDING_SIZE]),
-    senoneLayers: createLayers([descriptions.shape[1], ...SENONE_HIDDEN_SIZES, EMBEDDING_SIZE]),
-  };
-  const embedSenones = () => applyLayers(encoders.senoneLayers, descriptions);
-  const variables = listParameters(encoders) as tf.Variable[];
-  const optimizer = new ScheduledAdamOptimizer(0, 0.9, 0.999);
-  const identity = tf.eye(BATCH_SIZE);
-  let sampleBatch = createBatchSampler(utterances, BATCH_SIZE);
+  architecture: Architecture,
+  updateCount: number,
+): Promise<Network> {
+  const createSharedNetwork = () =>
+    createNetwork(architecture, (length) => new Float32Array(new SharedArrayBuffer(4 * length)));
+  const network = createSharedNetwork();
+  const logPriors = computeLogPriors(utterances);
+  initializeWeights(network);
+  network.output.biases.set(logPriors);
 
-  for (let step = 1; step < STEP_COUNT; step++) {
-    if (step === REALIGNMENT_STEP) {
-      const senoneEmbeddings = embedSenones();
-      const realignedUtterances = utterances.map((utterance) =>
-        realignUtterance(utterance, encoders.frameLayers, senoneEmbeddings),
-      );
-      sampleBatch = createBatchSampler(realignedUtterances, BATCH_SIZE);
-    }
-    tf.tidy(() => {
-      const { inputs, senones } = sampleBatch();
-      const { loss, gradients } = computeGradients(
-        encoders,
-        tf.tensor2d(inputs, [BATCH_SIZE, INPUT_LENGTH]),
-        tf.gather(descriptions, senones),
-        identity,
-      );
-      optimizer.setStep(step);
-      optimizer.applyGradients(
-        variables.map(({ name }, index) => ({ name, tensor: gradients[index]! })),
-      );
-      if (step % LOG_INTERVAL !== 0) return;
-      const meanLoss = loss.dataSync()[0]! / BATCH_SIZE;
-      console.log(`Step ${step} of ${STEP_COUNT}: loss ${meanLoss.toFixed(2)}`);
-    });
+  const gradients = Array.from({ length: SHARD_COUNT }, createSharedNetwork);
+  const [means, variances] = [createSharedNetwork(), createSharedNetwork()];
+  const layerStates = listLayers(network).map((layer, index) => ({
+    layer,
+    gradients: gradients.map((gradient) => listLayers(gradient)[index]!),
+    means: listLayers(means)[index]!,
+    variances: listLayers(variances)[index]!,
+    optimizer: layer === network.output ? ('adam' as const) : ('muon' as const),
+  }));
+  const drawExcerpts = createExcerptSampler(utterances, FRAMES_PER_SHARD);
+
+  let lossSum = 0;
+  for (let update = 1; update <= updateCount; update++) {
+    const losses = await Promise.all(
+      gradients.map((gradient, shard) =>
+        runTask('computeShardGradient', {
+          network,
+          gradient,
+          excerpts: drawExcerpts(),
+          maxStepCount: STEPS_PER_SHARD,
+          seed: `${update}-${shard}`,
+        }),
+      ),
+    );
+    const learningRate = getLearningRate(update, updateCount);
+    await Promise.all(
+      layerStates.map((state) => runTask('updateLayer', { ...state, learningRate })),
+    );
+
+    for (const loss of losses) lossSum += loss;
+    if (update % LOG_INTERVAL !== 0) continue;
+    const meanLoss = lossSum / (LOG_INTERVAL * SHARD_COUNT);
+    console.log(`Update ${update} of ${updateCount}: loss ${meanLoss.toFixed(3)}`);
+    lossSum = 0;
   }
-  return { frameLayers: encoders.frameLayers, senoneLayer: createSenoneLayer(embedSenones()) };
+  // Dividing a posterior by its prior gives the likelihood that the decoder needs.
+  addValues(network.output.biases, logPriors, -1);
+  return network;
 }
 
-/** Trainable layers with He initialization. `sizes` starts with the input length. */
-function createLayers(sizes: number[]): Layer[] {
-  return sizes.slice(1).map((outputCount, index) => {
-    const inputCount = sizes[index]!;
-    const scale = index === sizes.length - 2 ? OUTPUT_WEIGHT_SCALE : 1;
-    const limit = scale * Math.sqrt(6 / inputCount);
-    const weights = Float32Array.from({ length: inputCount * outputCount }, () =>
-      getRandomBetween(-limit, limit),
-    );
-    return {
-      weights: tf.variable(tf.tensor2d(weights, [inputCount, outputCount])),
-      biases: tf.variable(tf.tensor1d(new Float32Array(outputCount))),
-    };
-  });
+function getLearningRate(update: number, updateCount: number): number {
+  const remainingShare = 1 - update / updateCount;
+  return (
+    PEAK_LEARNING_RATE * Math.min(update / WARM_UP_UPDATE_COUNT, 1, remainingShare / DECAY_SHARE)
+  );
+}
+
+/** The projections and the output stay zero, so each block starts as the identity. */
+function initializeWeights({ input, blocks, embedding }: Network): void {
+  for (const layer of [input, ...blocks.map(({ convolution }) => convolution), embedding]) {
+    const limit = Math.sqrt(3 / (layer.tapCount * layer.inputCount));
+    layer.weights.set(layer.weights.map(() => getRandomBetween(-limit, limit)));
+  }
+}
+
+/** Relative to a uniform distribution. */
+function computeLogPriors(utterances: LabelledUtterance[]): Float32Array {
+  const frameCounts = new Float32Array(SENONE_COUNT);
+  for (const { frameSenones } of utterances) {
+    for (const senone of frameSenones) if (senone !== UNKNOWN_SENONE) frameCounts[senone]!++;
+  }
+  const meanCount = frameCounts.reduce((sum, count) => sum + count) / SENONE_COUNT;
+  return frameCounts.map((count) => Math.log(count / meanCount + PRIOR_SMOOTHING_SHARE));
 }

@@ -1,4 +1,4 @@
-import { FRAMES_PER_SEC, type FramePowers } from './measureFrames.js';
+import { FRAMES_PER_SEC } from './measureFrames.js';
 
 const NOISE_FLOOR_PERCENTILE = 0.15;
 const PEAK_PERCENTILE = 0.97;
@@ -12,7 +12,6 @@ const MAX_UTTERANCE_FRAMES = 15 * FRAMES_PER_SEC;
 
 /** Keeps the level of digital silence finite. */
 const SILENCE_POWER = 0.1;
-const MIN_WIDEBAND_DB = -30;
 
 /** Frame indexes; `endFrame` is exclusive. */
 export interface FrameRange {
@@ -20,24 +19,16 @@ export interface FrameRange {
   endFrame: number;
 }
 
-export type Bandwidth = 'narrowband' | 'wideband';
-
-export interface Utterance extends FrameRange {
-  /** Decided per utterance: a phone can record its microphone in wideband and the line in narrowband. */
-  bandwidth: Bandwidth;
-}
-
 /** Splits a recording at its pauses. Silence and steady noise yield no utterances. */
-export function findUtterances(powers: FramePowers): Utterance[] {
-  const levels = measureLevels(powers.speech);
+export function findUtterances(powers: Float32Array): FrameRange[] {
+  const levels = measureLevels(powers);
   return findActiveRuns(levels)
     .filter(({ startFrame, endFrame }) => endFrame - startFrame >= MIN_RUN_FRAMES)
     .map(({ startFrame, endFrame }) => ({
       startFrame: Math.max(0, startFrame - PADDING_FRAMES),
       endFrame: Math.min(levels.length, endFrame + PADDING_FRAMES),
     }))
-    .flatMap((range) => splitLongRange(range, powers.speech))
-    .map((range) => ({ ...range, bandwidth: classifyBandwidth(range, powers) }));
+    .flatMap((range) => splitLongRange(range, powers));
 }
 
 /** In decibels, smoothed over 3 frames. A plain loop allocates nothing per frame. */
@@ -90,13 +81,6 @@ function findQuietestFrame(powers: Float32Array, { startFrame, endFrame }: Frame
     if (level < quietest.level) quietest = { frame, level };
   }
   return quietest.frame;
-}
-
-function classifyBandwidth({ startFrame, endFrame }: FrameRange, powers: FramePowers): Bandwidth {
-  const highBandDb =
-    measureLevel(powers.highBand, startFrame, endFrame) -
-    measureLevel(powers.speech, startFrame, endFrame);
-  return highBandDb >= MIN_WIDEBAND_DB ? 'wideband' : 'narrowband';
 }
 
 /** The mean power in decibels. Frames outside the recording count as silence. */

@@ -1,40 +1,32 @@
-/** One hypothesis of the recognizer: that `word` was spoken during this interval. */
-export interface LatticeArc {
-  word: string;
-  startSec: number;
-  endSec: number;
-  posterior: number;
+/** The hypothesis that a word, or a pause or noise, starts at `timeSec`. */
+export interface LatticeNode {
+  word: string | undefined;
+  timeSec: number;
+  /** Each is one way for the word to end, with the log likelihood of the audio up to `target`. */
+  links: { target: LatticeNode; acousticScore: number }[];
 }
 
-/** Parses PocketSphinx's HTK lattices, where a link carries the word of its start node. */
-export function parseLattice(text: string): LatticeArc[] {
-  const nodes = new Map(
-    [...text.matchAll(/^I=(\d+)\tt=(\S+)\tW=(\S+)/gm)].map(([, id, timeSec, word = '']) => [
-      id,
-      { word, timeSec: Number(timeSec) },
-    ]),
-  );
-  return [...text.matchAll(/^J=\d+\tS=(\d+)\tE=(\d+)\t.*p=(\S+)/gm)].flatMap(
-    ([, startId, endId, posterior]) => {
-      const start = nodes.get(startId);
-      const end = nodes.get(endId);
-      if (!start || !end) return [];
-      return {
-        word: start.word,
-        startSec: start.timeSec,
-        endSec: end.timeSec,
-        posterior: Number(posterior),
-      };
-    },
-  );
-}
+export const SENTENCE_START = '<s>';
+export const SENTENCE_END = '</s>';
 
-/**
- * The probability that `word` was being spoken at `timeSec`. The recognizer's own score covers one
- * start time and pronunciation only, so it is low for a certain word with uncertain boundaries.
- */
-export function sumPosteriors(arcs: LatticeArc[], word: string, timeSec: number): number {
-  return arcs
-    .filter((arc) => arc.word === word && arc.startSec <= timeSec && timeSec < arc.endSec)
-    .reduce((sum, { posterior }) => sum + posterior, 0);
+const SPECIAL_WORDS = new Map([
+  ['!SENT_START', SENTENCE_START],
+  ['!SENT_END', SENTENCE_END],
+  ['!NULL', undefined],
+]);
+
+/** Parses PocketSphinx's HTK lattices. The nodes are in order of time, from the start to the end. */
+export function parseLattice(text: string): LatticeNode[] {
+  const nodesById = new Map<string | undefined, LatticeNode>();
+  for (const [, id, timeSec, name = ''] of text.matchAll(/^I=(\d+)\tt=(\S+)\tW=(\S+)/gm)) {
+    const word = SPECIAL_WORDS.has(name) ? SPECIAL_WORDS.get(name) : name;
+    nodesById.set(id, { word, timeSec: Number(timeSec), links: [] });
+  }
+  for (const [, sourceId, targetId, score] of text.matchAll(
+    /^J=\d+\tS=(\d+)\tE=(\d+)\ta=(\S+)/gm,
+  )) {
+    const target = nodesById.get(targetId);
+    if (target) nodesById.get(sourceId)?.links.push({ target, acousticScore: Number(score) });
+  }
+  return [...nodesById.values()].sort((left, right) => left.timeSec - right.timeSec);
 }

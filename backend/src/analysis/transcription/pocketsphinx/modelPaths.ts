@@ -9,6 +9,7 @@ const STOCK_MODEL_DIRECTORY = '/usr/share/pocketsphinx/model/en-us';
 
 export const MODEL_PATHS = {
   telephoneNetwork: join(MODELS_DIRECTORY, 'telephone-network.bin'),
+  telephoneTransitions: join(MODELS_DIRECTORY, 'telephone-transitions.bin'),
   languageModel: join(MODELS_DIRECTORY, 'scheduling.lm.bin'),
   dictionary: join(MODELS_DIRECTORY, 'scheduling.dict'),
   stockAcousticModel: join(STOCK_MODEL_DIRECTORY, 'en-us'),

@@ -8,7 +8,7 @@ import type { Transcriber } from '../transcriber.js';
 import { getNameWordsByToken, writeCallDictionary } from './contactName.js';
 import { groupIntoBatches } from './groupIntoBatches.js';
 import { createProcessPool } from './processPool.js';
-import { recognizeBatch, type RecognizedUtterance } from './recognizeBatch.js';
+import type { RecognizedUtterance } from './recognizeBatch.js';
 
 /** The built-in recognizer. All of its calls together run at most `processCount` decoders. */
 export function createPocketSphinxTranscriber(processCount = availableParallelism()): Transcriber {
@@ -23,6 +23,8 @@ export function createPocketSphinxTranscriber(processCount = availableParallelis
       const nameWordsByToken = getNameWordsByToken(contactName);
       await writeCallDictionary(dictionaryPath, nameWordsByToken);
 
+      // Loaded on first use, because the models take memory that an idle server need not hold.
+      const { recognizeBatch } = await import('./recognizeBatch.js');
       const results = await pool.map(
         groupIntoBatches(utterances),
         (batch, batchSignal) => recognizeBatch(batch, { wavPath, dictionaryPath }, batchSignal),
@@ -31,7 +33,6 @@ export function createPocketSphinxTranscriber(processCount = availableParallelis
       return results
         .flat()
         .filter(({ words }) => words.length > 0)
-        .sort((left, right) => left.startFrame - right.startFrame)
         .map((utterance) => convertToSegment(utterance, nameWordsByToken));
     },
   };

@@ -1,77 +1,72 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { execa, ExecaError } from 'execa';
-import type { Bandwidth, Utterance } from '../../audio/findUtterances.js';
+import type { FrameRange } from '../../audio/findUtterances.js';
 import type { TranscriptWord } from '../../types.js';
+import { writeSenoneScores } from '../telephoneModel/writeSenoneScores.js';
 import { TranscriberUnavailableError } from '../transcriber.js';
-import { prepareAudioInput, prepareScoreInput } from './decoderInput.js';
 import { DECODER_OPTIONS, type DecoderOptions } from './decoderOptions.js';
-import { parseLattice, sumPosteriors } from './lattice.js';
+import { createLanguageModel } from './languageModel.js';
+import { parseLattice } from './lattice.js';
+import { MODEL_PATHS } from './modelPaths.js';
+import { rescoreLattice } from './rescoreLattice.js';
+import { parseTrie } from './trieFile.js';
 
 const TIMEOUT_MS = 2 * 60_000;
 
-/** The utterances that one recognizer process decodes. */
-export interface Batch {
-  bandwidth: Bandwidth;
-  utterances: Utterance[];
-}
+const languageModel = createLanguageModel(parseTrie(await readFile(MODEL_PATHS.languageModel)));
 
-export interface RecognizedUtterance extends Utterance {
+export interface RecognizedUtterance extends FrameRange {
   words: TranscriptWord[];
 }
 
-interface CtmEntry {
-  utteranceIndex: number;
-  word: string;
-  midpointSec: number;
-}
-
-/** Writes its own files beside `wavPath`. */
+/** Recognizes `utterances` with one decoder process. Writes its own files beside `wavPath`. */
 export async function recognizeBatch(
-  { bandwidth, utterances }: Batch,
+  utterances: FrameRange[],
   { wavPath, dictionaryPath }: { wavPath: string; dictionaryPath: string },
   signal: AbortSignal,
 ): Promise<RecognizedUtterance[]> {
+  // Each utterance's files are named by its index.
   const batchDirectory = await mkdtemp(join(dirname(wavPath), 'batch-'));
-  const controlPath = join(batchDirectory, 'utterances.ctl');
-  const ctmPath = join(batchDirectory, 'words.ctm');
-  const input =
-    bandwidth === 'narrowband'
-      ? await prepareScoreInput(wavPath, utterances, batchDirectory, signal)
-      : prepareAudioInput(wavPath, utterances);
-  await writeFile(controlPath, input.controlLines.map((line) => `${line}\n`).join(''));
+  const getPath = (fileName: string) => join(batchDirectory, fileName);
+  await writeSenoneScores(
+    wavPath,
+    utterances.map((range, index) => ({ ...range, scorePath: getPath(`${index}.sen`) })),
+    signal,
+  );
+  const controlPath = getPath('utterances.ctl');
+  await writeFile(controlPath, utterances.map((_, index) => `${index}\n`).join(''));
 
-  await runRecognizer(
+  await runDecoder(
     {
-      ...DECODER_OPTIONS[bandwidth],
-      ...input.options,
+      ...DECODER_OPTIONS,
       dict: dictionaryPath,
       ctl: controlPath,
-      ctm: ctmPath,
+      cepdir: batchDirectory,
+      cepext: '.sen',
       outlatdir: batchDirectory,
-      outlatfmt: 'htk',
     },
     signal,
   );
 
-  const entries = parseCtm(await readFile(ctmPath, 'utf8'));
-  const results = await Promise.all(
-    utterances.map(async (utterance, index) => {
-      const ownEntries = entries.filter(({ utteranceIndex }) => utteranceIndex === index);
-      const words = await scoreWords(ownEntries, join(batchDirectory, `${index}.lat`));
-      return { ...utterance, words };
-    }),
-  );
+  const fileNames = await readdir(batchDirectory);
+  const results: RecognizedUtterance[] = [];
+  for (const [index, utterance] of utterances.entries()) {
+    // An utterance without words can lack a lattice.
+    if (!fileNames.includes(`${index}.lat`)) continue;
+    const lattice = parseLattice(await readFile(getPath(`${index}.lat`), 'utf8'));
+    results.push({ ...utterance, words: rescoreLattice(lattice, languageModel) });
+  }
   await rm(batchDirectory, { recursive: true });
   return results;
 }
 
-async function runRecognizer(options: DecoderOptions, signal: AbortSignal) {
+async function runDecoder(options: DecoderOptions, signal: AbortSignal) {
   signal.throwIfAborted();
   const args = Object.entries(options).flatMap(([name, value]) => [`-${name}`, String(value)]);
   try {
     await execa('pocketsphinx_batch', args, {
-      // The recognizer's log contains the transcript.
+      // The decoder's log contains the transcript.
       stdio: 'ignore',
       cancelSignal: signal,
       timeout: TIMEOUT_MS,
@@ -83,30 +78,4 @@ async function runRecognizer(options: DecoderOptions, signal: AbortSignal) {
     const reason = error.code ?? error.signal ?? `exit status ${error.exitCode}`;
     throw new TranscriberUnavailableError(`pocketsphinx_batch failed: ${reason}`);
   }
-}
-
-/** A line is "utterance channel start duration word posterior"; "(2)" marks a pronunciation. */
-function parseCtm(text: string): CtmEntry[] {
-  return text
-    .split('\n')
-    .filter((line) => line !== '')
-    .map((line) => {
-      const [utteranceIndex, , startSec, durationSec, word = ''] = line.split(' ');
-      return {
-        utteranceIndex: Number(utteranceIndex),
-        word: word.replace(/\(\d+\)$/, ''),
-        midpointSec: Number(startSec) + Number(durationSec) / 2,
-      };
-    });
-}
-
-async function scoreWords(entries: CtmEntry[], latticePath: string): Promise<TranscriptWord[]> {
-  // An utterance without words can lack a lattice.
-  if (entries.length === 0) return [];
-  const arcs = parseLattice(await readFile(latticePath, 'utf8'));
-  return entries.map(({ word, midpointSec }) => ({
-    text: word,
-    // Rounding in the lattice can take the sum slightly above 1.
-    confidence: Math.min(1, sumPosteriors(arcs, word, midpointSec)),
-  }));
 }

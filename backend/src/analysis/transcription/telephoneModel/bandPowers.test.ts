@@ -16,8 +16,8 @@ function findLoudestBand(frequencyHz: number, warpFactor = 1): number {
 }
 
 it.each([
-  [260, 0],
-  [3400, BAND_COUNT - 1],
+  [160, 0],
+  [3600, BAND_COUNT - 1],
 ])('puts a tone of %i Hz in band %i', (frequencyHz, band) => {
   expect(findLoudestBand(frequencyHz)).toBe(band);
 });

@@ -3,15 +3,15 @@ import { SAMPLE_RATE } from '../../audio/decodeAudio.js';
 import { SAMPLES_PER_FRAME } from '../../audio/measureFrames.js';
 import { computeValues } from './tensorBackend.js';
 
-export const BAND_COUNT = 24;
+export const BAND_COUNT = 32;
+export const BIN_COUNT = 124;
 
-const LOWER_HZ = 200;
-const UPPER_HZ = 3700;
+const LOWER_HZ = 120;
+const UPPER_HZ = 3800;
 /** Warping is linear below this frequency, and leaves `UPPER_HZ` unchanged. */
 const WARP_KNEE_HZ = 2800;
 const WINDOW_LENGTH = 400;
 const BIN_WIDTH_HZ = 31.25;
-const BIN_COUNT = 120;
 const PRE_EMPHASIS = 0.97;
 
 const FOURIER_BASIS = createFourierBasis();
@@ -53,7 +53,7 @@ export function createFilterBank(warpFactor = 1): Float32Array {
   });
 }
 
-export function convertToMel(frequencyHz: number): number {
+function convertToMel(frequencyHz: number): number {
   return 2595 * Math.log10(1 + frequencyHz / 700);
 }
 

@@ -1,12 +1,5 @@
 import { BAND_COUNT } from './bandPowers.js';
 
-/**
- * The frames that the network reads, relative to the one that it classifies. With a wider context
- * it learns whole words of the training corpus, and mishears the others more often.
- */
-const CONTEXT_OFFSETS = [-7, -5, -3, -2, -1, 0, 1, 2, 3, 5, 7];
-export const INPUT_LENGTH = CONTEXT_OFFSETS.length * BAND_COUNT;
-
 const PEAK_PERCENTILE = 0.95;
 /** A frame is speech when it is less than 25 dB below the utterance's peak. */
 const MIN_SPEECH_POWER_RATIO = 0.003;
@@ -76,27 +69,8 @@ function averageLevels(levels: SpeechLevels[]): number[] {
   );
 }
 
-export function getMean(values: number[]): number {
+function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value) / values.length;
-}
-
-/** Fills `input` with `frame` and its context. A `tempo` other than 1 simulates another pace. */
-export function writeInput(input: Float32Array, features: Float32Array, frame: number, tempo = 1) {
-  const lastFrame = features.length / BAND_COUNT - 1;
-  CONTEXT_OFFSETS.forEach((offset, index) => {
-    const contextFrame = Math.min(lastFrame, Math.max(0, frame + Math.round(offset * tempo)));
-    input.set(getFrame(features, contextFrame), index * BAND_COUNT);
-  });
-}
-
-/** The network's inputs for a whole utterance, indexed [frame][input]. */
-export function createInputs(features: Float32Array): Float32Array {
-  const frameCount = features.length / BAND_COUNT;
-  const inputs = new Float32Array(frameCount * INPUT_LENGTH);
-  for (let frame = 0; frame < frameCount; frame++) {
-    writeInput(inputs.subarray(frame * INPUT_LENGTH), features, frame);
-  }
-  return inputs;
 }
 
 function getFrame(values: Float32Array, frame: number): Float32Array {

@@ -1,28 +1,34 @@
-import * as tf from '@tensorflow/tfjs-core';
 import { expect, it } from 'vitest';
-import { parseNetwork, scoreFrames, serializeNetwork } from './network.js';
-import { initializeTensorBackend } from './tensorBackend.js';
+import { createSmallNetwork, SMALL_ARCHITECTURE } from '../../../testing/networks.js';
+import {
+  INPUT_LENGTH,
+  listLayers,
+  parseNetwork,
+  serializeNetwork,
+  trimToSteps,
+  type Network,
+} from './network.js';
 
-await initializeTensorBackend();
+const listParameters = (network: Network) =>
+  listLayers(network).flatMap(({ weights, biases }) => [...weights, ...biases]);
 
-const createLayer = (weights: number[][], biases: number[]) => ({
-  weights: tf.tensor2d(weights),
-  biases: tf.tensor1d(biases),
+it('keeps each parameter to 3 decimals through serialization', () => {
+  const network = createSmallNetwork();
+
+  const parsedNetwork = parseNetwork(serializeNetwork(network), SMALL_ARCHITECTURE);
+
+  expect(listParameters(parsedNetwork)).toEqual(
+    listParameters(network).map((value) => expect.closeTo(value, 3)),
+  );
 });
-const NETWORK = {
-  frameLayers: [createLayer([[1]], [0]), createLayer([[-1]], [0])],
-  senoneLayer: createLayer([[1, 2]], [0, 10]),
-};
 
-it('rectifies the hidden layers, and not the embedding or the scores', () => {
-  expect(scoreFrames(NETWORK, Float32Array.of(3, -3)).arraySync()).toEqual([
-    [-3, 4],
-    [0, 10],
-  ]);
+it('refuses to serialize a parameter that would overflow', () => {
+  const network = createSmallNetwork();
+  network.output.biases[0] = 16;
+
+  expect(() => serializeNetwork(network)).toThrow('A parameter is not within ±16');
 });
 
-it('scores the same after serialization', () => {
-  const network = parseNetwork(serializeNetwork(NETWORK));
-
-  expect(scoreFrames(network, Float32Array.of(3)).arraySync()).toEqual([[-3, 4]]);
+it('drops a last frame that does not fill a step', () => {
+  expect(trimToSteps(new Float32Array(2.5 * INPUT_LENGTH))).toHaveLength(2 * INPUT_LENGTH);
 });

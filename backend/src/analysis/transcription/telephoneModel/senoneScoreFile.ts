@@ -22,10 +22,7 @@ export function encodeFrames(logLikelihoods: Float32Array, senoneCount: number):
   const values = new Int16Array(frameCount * (1 + senoneCount));
   for (let frame = 0; frame < frameCount; frame++) {
     const scores = logLikelihoods.subarray(frame * senoneCount, (frame + 1) * senoneCount);
-    let bestScore = -Infinity;
-    for (let senone = 0; senone < senoneCount; senone++) {
-      if (scores[senone]! > bestScore) bestScore = scores[senone]!;
-    }
+    const bestScore = findMaximum(scores);
     const start = frame * (1 + senoneCount);
     values[start] = senoneCount;
     for (let senone = 0; senone < senoneCount; senone++) {
@@ -34,4 +31,13 @@ export function encodeFrames(logLikelihoods: Float32Array, senoneCount: number):
     }
   }
   return values;
+}
+
+/** A plain loop is several times as fast as `reduce` or `Math.max(...values)`. */
+export function findMaximum(values: Float32Array): number {
+  let maximum = -Infinity;
+  for (let index = 0; index < values.length; index++) {
+    if (values[index]! > maximum) maximum = values[index]!;
+  }
+  return maximum;
 }

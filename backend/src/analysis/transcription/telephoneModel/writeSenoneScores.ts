@@ -3,19 +3,21 @@ import type { FrameRange } from '../../audio/findUtterances.js';
 import { readSamples } from '../../audio/readSamples.js';
 import { MODEL_PATHS } from '../pocketsphinx/modelPaths.js';
 import { computeBandPowers, computeSpectra, createFilterBank } from './bandPowers.js';
-import { computeFeatures, createInputs, INPUT_LENGTH } from './features.js';
-import { parseNetwork, scoreFrames } from './network.js';
+import { computeFeatures } from './features.js';
+import { parseNetwork, RECOGNIZER_ARCHITECTURE, SENONE_COUNT, trimToSteps } from './network.js';
+import { createNetworkRunner } from './runNetwork.js';
 import { encodeFrames, encodeHeader } from './senoneScoreFile.js';
-import { computeValues, initializeTensorBackend } from './tensorBackend.js';
+import { initializeTensorBackend } from './tensorBackend.js';
 
-/** The network runs on the event loop, which it holds for about 10 ms per block. */
-const BLOCK_LENGTH = 64 * INPUT_LENGTH;
+/** The scores of 64 steps take 1.3 MB, and hold the event loop for about 5 ms. */
+const BLOCK_LENGTH = 64 * RECOGNIZER_ARCHITECTURE.embeddingLength;
 
 const FILTER_BANK = createFilterBank();
 
 await initializeTensorBackend();
-const network = parseNetwork(await readFile(MODEL_PATHS.telephoneNetwork));
-const senoneCount = network.senoneLayer.biases.size;
+const network = createNetworkRunner(
+  parseNetwork(await readFile(MODEL_PATHS.telephoneNetwork), RECOGNIZER_ARCHITECTURE),
+);
 
 /** Scores consecutive utterances of `wavPath` with the telephone model, each into its `scorePath`. */
 export async function writeSenoneScores(
@@ -32,14 +34,11 @@ export async function writeSenoneScores(
   for (const [index, features] of computeFeatures(bandPowers).entries()) {
     signal.throwIfAborted();
     const { scorePath } = utterances[index]!;
-    const inputs = createInputs(features);
-    await writeFile(scorePath, encodeHeader(senoneCount));
-    for (let start = 0; start < inputs.length; start += BLOCK_LENGTH) {
-      const block = inputs.subarray(start, start + BLOCK_LENGTH);
-      const costs = encodeFrames(
-        computeValues(() => scoreFrames(network, block)),
-        senoneCount,
-      );
+    const embeddings = await network.embedSteps(trimToSteps(features));
+    await writeFile(scorePath, encodeHeader(SENONE_COUNT));
+    for (let start = 0; start < embeddings.length; start += BLOCK_LENGTH) {
+      const block = embeddings.subarray(start, start + BLOCK_LENGTH);
+      const costs = encodeFrames(network.scoreSteps(block), SENONE_COUNT);
       await appendFile(scorePath, new Uint8Array(costs.buffer));
     }
   }
