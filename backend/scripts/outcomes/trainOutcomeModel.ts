@@ -8,6 +8,7 @@ import {
   splitSentences,
   type LabelledCall,
 } from '../../evaluation/labelledCalls.js';
+import { addWordErrors } from '../../evaluation/wordErrors.js';
 import { WEIGHTS_PATH, type Weights } from '../../src/analysis/extraction/scoring/weights.js';
 import { createExamples, type Example } from './examples.js';
 import { trainWeights } from './trainWeights.js';
@@ -18,7 +19,7 @@ const MIN_WEIGHT = 0.04;
 
 function createAllExamples(calls: LabelledCall[]): Example[] {
   return calls
-    .flatMap((call) => [call, removePunctuation(call), splitSentences(call)])
+    .flatMap((call) => [call, removePunctuation(call), splitSentences(call), addWordErrors(call)])
     .flatMap(createExamples);
 }
 

@@ -3,10 +3,9 @@ import {
   classifyMentions,
   type ClassifiedMention,
 } from './extraction/conversation/mentionRoles.js';
-import { findOutcomes, type Outcome } from './extraction/conversation/outcomes.js';
+import type { Outcome } from './extraction/conversation/outcomes.js';
 import {
   applyRecognitionDoubt,
-  electAgreement,
   removeMisrecognitions,
 } from './extraction/conversation/recognition.js';
 import { replaceSoundAlikes } from './extraction/conversation/soundAlikes.js';
@@ -38,6 +37,12 @@ function checkRecognition(outcome: Outcome, mentions: ClassifiedMention[], call:
   return { ...outcome, isDoubtful: outcome.isDoubtful || isDoubtful };
 }
 
+/** In an unclear call, a lone day or time is more often a misheard word than an appointment. */
+function isPlausible(outcome: Outcome, call: Call): boolean {
+  if (call.isClear || outcome.kind !== 'booking') return true;
+  return outcome.agreement.day !== undefined && outcome.agreement.time !== undefined;
+}
+
 /** Finds the appointments, changes and tasks of an English call, and summarizes it. */
 export function analyzeTranscript(segments: TranscriptSegment[], context: CallContext): Analysis {
   const { callId } = context;
@@ -45,12 +50,12 @@ export function analyzeTranscript(segments: TranscriptSegment[], context: CallCo
   if (!isIntelligible(call)) return { callId, summary: UNINTELLIGIBLE_SUMMARY, items: [] };
 
   const { tasks, deadlines, mentions } = findTasksAndMentions(call);
-  const outcomes = call.isClear
-    ? selectOutcomes(findDiscussions(mentions, deadlines, call), TRAINED_WEIGHTS)
-    : findOutcomes(electAgreement(mentions, call), mentions, call);
+  const outcomes = selectOutcomes(findDiscussions(mentions, deadlines, call), TRAINED_WEIGHTS);
   const items = [
     ...createEventItems(
-      outcomes.map((outcome) => checkRecognition(outcome, mentions, call)),
+      outcomes
+        .filter((outcome) => isPlausible(outcome, call))
+        .map((outcome) => checkRecognition(outcome, mentions, call)),
       call,
     ),
     ...tasks.map((task) => createTaskItem(task, call)),

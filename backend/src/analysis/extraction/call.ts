@@ -21,17 +21,21 @@ export interface Call {
   topics: Topic[];
   /** The mean word confidence; 1 for exact text. */
   confidence: number;
-  /** The cue phrases are reliable enough to follow the conversation. */
+  /** Most words are right. */
   isClear: boolean;
   /** Enough words are wrong that a word heard once cannot be trusted. */
   hasWordErrors: boolean;
+  /** Exact text and a speech server have punctuation, and the built-in recognizer has none. */
+  isPunctuated: boolean;
 }
 
 export function parseCall(segments: TranscriptSegment[], context: CallContext): Call {
   const { timeZone } = context;
   const clauses = splitClauses(segments);
   const confidence = getMeanConfidence(clauses.flatMap(({ tokens }) => tokens));
-  const hasWordErrors = confidence < MIN_ACCURATE_CONFIDENCE;
+  const isPunctuated = clauses.some(({ tokens }) => tokens.at(-1)?.punctuation);
+  const hasWordErrors =
+    confidence < MIN_ACCURATE_CONFIDENCE[isPunctuated ? 'speechServer' : 'builtIn'];
   const start = toLocalDateTime(context.startedAt, timeZone);
   return {
     clauses,
@@ -50,12 +54,14 @@ export function parseCall(segments: TranscriptSegment[], context: CallContext): 
     confidence,
     isClear: confidence >= MIN_CLEAR_CONFIDENCE,
     hasWordErrors,
+    isPunctuated,
   };
 }
 
-const MIN_ACCURATE_CONFIDENCE = 0.85;
+/** A speech server's confidences understate its accuracy, and the built-in recognizer's do not. */
+const MIN_ACCURATE_CONFIDENCE = { speechServer: 0.85, builtIn: 0.98 };
 
-/** Below this, too many words are wrong to follow the conversation by its cue phrases. */
+/** Below this, so many words are wrong that the summary says so. */
 const MIN_CLEAR_CONFIDENCE = 0.7;
 
 /** Noise, music and other languages come out of an English recognizer with low confidence. */

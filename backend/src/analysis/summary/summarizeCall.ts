@@ -15,8 +15,8 @@ const NO_ITEMS_SENTENCE = 'No appointments or tasks were found.';
 const WRONG_NUMBER = compilePhrases('wrong number');
 const MAX_SENTENCES = 3;
 
-/** A recognizer hears a few words even in bursts of noise. */
-const MIN_WORD_COUNT = 8;
+/** A recognizer hears a few words, or one many times, even in bursts of noise. */
+const MIN_DISTINCT_WORD_COUNT = 8;
 
 /** The more that a summary already says, the stronger a further topic has to be. */
 const MIN_TOPIC_SCORE = { alone: -1.8, afterItems: -1.5, afterQuote: -0.8 };
@@ -55,8 +55,8 @@ function listSentences(items: AnalysisItem[], call: Call): string[] {
   }
   if (containsPhrase(call.clauses, WRONG_NUMBER)) return ['Wrong number.'];
   const subject = describeSubject([], call);
-  const wordCount = call.clauses.flatMap(({ tokens }) => tokens).length;
-  const isNoise = call.hasWordErrors || (call.confidence < 1 && wordCount < MIN_WORD_COUNT);
+  const words = new Set(call.clauses.flatMap(({ tokens }) => tokens.map(({ text }) => text)));
+  const isNoise = !call.isClear || (call.confidence < 1 && words.size < MIN_DISTINCT_WORD_COUNT);
   if (isNoise && subject.join('') === '') return [UNINTELLIGIBLE_SUMMARY];
   return [...subject, call.isClear ? '' : UNCLEAR_SENTENCE, NO_ITEMS_SENTENCE];
 }

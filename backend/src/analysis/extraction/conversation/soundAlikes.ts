@@ -59,8 +59,7 @@ function checkToday(mention: ClassifiedMention, mentions: ClassifiedMention[]): 
 
 /** In a call with word errors, doubts or replaces days and times that sound like likelier ones. */
 export function replaceSoundAlikes(mentions: ClassifiedMention[], call: Call): ClassifiedMention[] {
-  // Only a speech server punctuates, and it does not confuse these words.
-  const isPunctuated = call.clauses.some(({ tokens }) => tokens.at(-1)?.punctuation);
-  if (!call.hasWordErrors || isPunctuated) return mentions;
+  // A speech server does not confuse these words.
+  if (!call.hasWordErrors || call.isPunctuated) return mentions;
   return mentions.map((mention) => checkUnlikelyMinute(checkToday(mention, mentions), call));
 }

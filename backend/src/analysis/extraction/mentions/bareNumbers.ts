@@ -163,10 +163,15 @@ const PRONOUN_INTRODUCTION = compileSuffixes(
   'the(?: \\w+)?, that, this, which, no, an?(?: \\w+)?, another, every, each',
 );
 
-/** True when the number is certainly not a time: it has a unit, or is the pronoun "one". */
+const STREET = compilePrefixes(`\\w+ ${STREET_TYPE}`);
+
+/** True when the number is certainly not a time: it has a unit or a street, or is the pronoun "one". */
 export function isQuantity({ start, end }: Span, { tokens }: Clause): boolean {
   const isPronoun =
     joinTokens(tokens.slice(start, end)) === 'one' &&
     PRONOUN_INTRODUCTION.test(joinTokens(tokens.slice(0, start)));
-  return isPronoun || (tokens[end - 1]?.punctuation === '' && UNIT.test(tokens[end]?.text ?? ''));
+  const nextWord = tokens[end]?.text ?? '';
+  const hasStreet =
+    !isFunctionWord(nextWord) && STREET.test(joinTokens(tokens.slice(end, end + 2)));
+  return isPronoun || (tokens[end - 1]?.punctuation === '' && (hasStreet || UNIT.test(nextWord)));
 }

@@ -1,6 +1,6 @@
 import { containsPhrase, indexByClause, selectTurns, type Clause } from '../text/clauses.js';
-import { compilePhrases, hasOverlap, type Span } from '../text/phrases.js';
-import { getMeanConfidence, joinTokens, sliceTokens } from '../text/tokens.js';
+import { compilePhrases, createWordSet, hasOverlap, type Span } from '../text/phrases.js';
+import { joinTokens, sliceTokens, type Token } from '../text/tokens.js';
 import { findRelativeDays, findRelativeTimes } from './relativeMentions.js';
 import { NOON, shiftDate, type LocalDate, type LocalDateTime } from './calendar.js';
 import { findDayMentions, type DayMention } from './dayMentions.js';
@@ -13,6 +13,15 @@ import {
 } from './timeMentions.js';
 
 export type Recognized<Mention> = Mention & { confidence: number };
+
+/** These words can be misheard without changing the day or the reading of the clock. */
+const MINOR_WORDS = createWordSet("am pm o'clock at on the of in");
+
+/** One wrong word makes a day or time wrong, so it is as certain as its weakest. */
+function getValueConfidence(tokens: Token[]): number {
+  const valueTokens = tokens.filter(({ text }) => !MINOR_WORDS.has(text));
+  return Math.min(1, ...valueTokens.map(({ confidence }) => confidence));
+}
 
 /** A day, a time, or a day with its time, as said in one clause. */
 export interface SlotMention extends Span {
@@ -91,7 +100,7 @@ function canCombine(slot: SlotMention, next: SlotMention): boolean {
 function groupMentions(clause: Clause, days: DayMention[], times: TimeMention[]): SlotMention[] {
   if (days.length === 0 && times.length === 0) return [];
   const addConfidence = <Mention extends Span>(mention: Mention): Recognized<Mention> => ({
-    confidence: getMeanConfidence(sliceTokens(clause.tokens, mention)),
+    confidence: getValueConfidence(sliceTokens(clause.tokens, mention)),
     ...mention,
   });
   const parts: SlotMention[] = [

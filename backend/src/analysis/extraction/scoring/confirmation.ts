@@ -42,7 +42,17 @@ const CONTESTED_THRESHOLD = 0.95;
 /** For a timed start that the rules doubt or did not find. */
 const MODEL_ONLY_THRESHOLD = 0.97;
 
+/** Word errors hide the cues that the rules look for, so the model's probability decides. */
+const WORD_ERROR_THRESHOLD = 0.85;
+
+const isLikelyDespiteWordErrors: Condition = (candidate, discussion) =>
+  discussion.call.hasWordErrors &&
+  candidate.kind === 'booking' &&
+  candidate.probability >= WORD_ERROR_THRESHOLD &&
+  !hasSpokenDoubt(candidate, discussion);
+
 export function needsConfirmation(candidate: ScoredCandidate, discussion: Discussion): boolean {
+  if (isLikelyDespiteWordErrors(candidate, discussion)) return false;
   if (!isCertainByRules(candidate, discussion)) {
     return hasSpokenDoubt(candidate, discussion) || candidate.probability < MODEL_ONLY_THRESHOLD;
   }

@@ -21,7 +21,7 @@ interface Account {
 }
 
 /** Below this probability, given the likelier outcomes, a start or a cancellation is not suggested. */
-const MIN_SUGGESTED_PROBABILITY = { ruleOutcome: 0.2, other: 0.35 };
+const MIN_SUGGESTED_PROBABILITY = { ruleOutcome: 0.2, other: 0.4 };
 
 /** The date and the minute of the day. What was not said is taken from the event or the call. */
 export function getStartKey({ slot, event }: Candidate, { call }: Discussion): string {

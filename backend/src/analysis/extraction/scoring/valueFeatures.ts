@@ -10,6 +10,7 @@ import {
   type FeatureTable,
 } from './features.js';
 import { getSurroundings, getTurnWords } from './maskedText.js';
+import { listRecognitionFeatures } from './recognitionFeatures.js';
 import type { Field, SpokenValue } from './values.js';
 
 interface ValueContext extends SpokenValue {
@@ -153,5 +154,6 @@ export function listValueFeatures(spokenValue: SpokenValue, discussion: Discussi
   return addPrefix(field, [
     ...listFeatures(HISTORY_FEATURES, context),
     ...listFeatures(FIELD_FEATURES[field], context),
+    ...listRecognitionFeatures(context),
   ]);
 }
