@@ -19,6 +19,9 @@ const JOINT_STATEMENT = compilePhrases('both, (?:are|be) all, all of them');
 /** What separates a place from a day or time of its sentence. */
 const GAP_COSTS = { word: 1, missingLink: 1.5, punctuation: 1, separator: 4 };
 
+/** Bounds the work for unpunctuated speech, in which a whole turn is one sentence. */
+const MAX_LINK_CLAUSES = 5;
+
 /** A place that comes this many turns or fewer after a time is a reply to it. */
 const MAX_REPLY_TURNS = 2;
 
@@ -58,7 +61,11 @@ function findLinkedAnchor(
       getGapCost(sentence, location.tokens, tokens),
     );
   };
-  return anchors.toSorted((left, right) => getCost(left) - getCost(right))[0];
+  const nearbyAnchors = anchors.filter(
+    ({ clause }) => Math.abs(clause.index - location.clause.index) <= MAX_LINK_CLAUSES,
+  );
+  const costs = nearbyAnchors.map(getCost);
+  return nearbyAnchors[costs.indexOf(Math.min(...costs))];
 }
 
 /** Returns the time that was under discussion at `clause`, or else the next one. */
