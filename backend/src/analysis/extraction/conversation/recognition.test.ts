@@ -26,6 +26,21 @@ describe('in a clear call', () => {
     expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO }]);
   });
 
+  test("a new time that is read back for the event's day moves it, although the request was misheard", () => {
+    const events = extractEvents(
+      [
+        'hello this is sam',
+        "hi it's laura something has come up at work let's~0.5 use~0.1 friday to~0.3 four p m",
+        'no problem friday at four p m works for me',
+        'thank you see you friday at four p m',
+        'see you then bye',
+      ].join(' | '),
+      { contactName: 'Laura Bennett', existingEvents: [FRIDAY_VIEWING] },
+    );
+
+    expect(events).toMatchObject([{ kind: 'event_update', needsConfirmation: false }]);
+  });
+
   test('an unclear cancellation needs confirmation', () => {
     const events = extractEvents('hello it is me again and all is well | cancel~0.3 friday', {
       existingEvents: [FRIDAY_VIEWING],
@@ -87,6 +102,7 @@ describe('in an unclear call', () => {
 
 test.each([
   ['silence', ''],
+  ['a repeated tone', 'to~0.9 to to to to | to to to to to to'],
   ['noise', 'friday~0.2 at~0.1 two~0.2 the~0.1 whom~0.1'],
   ['another language', 'Hola, buenos días. ¿Podemos vernos el viernes a las dos? Sí, perfecto.'],
 ])('%s yields no items and says so', (_, transcript) => {

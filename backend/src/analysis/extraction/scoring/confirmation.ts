@@ -31,9 +31,18 @@ const hasSpokenDoubt: Condition = ({ slot }, { call }) =>
   slot.mentions.slice(-1).some(({ clause }) => hasStatedDoubt(clause, call)) ||
   Boolean(slot.day?.mentions.every(({ day }) => day?.isAmbiguous));
 
+/** The request to move can be misheard, but one contact seldom has two appointments in a day. */
+const isMisheardSameDayMove: Condition = (candidate, discussion) =>
+  discussion.call.hasWordErrors &&
+  candidate.kind === 'move' &&
+  candidate.slot.day?.value === candidate.event.date &&
+  isReadBack(candidate, discussion) &&
+  !isContested(candidate, discussion);
+
 /** The first condition that holds gives the probability from which an outcome is automatic. */
 const RULE_OUTCOME_THRESHOLDS: [minProbability: number, applies: Condition][] = [
   [0.6, (candidate, discussion) => isShort(discussion) && !isContested(candidate, discussion)],
+  [0.6, isMisheardSameDayMove],
   [0.9, (candidate, discussion) => !isContested(candidate, discussion)],
   [0.9, isReadBack],
 ];
