@@ -35,7 +35,7 @@ export async function alignCorpus(
   return labelledUtterances;
 }
 
-export async function alignWithNetwork(
+async function alignWithNetwork(
   utterances: PreparedUtterance[],
   network: Network,
   lexicon: Lexicon,

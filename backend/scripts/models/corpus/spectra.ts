@@ -1,4 +1,4 @@
-// Each utterance's power spectra are kept in a file, since all of them take about 7 GB.
+// Each utterance's power spectra are kept in a file, since all of them take over 8 GB.
 import { execFileSync } from 'node:child_process';
 import { closeSync, openSync, readSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';

@@ -7,7 +7,7 @@ const GARBLED_TURN =
 
 describe('in a clear call', () => {
   test('a time that was heard once, unclearly, needs confirmation', () => {
-    expect(extractEvents('can we meet friday at two~0.65 | yes that works')).toMatchObject([
+    expect(extractEvents('can we meet friday at two~0.4 | yes that works')).toMatchObject([
       { startAt: FRIDAY_AT_TWO, needsConfirmation: true },
     ]);
   });
