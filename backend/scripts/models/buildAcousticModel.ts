@@ -4,10 +4,6 @@ import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { MODEL_PATHS } from '../../src/analysis/transcription/pocketsphinx/modelPaths.js';
-import {
-  RECOGNIZER_ARCHITECTURE,
-  serializeNetwork,
-} from '../../src/analysis/transcription/telephoneModel/network.js';
 import { alignCorpus } from './alignment/alignCorpus.js';
 import { alignWithStockModel } from './alignment/alignWithStockModel.js';
 import { createLexicon } from './alignment/lexicon.js';
@@ -18,6 +14,8 @@ import { listHarperValleyUtterances } from './corpus/harperValley.js';
 import { listLibriSpeechUtterances } from './corpus/libriSpeech.js';
 import { synthesizeUtterances } from './corpus/synthesizedSpeech.js';
 import type { PreparedUtterance, SourceUtterance } from './corpus/utterances.js';
+import { exportNetwork } from './network/exportNetwork.js';
+import { RECOGNIZER_ARCHITECTURE } from './network/network.js';
 import { trainNetwork } from './network/trainNetwork.js';
 import { readLines } from './textFiles.js';
 import { runTask } from './workers/workerPool.js';
@@ -70,7 +68,7 @@ console.log('Training the telephone model');
 const network = await trainNetwork(labelledUtterances, RECOGNIZER_ARCHITECTURE, UPDATE_COUNT);
 
 const getOutputPath = (modelPath: string) => join(outputDirectory, basename(modelPath));
-writeFileSync(getOutputPath(MODEL_PATHS.telephoneNetwork), serializeNetwork(network));
+writeFileSync(getOutputPath(MODEL_PATHS.telephoneNetwork), exportNetwork(network));
 writeTransitionMatrices(getOutputPath(MODEL_PATHS.telephoneTransitions), TRANSITION_PROBABILITIES);
 rmSync(workingDirectory, { recursive: true });
 

@@ -1,10 +1,7 @@
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
-import type {
-  Architecture,
-  Network,
-} from '../../../src/analysis/transcription/telephoneModel/network.js';
 import type { LabelledUtterance, PreparedUtterance } from '../corpus/utterances.js';
+import type { Architecture, Network } from '../network/network.js';
 import { trainNetwork } from '../network/trainNetwork.js';
 import { runTask } from '../workers/workerPool.js';
 import type { Lexicon } from './lexicon.js';

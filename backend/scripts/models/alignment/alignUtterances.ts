@@ -6,14 +6,14 @@ import { computeFeatures } from '../../../src/analysis/transcription/telephoneMo
 import {
   FRAMES_PER_STEP,
   trimToSteps,
-  type Network,
-} from '../../../src/analysis/transcription/telephoneModel/network.js';
+} from '../../../src/analysis/transcription/telephoneModel/steps.js';
 import { findMaximum } from '../../../src/analysis/transcription/telephoneModel/senoneScoreFile.js';
 import { readSpectra } from '../corpus/spectra.js';
 import type { LabelledUtterance, PreparedUtterance } from '../corpus/utterances.js';
 import { computeActivations } from '../network/gradients.js';
 import { applyLayer } from '../network/layers.js';
 import { sliceRows, type Matrix } from '../network/matrices.js';
+import type { Network } from '../network/network.js';
 import { findBestPath } from './findBestPath.js';
 import { UNKNOWN_SENONE, type StateGraph } from './stateGraph.js';
 

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { execa } from 'execa';
 import { MODEL_PATHS } from '../../../src/analysis/transcription/pocketsphinx/modelPaths.js';
-import { SENONE_COUNT } from '../../../src/analysis/transcription/telephoneModel/network.js';
+import { SENONE_COUNT } from '../../../src/analysis/transcription/telephoneModel/steps.js';
 import { readLines } from '../textFiles.js';
 
 const BASE_PHONE_COUNT = 42;

@@ -2,7 +2,7 @@ import { BAND_COUNT } from '../../../src/analysis/transcription/telephoneModel/b
 import {
   FRAMES_PER_STEP,
   INPUT_LENGTH,
-} from '../../../src/analysis/transcription/telephoneModel/network.js';
+} from '../../../src/analysis/transcription/telephoneModel/steps.js';
 import { readSpectra } from '../corpus/spectra.js';
 import type { LabelledUtterance } from '../corpus/utterances.js';
 import { getRandomBetween, getRandomIndex } from '../random.js';

@@ -1,30 +1,16 @@
 import { expect, it } from 'vitest';
-import {
-  INPUT_LENGTH,
-  listLayers,
-} from '../../../src/analysis/transcription/telephoneModel/network.js';
-import { createNetworkRunner } from '../../../src/analysis/transcription/telephoneModel/runNetwork.js';
-import { initializeTensorBackend } from '../../../src/analysis/transcription/telephoneModel/tensorBackend.js';
-import { createSmallNetwork, createValues } from '../../../src/testing/networks.js';
+import { INPUT_LENGTH } from '../../../src/analysis/transcription/telephoneModel/steps.js';
 import { UNKNOWN_SENONE } from '../alignment/stateGraph.js';
-import { computeActivations, computeGradient } from './gradients.js';
+import { computeGradient } from './gradients.js';
 import { addValues } from './matrices.js';
+import { listLayers } from './network.js';
+import { createSmallNetwork, createValues } from './smallNetwork.js';
 
 const STEP_SIZE = 1e-3;
 const BATCH = {
   inputs: createValues(6 * INPUT_LENGTH).map((value) => value / 4),
   senones: Int16Array.of(7, 7, 300, UNKNOWN_SENONE, 12, 5000),
 };
-
-it('computes the same embeddings as the server', async () => {
-  await initializeTensorBackend();
-  const network = createSmallNetwork();
-  const expected = await createNetworkRunner(network).embedSteps(BATCH.inputs);
-
-  const { embeddings } = computeActivations(network, BATCH.inputs);
-
-  expect([...embeddings.values]).toEqual([...expected].map((value) => expect.closeTo(value, 4)));
-});
 
 it.each(
   [0, 1, 2, 3, 4, 5, 6].flatMap((index) => [

@@ -1,11 +1,9 @@
-import {
-  INPUT_LENGTH,
-  type Network,
-} from '../../../src/analysis/transcription/telephoneModel/network.js';
+import { INPUT_LENGTH } from '../../../src/analysis/transcription/telephoneModel/steps.js';
 import { findMaximum } from '../../../src/analysis/transcription/telephoneModel/senoneScoreFile.js';
 import { UNKNOWN_SENONE } from '../alignment/stateGraph.js';
 import { applyLayer, backpropagateLayer } from './layers.js';
 import { addValues, scaleValues, sliceRows, wrapMatrix, type Matrix } from './matrices.js';
+import type { Network } from './network.js';
 
 /** A senone whose logit is further below the best one counts as impossible, which saves its `exp`. */
 const MAX_LOGIT_GAP = 10;
@@ -17,7 +15,7 @@ export interface Batch {
   senones: Int16Array;
 }
 
-/** The training counterpart of the server's `embedSteps`, which also keeps each layer's input. */
+/** Runs every layer but the output, and keeps each one's input. */
 export function computeActivations(network: Network, inputs: Float32Array) {
   const features = wrapMatrix(inputs, INPUT_LENGTH);
   let state = applyLayer(network.input, features);

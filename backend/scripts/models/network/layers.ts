@@ -1,4 +1,3 @@
-import type { Layer } from '../../../src/analysis/transcription/telephoneModel/network.js';
 import {
   addProduct,
   addValues,
@@ -8,6 +7,7 @@ import {
   wrapMatrix,
   type Matrix,
 } from './matrices.js';
+import type { Layer } from './network.js';
 
 /** `inputs` and the result have one row for each step. Steps outside `inputs` count as zero. */
 export function applyLayer(layer: Layer, inputs: Matrix): Matrix {

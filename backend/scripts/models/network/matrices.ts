@@ -1,5 +1,4 @@
-// Training multiplies matrices with the system's BLAS, because OpenBLAS is three times as fast as
-// the WebAssembly backend that the server uses.
+// Training multiplies matrices with the system's BLAS.
 import koffi from 'koffi';
 
 const CBLAS = { rowMajor: 101, noTranspose: 111, transpose: 112 };

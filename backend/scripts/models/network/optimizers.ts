@@ -1,4 +1,3 @@
-import type { Layer } from '../../../src/analysis/transcription/telephoneModel/network.js';
 import {
   addProduct,
   addValues,
@@ -9,6 +8,7 @@ import {
   wrapMatrix,
   type Matrix,
 } from './matrices.js';
+import type { Layer } from './network.js';
 
 const WEIGHT_DECAY = 0.05;
 const ADAM = { meanDecay: 0.9, varianceDecay: 0.99, epsilon: 1e-8 };

@@ -1,17 +1,14 @@
 import {
-  createNetwork,
   FRAMES_PER_STEP,
-  listLayers,
   SENONE_COUNT,
-  type Architecture,
-  type Network,
-} from '../../../src/analysis/transcription/telephoneModel/network.js';
+} from '../../../src/analysis/transcription/telephoneModel/steps.js';
 import { UNKNOWN_SENONE } from '../alignment/stateGraph.js';
 import type { LabelledUtterance } from '../corpus/utterances.js';
 import { getRandomBetween } from '../random.js';
 import { runTask } from '../workers/workerPool.js';
 import { createExcerptSampler } from './batches.js';
 import { addValues } from './matrices.js';
+import { createNetwork, listLayers, type Architecture, type Network } from './network.js';
 
 /** Fixed, so that the model does not depend on the number of cores. */
 const SHARD_COUNT = 4;

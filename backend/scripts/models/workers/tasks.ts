@@ -1,14 +1,11 @@
-import type { Network } from '../../../src/analysis/transcription/telephoneModel/network.js';
-import { initializeTensorBackend } from '../../../src/analysis/transcription/telephoneModel/tensorBackend.js';
 import { createBatch, type Excerpt } from '../network/batches.js';
 import { computeGradient } from '../network/gradients.js';
+import type { Network } from '../network/network.js';
 import { setRandomSeed } from '../random.js';
 
 export { alignUtterances } from '../alignment/alignUtterances.js';
 export { writeSpectra } from '../corpus/spectra.js';
 export { updateLayer } from '../network/optimizers.js';
-
-await initializeTensorBackend();
 
 interface Shard {
   network: Network;

@@ -1,4 +1,4 @@
-import { STEPS_PER_SEC } from '../telephoneModel/network.js';
+import { STEPS_PER_SEC } from '../telephoneModel/steps.js';
 import { MODEL_PATHS } from './modelPaths.js';
 
 export type DecoderOptions = Record<string, string | number>;

@@ -8,7 +8,7 @@ const MODELS_DIRECTORY = fileURLToPath(new URL('../../../../models', import.meta
 const STOCK_MODEL_DIRECTORY = '/usr/share/pocketsphinx/model/en-us';
 
 export const MODEL_PATHS = {
-  telephoneNetwork: join(MODELS_DIRECTORY, 'telephone-network.bin'),
+  telephoneNetwork: join(MODELS_DIRECTORY, 'telephone-network.onnx'),
   telephoneTransitions: join(MODELS_DIRECTORY, 'telephone-transitions.bin'),
   languageModel: join(MODELS_DIRECTORY, 'scheduling.lm.bin'),
   dictionary: join(MODELS_DIRECTORY, 'scheduling.dict'),

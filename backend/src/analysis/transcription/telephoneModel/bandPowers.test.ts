@@ -1,9 +1,6 @@
-import { beforeAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { SAMPLE_RATE } from '../../audio/decodeAudio.js';
 import { BAND_COUNT, computeBandPowers, computeSpectra, createFilterBank } from './bandPowers.js';
-import { initializeTensorBackend } from './tensorBackend.js';
-
-beforeAll(initializeTensorBackend);
 
 function findLoudestBand(frequencyHz: number, warpFactor = 1): number {
   const samples = Int16Array.from(

@@ -7,6 +7,12 @@ const LOG_BASE = 1.0001;
 const COSTS_PER_NAT = 1 / (1024 * Math.log(LOG_BASE));
 /** Neighboring frames share most of their context, so their scores overstate the evidence. */
 const ACOUSTIC_SCALE = 0.7;
+/**
+ * A senone that scores more nats than this below the best one is almost never right. Each further
+ * nat costs `UNLIKELY_SLOPE` times as much, so that the search drops paths through it early.
+ */
+const MAX_LIKELY_GAP = 7;
+const UNLIKELY_SLOPE = 8;
 const MAX_COST = 3000;
 
 export function encodeHeader(senoneCount: number): Buffer {
@@ -26,11 +32,17 @@ export function encodeFrames(logLikelihoods: Float32Array, senoneCount: number):
     const start = frame * (1 + senoneCount);
     values[start] = senoneCount;
     for (let senone = 0; senone < senoneCount; senone++) {
-      const cost = (bestScore - scores[senone]!) * ACOUSTIC_SCALE * COSTS_PER_NAT;
-      values[start + 1 + senone] = cost < MAX_COST ? cost : MAX_COST;
+      values[start + 1 + senone] = computeCost(bestScore - scores[senone]!);
     }
   }
   return values;
+}
+
+function computeCost(gap: number): number {
+  const nats =
+    gap < MAX_LIKELY_GAP ? gap : MAX_LIKELY_GAP + UNLIKELY_SLOPE * (gap - MAX_LIKELY_GAP);
+  const cost = nats * ACOUSTIC_SCALE * COSTS_PER_NAT;
+  return cost < MAX_COST ? cost : MAX_COST;
 }
 
 /** A plain loop is several times as fast as `reduce` or `Math.max(...values)`. */

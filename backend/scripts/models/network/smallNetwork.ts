@@ -1,4 +1,4 @@
-import { createNetwork } from '../analysis/transcription/telephoneModel/network.js';
+import { createNetwork } from './network.js';
 
 export const SMALL_ARCHITECTURE = {
   width: 4,

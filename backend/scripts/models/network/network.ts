@@ -1,17 +1,10 @@
-import { FRAMES_PER_SEC } from '../../audio/measureFrames.js';
-import { BAND_COUNT } from './bandPowers.js';
-
-/** The network scores pairs of frames, which halves its own work and the decoder's. */
-export const FRAMES_PER_STEP = 2;
-export const STEPS_PER_SEC = FRAMES_PER_SEC / FRAMES_PER_STEP;
-export const INPUT_LENGTH = FRAMES_PER_STEP * BAND_COUNT;
-/** The tied triphone states of PocketSphinx's stock model. */
-export const SENONE_COUNT = 5126;
+import {
+  INPUT_LENGTH,
+  SENONE_COUNT,
+} from '../../../src/analysis/transcription/telephoneModel/steps.js';
 
 const INPUT_TAP_COUNT = 5;
 const BLOCK_TAP_COUNT = 3;
-/** A model file holds each parameter times this, as a little-endian 16-bit integer. */
-const FIXED_POINT_SCALE = 2048;
 
 export interface Architecture {
   width: number;
@@ -77,25 +70,4 @@ export function createNetwork(
 export function listLayers({ input, blocks, embedding, output }: Network): Layer[] {
   const blockLayers = blocks.flatMap(({ convolution, projection }) => [convolution, projection]);
   return [input, ...blockLayers, embedding, output];
-}
-
-/** The whole steps of an utterance's features, indexed [step][input]. */
-export function trimToSteps(features: Float32Array): Float32Array {
-  return features.subarray(0, features.length - (features.length % INPUT_LENGTH));
-}
-
-export function serializeNetwork(network: Network): Uint8Array {
-  const values = listLayers(network).flatMap(({ weights, biases }) => [...weights, ...biases]);
-  const integers = values.map((value) => Math.round(value * FIXED_POINT_SCALE));
-  if (!integers.every((integer) => Math.abs(integer) < 2 ** 15)) {
-    throw new RangeError(`A parameter is not within ±${2 ** 15 / FIXED_POINT_SCALE}`);
-  }
-  return new Uint8Array(Int16Array.from(integers).buffer);
-}
-
-export function parseNetwork(bytes: Uint8Array, architecture: Architecture): Network {
-  const values = new Float32Array(new Int16Array(new Uint8Array(bytes).buffer));
-  for (let index = 0; index < values.length; index++) values[index]! /= FIXED_POINT_SCALE;
-  let position = 0;
-  return createNetwork(architecture, (length) => values.subarray(position, (position += length)));
 }
