@@ -1,3 +1,4 @@
+import { memoize } from '../memoize.js';
 import { selectTurns, type Clause } from '../text/clauses.js';
 import { compilePhrases } from '../text/phrases.js';
 import { MINUTES_PER_HOUR, NOON } from './calendar.js';
@@ -26,16 +27,14 @@ export const FIRST_MORNING_HOUR = 7;
 const AMBIGUOUS_HOURS = { first: 6, last: 9 };
 const CUE_TURNS = { before: 8, after: 3 };
 
-function readCue({ text, turnIndex }: Clause): Meridiem | undefined {
+const readCue = memoize(({ text, turnIndex }: Clause): Meridiem | undefined => {
   const isGreeting = turnIndex <= 1 && /^(?:morning|evening)/.test(text);
   const isMorning = MORNING_CUE.test(text);
   if (isGreeting || isMorning === EVENING_CUE.test(text)) return undefined;
   return isMorning ? 'am' : 'pm';
-}
+});
 
-function findDayWord({ text }: Clause): string | undefined {
-  return DAY_WORD.exec(text)?.[0];
-}
+const findDayWord = memoize(({ text }: Clause) => DAY_WORD.exec(text)?.[0]);
 
 /** Returns the nearest cue. The "night" of "I'm back Friday night" is no cue for Saturday. */
 function findCue(clause: Clause, clauses: Clause[]): Meridiem | undefined {

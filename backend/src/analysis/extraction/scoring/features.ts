@@ -20,8 +20,9 @@ function isPresent(value: FeatureValue): boolean {
 
 function listValues(result: FeatureValue | FeatureValue[]): string[] {
   if (!Array.isArray(result)) return isPresent(result) ? [String(result)] : [];
-  const values = result.length > 1 ? [...new Set(result)] : result;
-  return values.filter(isPresent).map(String);
+  const values = new Set<string>();
+  for (const value of result) if (isPresent(value)) values.add(String(value));
+  return [...values];
 }
 
 export function listFeatures<Input>(table: FeatureTable<Input>, input: Input): FeatureList {
@@ -45,7 +46,7 @@ export function addPrefix(prefix: string, features: FeatureList): FeatureList {
 
 /** Lists each word, and each pair of adjacent words. */
 export function listNgrams(words: string[]): string[] {
-  return [...words, ...words.slice(1).map((word, index) => `${words[index]} ${word}`)];
+  return words.concat(words.slice(1).map((word, index) => `${words[index]} ${word}`));
 }
 
 /** Larger counts and distances share one feature. */

@@ -1,8 +1,7 @@
 import { MINUTES_PER_HOUR, NOON } from '../mentions/calendar.js';
 import { resolveMeridiem } from '../mentions/meridiem.js';
-import type { Meridiem } from '../mentions/timeMentions.js';
 import type { Discussion } from './discussions.js';
-import { addPrefix, listFeatures, type FeatureList, type FeatureTable } from './features.js';
+import { listFeatures, type FeatureList, type FeatureTable } from './features.js';
 import { getTurnWords } from './maskedText.js';
 import { hasEvenMeridiems, type SpokenValue } from './values.js';
 
@@ -34,12 +33,8 @@ const MERIDIEM_FEATURES: FeatureTable<MeridiemContext> = {
     ).slice(0, MAX_WORD_COUNT),
 };
 
-/** The evidence for one half of the day, for a time that was said without "am" or "pm". */
-export function listMeridiemFeatures(
-  time: SpokenValue,
-  meridiem: Meridiem,
-  discussion: Discussion,
-): FeatureList {
+/** The evidence about the half of the day, for a time that was said without "am" or "pm". */
+export function listMeridiemFeatures(time: SpokenValue, discussion: Discussion): FeatureList {
   const hour = Math.floor(Number(time.value) / MINUTES_PER_HOUR);
-  return addPrefix(meridiem, listFeatures(MERIDIEM_FEATURES, { hour, discussion, ...time }));
+  return listFeatures(MERIDIEM_FEATURES, { hour, discussion, ...time });
 }

@@ -1,5 +1,6 @@
 import { NIGHT_END, NOON } from '../mentions/calendar.js';
 import type { Discussion } from './discussions.js';
+import { addPrefix } from './features.js';
 import { listMeridiemFeatures } from './meridiemFeatures.js';
 import type { Evidenced, Selector } from './scorer.js';
 import { listSlotFeatures, type Slot } from './slotFeatures.js';
@@ -69,10 +70,10 @@ function findTimedSlots(
     combineValues(day, time, discussion),
   );
   const meridiems = listMeridiems(time.value);
+  const meridiemFeatures = meridiems.length > 1 ? listMeridiemFeatures(time.value, discussion) : [];
   return meridiems.flatMap((meridiem) => {
     const minuteOfDay = Number(time.value.value) + (meridiem === 'pm' ? NOON : 0);
-    const features =
-      meridiems.length > 1 ? listMeridiemFeatures(time.value, meridiem, discussion) : [];
+    const features = addPrefix(meridiem, meridiemFeatures);
     return combinations.map(({ slot, featureLists }) => ({
       slot: { minuteOfDay, ...slot },
       featureLists: [...featureLists, features],

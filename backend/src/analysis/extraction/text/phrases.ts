@@ -46,8 +46,9 @@ const getGlobalPattern = memoize((pattern: RegExp) => new RegExp(pattern, 'g'));
 
 /** Returns each non-overlapping match of `pattern` in normalized `text`, with its token span. */
 export function findMatches(text: string, pattern: RegExp): PhraseMatch[] {
-  if (!pattern.test(text)) return [];
-  return [...text.matchAll(getGlobalPattern(pattern))].map((match) => {
+  const globalPattern = getGlobalPattern(pattern);
+  if (text.search(globalPattern) < 0) return [];
+  return [...text.matchAll(globalPattern)].map((match) => {
     const start = countTokens(text.slice(0, match.index));
     return {
       start,
