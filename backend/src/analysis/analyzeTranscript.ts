@@ -6,6 +6,7 @@ import {
 import type { Outcome } from './extraction/conversation/outcomes.js';
 import {
   applyRecognitionDoubt,
+  isCredibleInUnclearCall,
   removeMisrecognitions,
 } from './extraction/conversation/recognition.js';
 import { replaceSoundAlikes } from './extraction/conversation/soundAlikes.js';
@@ -37,10 +38,9 @@ function checkRecognition(outcome: Outcome, mentions: ClassifiedMention[], call:
   return { ...outcome, isDoubtful: outcome.isDoubtful || isDoubtful };
 }
 
-/** In an unclear call, a lone day or time is more often a misheard word than an appointment. */
-function isPlausible(outcome: Outcome, call: Call): boolean {
+function isPlausible(outcome: Outcome, mentions: ClassifiedMention[], call: Call): boolean {
   if (call.isClear || outcome.kind !== 'booking') return true;
-  return outcome.agreement.day !== undefined && outcome.agreement.time !== undefined;
+  return isCredibleInUnclearCall(outcome.agreement, mentions);
 }
 
 /** Finds the appointments, changes and tasks of an English call, and summarizes it. */
@@ -54,7 +54,7 @@ export function analyzeTranscript(segments: TranscriptSegment[], context: CallCo
   const items = [
     ...createEventItems(
       outcomes
-        .filter((outcome) => isPlausible(outcome, call))
+        .filter((outcome) => isPlausible(outcome, mentions, call))
         .map((outcome) => checkRecognition(outcome, mentions, call)),
       call,
     ),

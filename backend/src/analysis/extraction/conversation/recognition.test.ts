@@ -95,6 +95,10 @@ describe('in an unclear call', () => {
     expect(events).toMatchObject([{ startAt: FRIDAY_AT_TWO, needsConfirmation: true }]);
   });
 
+  test('a day that was barely heard is no appointment', () => {
+    expect(extractEvents(`${opening} | okay we can meet friday~0.25 at two p m`)).toEqual([]);
+  });
+
   test('a day without a time is no appointment', () => {
     expect(extractEvents(`${opening} | friday`)).toEqual([]);
   });

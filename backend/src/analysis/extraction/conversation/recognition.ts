@@ -15,6 +15,9 @@ const HAS_SAME_VALUE = { day: hasSameDay, time: hasSameTime };
 /** A day or time is taken for a recognition error when its confidences sum to less than this. */
 const MIN_PLAUSIBLE_SUPPORT = 0.15;
 
+/** The same limit in an unclear call, which can be noise or another language. */
+const MIN_UNCLEAR_CALL_SUPPORT = 0.3;
+
 /** A value needs no confirmation when one of its mentions is right with this probability. */
 const MIN_CERTAINTY = { accurateCall: 0.7, callWithWordErrors: 0.85 };
 
@@ -49,6 +52,13 @@ export function removeMisrecognitions(mentions: ClassifiedMention[]): Classified
     const time = isPlausible('time') ? mention.time : undefined;
     return day || time ? { ...mention, day, time } : [];
   });
+}
+
+/** In an unclear call, a lone or faint day or time is more often a misheard word than a booking. */
+export function isCredibleInUnclearCall(slot: Slot, mentions: ClassifiedMention[]): boolean {
+  return FIELDS.every(
+    (field) => slot[field] && getSupport(field, slot, mentions) >= MIN_UNCLEAR_CALL_SUPPORT,
+  );
 }
 
 /**
