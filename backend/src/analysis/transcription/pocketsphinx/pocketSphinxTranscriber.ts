@@ -18,6 +18,7 @@ export function createPocketSphinxTranscriber(processCount = availableParallelis
       const wavPath = join(workingDirectory, 'decoded.wav');
       await decodeAudio(audioPath, wavPath, signal);
       const utterances = findUtterances(await measureFrames(wavPath));
+      if (utterances.length === 0) return [];
 
       const dictionaryPath = join(workingDirectory, 'call.dict');
       const nameWordsByToken = getNameWordsByToken(contactName);
