@@ -15,7 +15,10 @@ const HAS_SAME_VALUE = { day: hasSameDay, time: hasSameTime };
 /** A day or time is taken for a recognition error when its confidences sum to less than this. */
 const MIN_PLAUSIBLE_SUPPORT = 0.15;
 
-/** The same limit in an unclear call, which can be noise or another language. */
+/**
+ * The same limit in an unclear call, which can be noise or another language. A sound-alike's guess
+ * must reach it: see `GUESS_CONFIDENCE`.
+ */
 const MIN_UNCLEAR_CALL_SUPPORT = 0.3;
 
 /** A value needs no confirmation when one of its mentions is right with this probability. */
@@ -54,7 +57,7 @@ export function removeMisrecognitions(mentions: ClassifiedMention[]): Classified
   });
 }
 
-/** In an unclear call, a lone or faint day or time is more often a misheard word than a booking. */
+/** In an unclear call, a lone or low-confidence day or time is more often misheard than booked. */
 export function isCredibleInUnclearCall(slot: Slot, mentions: ClassifiedMention[]): boolean {
   return FIELDS.every(
     (field) => slot[field] && getSupport(field, slot, mentions) >= MIN_UNCLEAR_CALL_SUPPORT,

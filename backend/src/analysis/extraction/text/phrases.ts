@@ -47,6 +47,7 @@ const getGlobalPattern = memoize((pattern: RegExp) => new RegExp(pattern, 'g'));
 /** Returns each non-overlapping match of `pattern` in normalized `text`, with its token span. */
 export function findMatches(text: string, pattern: RegExp): PhraseMatch[] {
   const globalPattern = getGlobalPattern(pattern);
+  // Most texts have no match, and `matchAll` copies the pattern.
   if (text.search(globalPattern) < 0) return [];
   return [...text.matchAll(globalPattern)].map((match) => {
     const start = countTokens(text.slice(0, match.index));
